@@ -1,0 +1,18 @@
+export const TIC_LEVELS = [1, 2, 3, 4] as const
+export type TicLevel = (typeof TIC_LEVELS)[number]
+
+export const TICS: Record<TicLevel, { minutes: number; name: string; emoji: string }> = {
+  1: { minutes: 30, name: 'Thumbs-up', emoji: '👍' },
+  2: { minutes: 60, name: 'Laughing', emoji: '😂' },
+  3: { minutes: 120, name: 'Heart-eyes', emoji: '😍' },
+  4: { minutes: 180, name: 'Fire', emoji: '🔥' },
+}
+
+/** How long the smiley is held for each rise in level. */
+export const HOLD_STEP_MS = 1000
+
+/** The level that a hold has reached. Also runs on the app's UI thread. */
+export function levelForHold(heldMs: number): TicLevel {
+  'worklet'
+  return Math.min(4, Math.max(1, 1 + Math.floor(heldMs / HOLD_STEP_MS))) as TicLevel
+}
