@@ -1,0 +1,20 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import { build } from 'esbuild'
+import { ROOT } from './programs.mjs'
+
+/** Bundles the command and its workers with core. @returns {Promise<void>} */
+export default async function buildServer() {
+  const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['server/src/cli.ts', 'server/src/**/*-worker.ts'],
+    entryNames: '[name]',
+    outdir: 'dist/server',
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: Object.keys(dependencies),
+  })
+}

@@ -1,0 +1,61 @@
+import {
+  type BodyOf,
+  type QueryOf,
+  type ReplyOf,
+  type RouteName,
+  type RouteSpec,
+  routes,
+} from '@moments/core'
+import { json, type Request, type Response, Router } from 'express'
+import { authenticate, type Viewer } from '../accounts/sessions'
+import type { Context } from '../context'
+import { notFound } from './errors'
+
+type Call<Name extends RouteName> = {
+  viewer: (typeof routes)[Name] extends { public: true } ? undefined : Viewer
+  params: Record<'id' | 'key' | 'code', string>
+  query: QueryOf<Name>
+  body: BodyOf<Name>
+  req: Request
+  res: Response
+}
+
+type Handler<Name extends RouteName> = (
+  ctx: Context,
+  call: Call<Name>
+) => ReplyOf<Name> extends undefined
+  ? void | Promise<void>
+  : ReplyOf<Name> | Promise<ReplyOf<Name>>
+
+export type AllHandlers = { [Name in RouteName]: Handler<Name> }
+export type Handlers = Partial<AllHandlers>
+
+/** Mounts core's route table. A route needs a token unless the table says otherwise. */
+export function apiRouter(ctx: Context, handlers: AllHandlers): Router {
+  const router = Router()
+  const readJson = json({ limit: '32kb' })
+  for (const [name, spec] of Object.entries<RouteSpec>(routes)) {
+    const [method, path] = name.toLowerCase().split(' ') as ['get', string]
+    const handle = handlers[name as RouteName] as (ctx: Context, call: object) => unknown
+    router[method](
+      path,
+      spec.body ? [readJson] : [],
+      async (req: Request, res: Response) => {
+        res.setHeader('Cache-Control', 'no-store')
+        const reply = await handle(ctx, {
+          viewer: spec.public ? undefined : authenticate(ctx, req, spec.raw === 'file'),
+          params: req.params,
+          query: spec.query?.parse(req.query),
+          body: spec.body?.parse(req.body),
+          req,
+          res,
+        })
+        if (spec.reply) res.json(reply)
+        else if (!spec.raw) res.status(204).end()
+      }
+    )
+  }
+  return router.use(() => {
+    throw notFound()
+  })
+}

@@ -1,0 +1,19 @@
+// A media key is "<id of a moment or avatar>_<file name>".
+
+export const SOURCE = 'source'
+export const THUMB = 'thumb.jpg'
+export const AVATAR = 'avatar.jpg'
+export const WHOLE = { photo: 'photo.jpg', peek: 'peek.mp4' } as const
+
+export function cutName(seconds: number): string {
+  return `first${seconds}s.mp4`
+}
+
+export function mediaKey(id: string, name: string): string {
+  return `${id}_${name}`
+}
+
+export function splitKey(key: string): { id: string; name: string } {
+  const [id = '', ...name] = key.split('_')
+  return { id, name: name.join('_') }
+}

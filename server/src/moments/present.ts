@@ -1,0 +1,88 @@
+import type { Moment, MomentPage, Page, Person } from '@moments/core'
+import { type Context, iso } from '../context'
+import type { Db } from '../db/db'
+import { cutName, mediaKey, THUMB, WHOLE } from '../media/keys'
+import { findPerson } from '../people/people'
+import { type Sight, sightOf, statusAt, unlockOf } from './access'
+import { findRecords, type MomentRecord } from './records'
+import { REJECTIONS } from './rejections'
+
+const isoOrNull = (ms: number | null): string | null => (ms === null ? null : iso(ms))
+
+export function keyFor(record: MomentRecord, sight: Sight): string {
+  return mediaKey(
+    record.id,
+    sight === 'all' ? WHOLE[record.kind] : cutName(unlockOf(record).unlockedSec)
+  )
+}
+
+/** A mention goes when there is a block between that person and the owner or the viewer. */
+export function mentionedIn(
+  db: Db,
+  viewer: number,
+  { mentions, owner }: MomentRecord
+): Person[] {
+  if (!mentions) return []
+  return (JSON.parse(mentions) as number[])
+    .filter((pk) => findPerson(db, owner, pk))
+    .flatMap((pk) => findPerson(db, viewer, pk) ?? [])
+}
+
+/** The API's view of a moment, for a viewer whom the access rule has let in. */
+export function present(
+  ctx: Context,
+  viewer: number,
+  record: MomentRecord,
+  now: number = ctx.clock()
+): Moment {
+  const { id, ownerId, rejection } = record
+  const hasMedia = record.width !== null
+  const { unlockedSec, fullyUnlocked } = unlockOf(record)
+  const mentioned = mentionedIn(ctx.db, viewer, record)
+  return {
+    id,
+    ownerId,
+    owner: {
+      id: ownerId,
+      handle: record.handle,
+      displayName: record.displayName,
+      avatarKey: record.avatarKey,
+    },
+    kind: record.kind,
+    status: statusAt(record, now),
+    mediaKey: hasMedia ? keyFor(record, sightOf(viewer, record, now)) : null,
+    thumbKey: hasMedia ? mediaKey(id, THUMB) : null,
+    width: record.width,
+    height: record.height,
+    placeholder: record.placeholder,
+    durationSec: record.durationSec,
+    overlayText: record.overlayText,
+    mentions: mentioned.map((person) => person.id),
+    mentioned,
+    themeId: record.themeId,
+    themePrompt: record.themePrompt,
+    createdAt: iso(record.createdAt),
+    publishedAt: isoOrNull(record.publishedAt),
+    revivedAt: isoOrNull(record.revivedAt),
+    expiresAt: isoOrNull(record.expiresAt),
+    totalTicMinutes: record.totalTicMinutes,
+    unlockedSec,
+    fullyUnlocked,
+    myTicLevel: record.myTicLevel,
+    underReview: record.hidden === 1,
+    rejection: rejection && { code: rejection, message: REJECTIONS[rejection] },
+  }
+}
+
+/** Fills in a page of moment pks. Whatever SQL chose them, the access rule has the last word. */
+export function presentPage(
+  ctx: Context,
+  viewer: number,
+  page: Page<number>,
+  now: number
+): MomentPage {
+  const items = findRecords(ctx.db, viewer, page.items)
+    .filter((record) => sightOf(viewer, record, now) !== 'none')
+    .map((record) => present(ctx, viewer, record, now))
+  return { items, nextCursor: page.nextCursor, serverTime: iso(now) }
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto'
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs'
+import { tmpdir } from 'node:os'
+import { join, relative } from 'node:path'
+import { pino } from 'pino'
+import { Client } from '../dev/client'
+import { createAccount, ownAccount } from '../src/accounts/accounts'
+import { openSession } from '../src/accounts/sessions'
+import { startServer } from '../src/server'
+import { readSettings } from '../src/settings'
+import { runMinuteJob } from '../src/upkeep/minute-job'
+
+export const MONDAY = Date.parse('2027-03-01T08:00:00Z')
+
+export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'moments-test-'))
+
+/** Every file in a data folder but the database's own. */
+export function mediaFiles(folder) {
+  return readdirSync(folder, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile() && entry.parentPath !== folder)
+    .map((entry) => relative(folder, join(entry.parentPath, entry.name)))
+}
+
+/**
+ * The real server with its own data folder. Its clock stands still unless `ticking`, and its
+ * check answers with `world.judge` unless another `checker` is given.
+ */
+export async function createWorld({
+  env = {},
+  checker,
+  ticking = false,
+  start = MONDAY,
+} = {}) {
+  const folder = scratchFolder()
+  const born = Date.now()
+  let moved = 0
+  let server = null
+
+  const world = {
+    folder,
+    logs: [],
+    judge: async () => 'approve',
+    now: () => start + moved + (ticking ? Date.now() - born : 0),
+    advance(ms) {
+      moved += ms
+    },
+    goTo: (time) => world.advance(new Date(time).getTime() - world.now()),
+    minuteJob: () => runMinuteJob(world.ctx),
+    files: () => mediaFiles(folder),
+
+    /** A signed-in person, without the cost of a password hash. */
+    person(handle) {
+      const { ctx } = world
+      const pk = createAccount(ctx, `password:${randomUUID()}`, '2001-02-03', null)
+      ctx.db.run(
+        'UPDATE users SET handle = ?, display_name = ? WHERE pk = ?',
+        handle,
+        `Sample ${handle}`,
+        pk
+      )
+      return Object.assign(
+        new Client(world.url, openSession(ctx, pk, 'app'), ownAccount(ctx, pk)),
+        { pk }
+      )
+    },
+    crowd: (count, prefix = 'crowd') =>
+      Array.from({ length: count }, (_, index) => world.person(`${prefix}_${index}`)),
+    /** An owner, their friend and a stranger. */
+    async cast() {
+      const [owner, friend, stranger] = ['owner', 'friend', 'stranger'].map(world.person)
+      await owner.befriend(friend)
+      return { world, owner, friend, stranger }
+    },
+
+    async start(moreEnv = {}) {
+      const PORT = world.url ? new URL(world.url).port : '0'
+      server = await startServer(
+        readSettings({ PORT, DATA_DIR: folder, TIME_ZONE: 'UTC', ...env, ...moreEnv }),
+        {
+          clock: world.now,
+          log: pino({ level: 'debug' }, { write: (line) => world.logs.push(line) }),
+          checker: checker ?? {
+            judge: (frame) => world.judge(frame),
+            close: async () => {},
+          },
+        }
+      )
+      Object.assign(world, {
+        url: server.url,
+        ctx: server.ctx,
+        visitor: new Client(server.url),
+      })
+    },
+    stop: () => server.close(),
+    async restart(moreEnv) {
+      await world.stop()
+      await world.start(moreEnv)
+    },
+    async end() {
+      await world.stop()
+      rmSync(folder, { recursive: true })
+    },
+  }
+  await world.start()
+  return world
+}
