@@ -99,6 +99,7 @@ export const profileFields = z.object({ handle, displayName })
 export const serverInfo = z.object({
   publicUrl: z.string(),
   issuers: z.array(z.object({ id: z.string(), name: z.string() })),
+  today: z.iso.date().describe("In the server's zone."),
   serverTime: timestamp,
 })
 export type ServerInfo = z.infer<typeof serverInfo>

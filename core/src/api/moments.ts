@@ -18,6 +18,10 @@ export const moment = z.object({
   status: z.enum(['pending', 'live', 'rejected', 'expired', 'deleted']),
   mediaKey: z.string().nullable().describe('The version that this viewer may see.'),
   thumbKey: z.string().nullable(),
+  cutKey: z
+    .string()
+    .nullable()
+    .describe("A locked peek's unlocked part, for its owner to share."),
   width: z.int().nullable(),
   height: z.int().nullable(),
   placeholder: z.string().nullable().describe('A BlurHash.'),

@@ -38,6 +38,7 @@ export type ServerEvent =
       unlockedSec: number
       fullyUnlocked: boolean
       mediaKey: string
+      cutKey: string | null
     }
   // To watchers who may no longer see it, whatever the cause.
   | { type: 'moment.gone'; momentId: string }

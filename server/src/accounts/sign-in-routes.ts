@@ -78,10 +78,11 @@ async function identify(
 }
 
 export const signInRoutes = {
-  'GET /server': ({ publicUrl, settings, clock }) => ({
-    publicUrl,
-    issuers: settings.OIDC_ISSUERS.map(({ id, name }) => ({ id, name })),
-    serverTime: iso(clock()),
+  'GET /server': (ctx) => ({
+    publicUrl: ctx.publicUrl,
+    issuers: ctx.settings.OIDC_ISSUERS.map(({ id, name }) => ({ id, name })),
+    today: localNow(ctx).toISODate(),
+    serverTime: iso(ctx.clock()),
   }),
 
   'POST /auth/session': async (ctx, { body, req, res }) => {

@@ -1,7 +1,7 @@
 import type { ServerEvent } from '@moments/core'
 import { type Context, iso } from '../context'
 import { type Sight, sightOf, unlockOf } from '../moments/access'
-import { keyFor, present } from '../moments/present'
+import { keysFor, present } from '../moments/present'
 import { findRecord, type MomentRecord, NOBODY } from '../moments/records'
 import { BLOCKED_USERS } from '../people/sql'
 import type { Listener } from './hub'
@@ -57,7 +57,7 @@ export function announceTic(
         type: 'peek.unlocked',
         momentId,
         ...unlockOf(record),
-        mediaKey: keyFor(record, sight),
+        ...keysFor(record, sight),
       })
     )
   }

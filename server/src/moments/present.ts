@@ -9,11 +9,16 @@ import { REJECTIONS } from './rejections'
 
 const isoOrNull = (ms: number | null): string | null => (ms === null ? null : iso(ms))
 
-export function keyFor(record: MomentRecord, sight: Sight): string {
-  return mediaKey(
-    record.id,
-    sight === 'all' ? WHOLE[record.kind] : cutName(unlockOf(record).unlockedSec)
-  )
+export function keysFor(
+  record: MomentRecord,
+  sight: Sight
+): { mediaKey: string; cutKey: string | null } {
+  const { unlockedSec, fullyUnlocked } = unlockOf(record)
+  const cutKey = fullyUnlocked ? null : mediaKey(record.id, cutName(unlockedSec))
+  return {
+    mediaKey: (sight !== 'all' && cutKey) || mediaKey(record.id, WHOLE[record.kind]),
+    cutKey,
+  }
 }
 
 /** A mention goes when there is a block between that person and the owner or the viewer. */
@@ -36,7 +41,8 @@ export function present(
   now: number = ctx.clock()
 ): Moment {
   const { id, ownerId, rejection } = record
-  const hasMedia = record.width !== null
+  const keys =
+    record.width === null ? null : keysFor(record, sightOf(viewer, record, now))
   const { unlockedSec, fullyUnlocked } = unlockOf(record)
   const mentioned = mentionedIn(ctx.db, viewer, record)
   return {
@@ -50,8 +56,9 @@ export function present(
     },
     kind: record.kind,
     status: statusAt(record, now),
-    mediaKey: hasMedia ? keyFor(record, sightOf(viewer, record, now)) : null,
-    thumbKey: hasMedia ? mediaKey(id, THUMB) : null,
+    mediaKey: keys?.mediaKey ?? null,
+    thumbKey: keys && mediaKey(id, THUMB),
+    cutKey: keys?.cutKey ?? null,
     width: record.width,
     height: record.height,
     placeholder: record.placeholder,

@@ -1,0 +1,21 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8">
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
+    <meta name="description" content="Photos that live for a day, unless friends give them more time.">
+    <title>Moments</title>
+    <style>
+      html, body, #root { height: 100%; }
+      html { color-scheme: light dark; }
+      body { overflow: hidden; -webkit-tap-highlight-color: transparent; }
+      #root { display: flex; }
+      /* Each text takes its own direction, as on a phone. */
+      span { unicode-bidi: plaintext; }
+    </style>
+  </head>
+  <body>
+    <noscript>Moments needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

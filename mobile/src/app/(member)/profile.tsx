@@ -1,0 +1,59 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { InviteCard } from '@/components/people/InviteCard'
+import { PersonPage } from '@/components/people/PersonPage'
+import { IconButton } from '@/components/ui/IconButton'
+import { Group } from '@/components/ui/layout'
+import { MenuRow } from '@/components/ui/MenuRow'
+import { Screen } from '@/components/ui/Screen'
+import { useMe } from '@/hooks/useAccount'
+import { usePages } from '@/hooks/useServerData'
+
+export default function OwnProfile(): ReactNode {
+  const me = useMe()
+  const requests = usePages('GET /friend-requests', { query: { direction: 'incoming' } })
+  if (!me?.handle) return null
+  const waiting =
+    requests.items.length > 0
+      ? ` · ${requests.items.length}${requests.hasMore ? '+' : ''} waiting`
+      : ''
+  return (
+    <Screen
+      title="Profile"
+      action={
+        <IconButton
+          label="Edit profile"
+          icon="edit-3"
+          onPress={() => router.push('/edit-profile')}
+        />
+      }
+    >
+      <PersonPage
+        person={{ ...me, handle: me.handle, displayName: me.displayName ?? '' }}
+        friendsCount={me.friendsCount}
+      >
+        <InviteCard link={me.inviteUrl} />
+        <Group>
+          <MenuRow
+            chevron
+            icon="users"
+            label={`Friends${waiting}`}
+            onPress={() => router.push('/friends')}
+          />
+          <MenuRow
+            chevron
+            icon="slash"
+            label="Blocked users"
+            onPress={() => router.push('/blocked')}
+          />
+          <MenuRow
+            chevron
+            icon="settings"
+            label="Settings"
+            onPress={() => router.push('/settings')}
+          />
+        </Group>
+      </PersonPage>
+    </Screen>
+  )
+}

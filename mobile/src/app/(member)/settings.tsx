@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react'
+import { NoticeSwitches } from '@/components/account/NoticeSwitches'
+import { confirm } from '@/components/sheets/confirm'
+import { Group } from '@/components/ui/layout'
+import { MenuRow } from '@/components/ui/MenuRow'
+import { Screen, ScrollBody } from '@/components/ui/Screen'
+import { Heading } from '@/components/ui/Text'
+import { deleteAccount, signOut } from '@/state/session'
+import { useAppDispatch } from '@/state/store'
+
+export default function Settings(): ReactNode {
+  const dispatch = useAppDispatch()
+  const askToDelete = (): void =>
+    confirm(
+      'Delete your account?',
+      'Your moments, memories and friends go for good. Time that you gave stays, without your name.',
+      'Delete for good',
+      () => dispatch(deleteAccount())
+    )
+  return (
+    <Screen title="Settings">
+      <ScrollBody>
+        <Heading aria-level={2} size={14} tone="muted">
+          Notify me of
+        </Heading>
+        <NoticeSwitches />
+        <Heading aria-level={2} size={14} tone="muted" mt={8}>
+          Account
+        </Heading>
+        <Group>
+          <MenuRow icon="log-out" label="Sign out" onPress={() => dispatch(signOut())} />
+          <MenuRow danger icon="trash-2" label="Delete account" onPress={askToDelete} />
+        </Group>
+      </ScrollBody>
+    </Screen>
+  )
+}

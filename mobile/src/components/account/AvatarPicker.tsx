@@ -1,0 +1,55 @@
+import type { User } from '@moments/core'
+import type { ReactNode } from 'react'
+import { pickMedia } from '@/components/capture/pickMedia'
+import { Avatar } from '@/components/people/Avatar'
+import { Button } from '@/components/ui/Button'
+import { Centre, Row } from '@/components/ui/layout'
+import { ErrorText, Text } from '@/components/ui/Text'
+import { call } from '@/lib/http'
+import { upload } from '@/lib/upload'
+import { accountChanged } from '@/state/account'
+import { api } from '@/state/api'
+import { useAppDispatch } from '@/state/store'
+
+export function AvatarPicker({ me }: { me: User }): ReactNode {
+  const dispatch = useAppDispatch()
+  const show = (user: User): void => void dispatch(accountChanged({ user }))
+  const checking = me.avatarStatus === 'pending'
+  // Profile setup has no socket yet to bring the verdict.
+  api.useOneQuery({ route: 'GET /me' }, { skip: !checking, pollingInterval: 2000 })
+
+  async function choose(): Promise<void> {
+    const picked = await pickMedia(['photo'])
+    if (picked) show(await upload('PUT /me/avatar', picked.uri))
+  }
+
+  return (
+    <Centre gap={12}>
+      <Avatar person={{ handle: me.handle ?? '', avatarKey: me.avatarKey }} size={104} />
+      {checking && (
+        <Text size={14} tone="muted">
+          Checking your photo…
+        </Text>
+      )}
+      {me.avatarStatus === 'rejected' && (
+        <ErrorText>That photo is against guidelines.</ErrorText>
+      )}
+      <Row gap={8}>
+        <Button
+          small
+          look="quiet"
+          label={me.avatarKey ? 'Change photo' : 'Add a photo (optional)'}
+          onPress={choose}
+        />
+        {me.avatarKey && (
+          <Button
+            small
+            look="quiet"
+            label="Remove photo"
+            onPress={() => call('DELETE /me/avatar').then(show)}
+          />
+        )}
+      </Row>
+    </Centre>
+  )
+}

@@ -1,0 +1,58 @@
+import type { NotificationPrefs } from '@moments/core'
+import { type ReactNode, useState } from 'react'
+import { SettingsLink } from '@/components/capture/SettingsLink'
+import { LoadState } from '@/components/ui/LoadState'
+import { Group } from '@/components/ui/layout'
+import { SwitchRow } from '@/components/ui/SwitchRow'
+import { ErrorText } from '@/components/ui/Text'
+import { useReply } from '@/hooks/useServerData'
+import { call } from '@/lib/http'
+import { sayFailure } from '@/lib/toast'
+import { accountChanged } from '@/state/account'
+import { requestNotices } from '@/state/notifying'
+import { useAppDispatch, useAppSelector } from '@/state/store'
+
+const KINDS = [
+  ['tics', 'A tic on your moment'],
+  ['endingSoon', 'A moment about to end'],
+  ['theme', "Today's theme"],
+] as const
+
+export function NoticeSwitches(): ReactNode {
+  const dispatch = useAppDispatch()
+  const loading = useReply('GET /me/notifications')
+  const prefs = useAppSelector((state) => state.account.prefs)
+  const allowed = useAppSelector((state) => state.device.mayNotify === true)
+  const [asked, setAsked] = useState(false)
+
+  async function change(kind: keyof NotificationPrefs, on: boolean): Promise<void> {
+    if (!(await dispatch(requestNotices()))) return setAsked(true)
+    dispatch(
+      accountChanged({
+        prefs: await call('PATCH /me/notifications', { body: { [kind]: on } }),
+      })
+    )
+  }
+
+  if (!prefs) return <LoadState {...loading} />
+  return (
+    <>
+      <Group>
+        {KINDS.map(([kind, label]) => (
+          <SwitchRow
+            key={kind}
+            label={label}
+            value={allowed && prefs[kind]}
+            onChange={(on) => change(kind, on).catch(sayFailure)}
+          />
+        ))}
+      </Group>
+      {asked && !allowed && (
+        <>
+          <ErrorText>Notifications are off for Moments on this phone.</ErrorText>
+          <SettingsLink />
+        </>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,89 @@
+import type { MomentKind } from '@moments/core'
+import { router } from 'expo-router'
+import { type ReactNode, useRef, useState } from 'react'
+import { ThemeSwitch } from '@/components/compose/ThemeSwitch'
+import { IconButton } from '@/components/ui/IconButton'
+import { Centre, Row } from '@/components/ui/layout'
+import { Screen } from '@/components/ui/Screen'
+import { useOpenTheme } from '@/hooks/useAccount'
+import { useAction } from '@/hooks/useAction'
+import { useInFront } from '@/hooks/useInFront'
+import type { Captured } from '@/lib/captured'
+import { startDraft } from '@/state/posting'
+import { useAppDispatch } from '@/state/store'
+import { KindSwitch } from './KindSwitch'
+import { LensNotice } from './LensNotice'
+import type { Lens, LensState } from './lens'
+import { pickMedia } from './pickMedia'
+import { Shutter } from './Shutter'
+import { useRecording } from './useRecording'
+import { Viewfinder } from './Viewfinder'
+
+export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
+  const dispatch = useAppDispatch()
+  const theme = useOpenTheme()
+  const lens = useRef<Lens>(null)
+  const [kind, setKind] = useState<MomentKind>('photo')
+  const [front, setFront] = useState(false)
+  const [state, setState] = useState<LensState>('starting')
+  const [answering, setAnswering] = useState(forTheme)
+  const [seconds, record] = useRecording()
+  const recording = seconds !== null
+
+  async function compose(captured: Captured | null): Promise<void> {
+    if (!captured) return
+    const draft = await dispatch(
+      startDraft(captured, answering && theme ? theme.id : null)
+    )
+    // If the user has left meanwhile, the draft waits in the feed.
+    if (lens.current) router.push(`/draft/${draft.id}${draft.trim ? '/trim' : ''}`)
+  }
+
+  const [shoot] = useAction(async () => {
+    if (!lens.current) return
+    await compose(
+      kind === 'peek'
+        ? await record(lens.current)
+        : { kind, uri: await lens.current.takePhoto(), seconds: null }
+    )
+  })
+
+  return (
+    <Screen title="New moment">
+      <Centre flex={1} rounded={20} overflow="hidden" backgroundColor="surface">
+        <Viewfinder
+          ref={lens}
+          kind={kind}
+          facing={front ? 'front' : 'back'}
+          active={useInFront()}
+          onState={setState}
+        />
+        <LensNotice state={state} seconds={seconds} />
+      </Centre>
+      <ThemeSwitch
+        value={answering}
+        onChange={(themeId) => setAnswering(themeId !== null)}
+      />
+      <KindSwitch kind={kind} disabled={recording} onChange={setKind} />
+      <Row justify="space-around" pt={4} pb={20}>
+        <IconButton
+          label="Pick from library"
+          icon="image"
+          disabled={recording}
+          onPress={() => pickMedia(['photo', 'peek']).then(compose)}
+        />
+        <Shutter
+          mode={recording ? 'recording' : kind}
+          disabled={!recording && state !== 'ready' && state !== 'silent'}
+          onPress={recording ? () => lens.current?.stop() : shoot}
+        />
+        <IconButton
+          label="Switch camera"
+          icon="refresh-cw"
+          disabled={recording}
+          onPress={() => setFront(!front)}
+        />
+      </Row>
+    </Screen>
+  )
+}

@@ -1,0 +1,85 @@
+import { MAX_PEEK_SEC, SECOND } from '@moments/core'
+import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react'
+import type { ViewfinderProps } from './lens'
+
+async function openCamera(facing: string, audio: boolean): Promise<MediaStream> {
+  const video = {
+    facingMode: facing === 'front' ? 'user' : 'environment',
+    width: { ideal: audio ? 1280 : 1920 },
+  }
+  const { mediaDevices } = navigator
+  // A refused microphone fails the whole request, so ask again without it.
+  return mediaDevices.getUserMedia({ video, audio }).catch((error) => {
+    if (!audio) throw error
+    return mediaDevices.getUserMedia({ video })
+  })
+}
+
+export function Viewfinder({
+  ref,
+  kind,
+  facing,
+  active,
+  onState,
+}: ViewfinderProps): ReactNode {
+  const preview = useRef<HTMLVideoElement>(null)
+  const recorder = useRef<MediaRecorder>(null)
+
+  useEffect(() => {
+    const video = preview.current
+    if (!active || !video) return
+    let wanted = true
+    onState('starting')
+    const opened = openCamera(facing, kind === 'peek').then(
+      (stream) => {
+        const silent = kind === 'peek' && stream.getAudioTracks().length === 0
+        if (wanted)
+          Object.assign(video, {
+            srcObject: stream,
+            onplaying: () => onState(silent ? 'silent' : 'ready'),
+          })
+        return stream.getTracks()
+      },
+      ({ name }: Error) => {
+        if (wanted) onState(name === 'NotAllowedError' ? 'denied' : 'missing')
+        return []
+      }
+    )
+    return () => {
+      wanted = false
+      void opened.then((tracks) => tracks.map((track) => track.stop()))
+    }
+  }, [active, facing, kind, onState])
+
+  useImperativeHandle(ref, () => ({
+    async takePhoto() {
+      const video = preview.current as HTMLVideoElement
+      const canvas = new OffscreenCanvas(video.videoWidth, video.videoHeight)
+      canvas.getContext('2d')?.drawImage(video, 0, 0)
+      return URL.createObjectURL(
+        await canvas.convertToBlob({ type: 'image/jpeg', quality: 0.92 })
+      )
+    },
+    record: () =>
+      new Promise((resolve, reject) => {
+        const started = new MediaRecorder(preview.current?.srcObject as MediaStream)
+        started.ondataavailable = ({ data }) => resolve(URL.createObjectURL(data))
+        started.onerror = reject
+        started.start()
+        recorder.current = started
+        setTimeout(() => started.stop(), MAX_PEEK_SEC * SECOND)
+      }),
+    stop: () => recorder.current?.stop(),
+  }))
+
+  const scale = facing === 'front' ? '-1 1' : '1'
+  return (
+    <video
+      ref={preview}
+      autoPlay
+      muted
+      playsInline
+      style={{ position: 'absolute', width: '100%', height: '100%', scale }}
+    />
+  )
+}

@@ -1,0 +1,87 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { useFocusEffect } from 'expo-router'
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react'
+import { MomentCard } from '@/components/moment/MomentCard'
+import { scrollStarts } from '@/components/smiley/useHold'
+import { Button } from '@/components/ui/Button'
+import { Box } from '@/components/ui/layout'
+import {
+  loadMoreFeed,
+  refreshFeed,
+  selectFeedIds,
+  selectHasNewMoments,
+  topShown,
+} from '@/state/feed'
+import { store, useAppDispatch, useAppSelector } from '@/state/store'
+import { FeedEnd } from './FeedEnd'
+import { FeedTop } from './FeedTop'
+import { PullToRefresh } from './PullToRefresh'
+import { useFeedScroll } from './useFeedScroll'
+
+const renderCard = ({ item }: { item: string }): ReactElement => (
+  <MomentCard id={item} inFeed />
+)
+const keyOf = (id: string): string => id
+const kindOf = (id: string): string | undefined => store.getState().moments.byId[id]?.kind
+
+export function FeedList(): ReactNode {
+  const dispatch = useAppDispatch()
+  const ids = useAppSelector(selectFeedIds)
+  const hasNew = useAppSelector(selectHasNewMoments)
+  const atTop = useAppSelector((state) => state.feed.atTop)
+  const restarts = useAppSelector((state) => state.feed.restarts)
+  const list = useRef<FlashListRef<string>>(null)
+  const reportPosition = useFeedScroll(list)
+  const [refreshing, setRefreshing] = useState(false)
+
+  useFocusEffect(useCallback(() => void dispatch(refreshFeed()), [dispatch]))
+  useEffect(() => {
+    if (restarts) list.current?.scrollToTop()
+  }, [restarts])
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true)
+    await dispatch(refreshFeed())
+    setRefreshing(false)
+  }
+
+  return (
+    <Box flex={1}>
+      <FlashList
+        ref={list}
+        testID="feed"
+        data={ids}
+        keyExtractor={keyOf}
+        getItemType={kindOf}
+        renderItem={renderCard}
+        ListHeaderComponent={FeedTop}
+        ListFooterComponent={FeedEnd}
+        // At the top, new cards should come into view. Anywhere else, nothing may move.
+        maintainVisibleContentPosition={{ disabled: atTop }}
+        refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
+        onEndReached={() => dispatch(loadMoreFeed())}
+        onEndReachedThreshold={4}
+        onScroll={reportPosition}
+        onCommitLayoutEffect={reportPosition}
+        onScrollBeginDrag={() => scrollStarts.emit()}
+      />
+      {hasNew && (
+        <Box position="absolute" t={8} self="center">
+          <Button
+            small
+            icon="arrow-up"
+            label="New moments"
+            onPress={() => dispatch(topShown())}
+          />
+        </Box>
+      )}
+    </Box>
+  )
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react'
+import { InviteButton } from '@/components/people/InviteButton'
+import { Banner } from '@/components/ui/Banner'
+import { Button } from '@/components/ui/Button'
+import { useMe } from '@/hooks/useAccount'
+import { refreshFeed, selectFeedIds } from '@/state/feed'
+import { useAppDispatch, useAppSelector } from '@/state/store'
+import { DraftBanners } from './DraftBanners'
+import { ThemeBanner } from './ThemeBanner'
+
+/** What comes above the first card. */
+export function FeedTop(): ReactNode {
+  const dispatch = useAppDispatch()
+  const hasCards = useAppSelector((state) => selectFeedIds(state).length > 0)
+  const outOfDate = useAppSelector(
+    (state) => state.device.online && state.feed.failure?.of === 'top'
+  )
+  const friendless = useMe()?.friendsCount === 0
+  return (
+    <>
+      <ThemeBanner />
+      <DraftBanners />
+      {hasCards && outOfDate && (
+        <Banner
+          icon="cloud-off"
+          title="Can't reach Moments"
+          detail="Showing saved moments."
+        >
+          <Button small label="Try again" onPress={() => dispatch(refreshFeed())} />
+        </Banner>
+      )}
+      {hasCards && friendless && (
+        <Banner icon="user-plus" title="Friends come first here">
+          <InviteButton small label="Invite" />
+        </Banner>
+      )}
+    </>
+  )
+}

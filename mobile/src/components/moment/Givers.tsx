@@ -1,0 +1,64 @@
+import { formatGift, type GivenTic, type Moment } from '@moments/core'
+import type { ReactElement, ReactNode } from 'react'
+import { PersonMenuButton } from '@/components/people/PersonMenuButton'
+import { PersonRow } from '@/components/people/PersonRow'
+import { describeTic } from '@/components/smiley/describeTic'
+import { Emoji } from '@/components/smiley/Emoji'
+import { Row } from '@/components/ui/layout'
+import { PagedList } from '@/components/ui/PagedList'
+import { Heading, Text } from '@/components/ui/Text'
+import { usePages } from '@/hooks/useServerData'
+
+function giverRow({ giver, level, minutes }: GivenTic): ReactElement {
+  return (
+    <PersonRow person={giver}>
+      <Row
+        accessible
+        role="img"
+        aria-label={describeTic(level)}
+        gap={6}
+        mr={giver ? 0 : 52}
+      >
+        <Emoji level={level} size={22} />
+        <Text bold tone="gift">
+          +{formatGift(minutes)}
+        </Text>
+      </Row>
+      {giver && <PersonMenuButton person={giver} />}
+    </PersonRow>
+  )
+}
+
+/** Who gave time to the owner's moment, below `children`. */
+export function Givers({
+  moment,
+  children,
+}: {
+  moment: Moment
+  children: ReactNode
+}): ReactNode {
+  const advice =
+    moment.status === 'live' ? 'Nobody yet. Send the link to a friend.' : 'Nobody did.'
+  return (
+    <PagedList
+      list={usePages('GET /moments/:id/tics', { id: moment.id })}
+      row={giverRow}
+      empty={
+        <Text px={16} pb={24} tone="muted">
+          {advice}
+        </Text>
+      }
+      header={
+        <>
+          {children}
+          <Row p={16} pb={8} gap={12} borderTopWidth={1} borderColor="line">
+            <Heading aria-level={2} size={18} flex={1}>
+              Who gave time
+            </Heading>
+            <Text tone="muted">{moment.totalTicMinutes} min in total</Text>
+          </Row>
+        </>
+      }
+    />
+  )
+}

@@ -1,0 +1,31 @@
+import type { Moment } from '@moments/core'
+import type { ReactNode } from 'react'
+import { ScrollView } from 'react-native'
+import { OfflineBanner } from '@/components/feed/OfflineBanner'
+import { IconButton } from '@/components/ui/IconButton'
+import { Screen } from '@/components/ui/Screen'
+import { useIsMe } from '@/hooks/useAccount'
+import { Givers } from './Givers'
+import { MomentCard } from './MomentCard'
+import { useShareActions } from './useShareActions'
+
+export function MomentDetail({ moment }: { moment: Moment }): ReactNode {
+  const isMine = useIsMe(moment.ownerId)
+  const shares = useShareActions(moment).map((action) => (
+    <IconButton key={action.label} {...action} />
+  ))
+  const card = <MomentCard id={moment.id} />
+  return (
+    <Screen
+      title="Moment"
+      action={moment.status === 'live' && !moment.underReview && shares}
+    >
+      <OfflineBanner />
+      {isMine && moment.publishedAt ? (
+        <Givers moment={moment}>{card}</Givers>
+      ) : (
+        <ScrollView>{card}</ScrollView>
+      )}
+    </Screen>
+  )
+}

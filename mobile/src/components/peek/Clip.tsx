@@ -1,0 +1,85 @@
+import { useEventListener } from 'expo'
+import { useVideoPlayer, type VideoSource, VideoView } from 'expo-video'
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+export const REPORT_MS = 100
+
+/** A place to go to. A new object seeks again, even to the same second. */
+export type Cue = { sec: number }
+
+type Props = {
+  source: VideoSource
+  cue: Cue
+  playing: boolean
+  muted: boolean
+  fit: 'cover' | 'contain'
+  onTime?: (sec: number) => void
+  onEnd?: () => void
+  onError?: () => void
+}
+
+/** One player, which lives as long as this component. It stays clear until it has a frame. */
+export function Clip({
+  source,
+  cue,
+  playing,
+  muted,
+  fit,
+  onTime,
+  onEnd,
+  onError,
+}: Props): ReactNode {
+  const [hasFrame, setHasFrame] = useState(false)
+  const player = useVideoPlayer(source, (created) => {
+    created.muted = muted
+    // A muted peek leaves the user's music playing.
+    created.audioMixingMode = 'auto'
+  })
+  useEventListener(player, 'playToEnd', () => onEnd?.())
+  useEventListener(
+    player,
+    'statusChange',
+    ({ status }) => status === 'error' && onError?.()
+  )
+  const report = useEffectEvent(() => onTime?.(player.currentTime))
+  const resume = useEffectEvent(() => playing && player.play())
+
+  useEffect(() => {
+    player.muted = muted
+  }, [player, muted])
+
+  useEffect(() => {
+    player.currentTime = cue.sec
+    resume()
+  }, [player, cue])
+
+  useEffect(() => {
+    if (!playing) return player.pause()
+    player.play()
+    const timer = setInterval(report, REPORT_MS)
+    return () => clearInterval(timer)
+  }, [player, playing])
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        StyleSheet.absoluteFill,
+        { opacity: hasFrame ? 1 : 0.01, pointerEvents: 'none' },
+      ]}
+    >
+      <VideoView
+        player={player}
+        contentFit={fit}
+        nativeControls={false}
+        playsInline
+        allowsVideoFrameAnalysis={false}
+        // Android's default surface ignores filters and opacity.
+        surfaceType="textureView"
+        onFirstFrameRender={() => setHasFrame(true)}
+        style={{ width: '100%', height: '100%' }}
+      />
+    </View>
+  )
+}

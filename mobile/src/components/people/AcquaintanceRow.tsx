@@ -1,0 +1,24 @@
+import type { Acquaintance } from '@moments/core'
+import type { ReactNode } from 'react'
+import { Row } from '@/components/ui/layout'
+import { FriendActions } from './FriendActions'
+import { PersonMenuButton } from './PersonMenuButton'
+import { PersonRow } from './PersonRow'
+
+export function AcquaintanceRow({ person }: { person: Acquaintance }): ReactNode {
+  const actions = <FriendActions person={person} />
+  // A request's buttons would leave no room for the handle, so they get a line of their own.
+  return (
+    <>
+      <PersonRow person={person}>
+        {!person.requestId && actions}
+        <PersonMenuButton person={person} />
+      </PersonRow>
+      {person.requestId && (
+        <Row pl={73} pb={8}>
+          {actions}
+        </Row>
+      )}
+    </>
+  )
+}

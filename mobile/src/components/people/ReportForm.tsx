@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { REPORT_REASONS, type ReportBody, reportBody } from '@moments/core'
+import type { ReactNode } from 'react'
+import { useController, useForm } from 'react-hook-form'
+import { SheetInput } from '@/components/sheets/SheetInput'
+import { closeSheet } from '@/components/sheets/sheet'
+import { Button } from '@/components/ui/Button'
+import { FormField } from '@/components/ui/Field'
+import { Icon } from '@/components/ui/Icon'
+import { Box } from '@/components/ui/layout'
+import { Tap } from '@/components/ui/Tap'
+import { ErrorText, Text } from '@/components/ui/Text'
+import { call } from '@/lib/http'
+import { say } from '@/lib/toast'
+
+export function ReportForm(
+  subject: Pick<ReportBody, 'targetUserId' | 'momentId'>
+): ReactNode {
+  const { control, handleSubmit } = useForm<ReportBody>({
+    resolver: zodResolver(reportBody),
+    defaultValues: { ...subject, note: '' },
+  })
+  const { field, fieldState } = useController({ control, name: 'reason' })
+  const send = handleSubmit(async (body) => {
+    await call('POST /reports', { body })
+    closeSheet()
+    say('Report sent. A moderator will look at it.')
+  })
+  return (
+    <Box px={16} gap={12}>
+      <Box role="radiogroup" aria-label="Reason">
+        {REPORT_REASONS.map((reason) => {
+          const chosen = field.value === reason
+          return (
+            <Tap
+              key={reason}
+              role="radio"
+              aria-checked={chosen}
+              style={{ gap: 14 }}
+              onPress={() => field.onChange(reason)}
+            >
+              <Icon
+                name={chosen ? 'check-circle' : 'circle'}
+                tone={chosen ? 'link' : 'muted'}
+              />
+              <Text bold={chosen} textTransform="capitalize">
+                {reason}
+              </Text>
+            </Tap>
+          )
+        })}
+      </Box>
+      <ErrorText>{fieldState.error?.message}</ErrorText>
+      <FormField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        multiline
+        Input={SheetInput}
+      />
+      <Button label="Send report" onPress={send} />
+    </Box>
+  )
+}

@@ -1,0 +1,38 @@
+import type { Person } from '@moments/core'
+import type { ReactNode } from 'react'
+import { confirm } from '@/components/sheets/confirm'
+import { SheetRow } from '@/components/sheets/SheetRow'
+import { openSheet } from '@/components/sheets/sheet'
+import { say } from '@/lib/toast'
+import { blockPerson } from '@/state/changes'
+import { useAppDispatch } from '@/state/store'
+import { ReportForm } from './ReportForm'
+
+export function SafetyRows({
+  person,
+  momentId,
+}: {
+  person: Person
+  momentId?: string
+}): ReactNode {
+  const dispatch = useAppDispatch()
+  const name = `@${person.handle}`
+  const report = (): void =>
+    openSheet(
+      momentId ? 'Report this moment' : `Report ${name}`,
+      <ReportForm targetUserId={person.id} momentId={momentId} />
+    )
+  const block = (): void =>
+    confirm(
+      `Block ${name}?`,
+      "You won't see each other's moments, and you won't be friends. They are not told.",
+      'Block',
+      () => dispatch(blockPerson(person.id)).then(() => say(`Blocked ${name}`))
+    )
+  return (
+    <>
+      <SheetRow danger label="Report" icon="flag" onPress={report} />
+      <SheetRow danger label={`Block ${name}`} icon="slash" onPress={block} />
+    </>
+  )
+}

@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react'
+import { Modal } from 'react-native'
+import { Box } from '@/components/ui/layout'
+import { COLUMN_WIDTH } from '@/lib/theme'
+import { closeSheet } from './sheet'
+
+/** A Modal keeps the keyboard's focus inside the sheet, and closes on Escape. */
+export function SheetFrame({
+  title,
+  children,
+}: {
+  title: string
+  children: ReactNode
+}): ReactNode {
+  return (
+    <Modal transparent aria-label={title} onRequestClose={closeSheet}>
+      <Box flex={1} w="100%" maxW={COLUMN_WIDTH} self="center">
+        {children}
+      </Box>
+    </Modal>
+  )
+}

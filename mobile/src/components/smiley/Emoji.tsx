@@ -1,0 +1,18 @@
+import { TICS, type TicLevel } from '@moments/core'
+import type { ReactNode } from 'react'
+import { Text } from 'react-native'
+
+/** A level's face, or the resting smiley. It is a picture, so it keeps its size as text grows. */
+export function Emoji({
+  level,
+  size,
+}: {
+  level: TicLevel | null
+  size: number
+}): ReactNode {
+  return (
+    <Text aria-hidden allowFontScaling={false} style={{ fontSize: size, color: 'black' }}>
+      {level ? TICS[level].emoji : '🙂'}
+    </Text>
+  )
+}

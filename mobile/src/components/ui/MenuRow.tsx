@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react'
+import { type Action, useAction } from '@/hooks/useAction'
+import { Icon, type IconName } from './Icon'
+import { Spinner } from './Spinner'
+import { Tap } from './Tap'
+import { Text } from './Text'
+
+export type MenuRowProps = {
+  label: string
+  icon: IconName
+  onPress: Action
+  danger?: boolean
+  chevron?: boolean
+  height?: number
+}
+
+export function MenuRow({
+  label,
+  icon,
+  onPress,
+  danger,
+  chevron,
+  height = 52,
+}: MenuRowProps): ReactNode {
+  const [run, busy] = useAction(onPress)
+  const tone = danger ? 'danger' : 'color'
+  return (
+    <Tap
+      label={label}
+      onPress={run}
+      style={{ minHeight: height, paddingHorizontal: 16, gap: 14 }}
+    >
+      {busy ? <Spinner /> : <Icon name={icon} tone={tone} />}
+      <Text flex={1} tone={tone}>
+        {label}
+      </Text>
+      {chevron && <Icon name="chevron-right" tone="muted" />}
+    </Tap>
+  )
+}

@@ -1,0 +1,38 @@
+import { Text as BaseText, type TextProps } from '@tamagui/core'
+import type { ReactNode } from 'react'
+import type { Tone } from '@/lib/theme'
+
+type Props = TextProps & { size?: number; bold?: boolean; tone?: Tone }
+
+export function Text({ size = 16, bold, tone = 'color', ...rest }: Props): ReactNode {
+  return (
+    <BaseText
+      fontFamily={bold ? 'heading' : 'body'}
+      fontSize={size}
+      lineHeight={`${Math.round(size * 1.35)}px`}
+      letterSpacing={size >= 20 ? -0.5 : 0}
+      color={tone}
+      {...rest}
+    />
+  )
+}
+
+export function Heading(props: Props): ReactNode {
+  return <Text role="heading" aria-level={1} size={20} bold {...props} />
+}
+
+export function ErrorText({ children }: { children?: string | null }): ReactNode {
+  return children ? (
+    <Text role="alert" size={14} tone="danger">
+      {children}
+    </Text>
+  ) : null
+}
+
+export function SectionTitle({ children }: { children: string }): ReactNode {
+  return (
+    <Heading aria-level={2} size={14} tone="muted" px={16} pt={16} pb={8}>
+      {children}
+    </Heading>
+  )
+}

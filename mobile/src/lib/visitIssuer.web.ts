@@ -1,0 +1,3 @@
+export async function visitIssuer(url: string): Promise<void> {
+  window.location.assign(url)
+}
