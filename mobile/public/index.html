@@ -10,6 +10,7 @@
       html { color-scheme: light dark; }
       body { overflow: hidden; -webkit-tap-highlight-color: transparent; }
       #root { display: flex; }
+      button { text-align: start; }
       /* Each text takes its own direction, as on a phone. */
       span { unicode-bidi: plaintext; }
     </style>

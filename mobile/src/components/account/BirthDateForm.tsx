@@ -6,9 +6,9 @@ import { Box, Row } from '@/components/ui/layout'
 import { ErrorText, Heading, Text } from '@/components/ui/Text'
 
 const PARTS = [
-  { label: 'Day', digits: 2, autoComplete: 'birthdate-day' },
-  { label: 'Month', digits: 2, autoComplete: 'birthdate-month' },
-  { label: 'Year', digits: 4, autoComplete: 'birthdate-year' },
+  { label: 'Day', digits: 2 },
+  { label: 'Month', digits: 2 },
+  { label: 'Year', digits: 4 },
 ] as const
 
 type Props = { today: string; onDone: (birthDate: string) => void }
@@ -33,13 +33,12 @@ export function BirthDateForm({ today, onDone }: Props): ReactNode {
       </Heading>
       <Text tone="muted">Nobody else ever sees your birth date.</Text>
       <Row gap={12}>
-        {PARTS.map(({ label, digits, autoComplete }) => (
+        {PARTS.map(({ label, digits }) => (
           <Box key={label} flex={digits + 2}>
             <Field
               label={label}
               inputMode="numeric"
               maxLength={digits}
-              autoComplete={autoComplete}
               value={typed[label]}
               onChangeText={(text) =>
                 setTyped((before) => ({ ...before, [label]: text }))

@@ -28,18 +28,18 @@ import { useFeedScroll } from './useFeedScroll'
 const renderCard = ({ item }: { item: string }): ReactElement => (
   <MomentCard id={item} inFeed />
 )
-const keyOf = (id: string): string => id
 const kindOf = (id: string): string | undefined => store.getState().moments.byId[id]?.kind
 
 export function FeedList(): ReactNode {
   const dispatch = useAppDispatch()
   const ids = useAppSelector(selectFeedIds)
   const hasNew = useAppSelector(selectHasNewMoments)
-  const atTop = useAppSelector((state) => state.feed.atTop)
   const restarts = useAppSelector((state) => state.feed.restarts)
   const list = useRef<FlashListRef<string>>(null)
   const reportPosition = useFeedScroll(list)
   const [refreshing, setRefreshing] = useState(false)
+  // The list holds the reader's card in place by its key. New keys let go of it.
+  const keyOf = useCallback((id: string) => `${restarts}:${id}`, [restarts])
 
   useFocusEffect(useCallback(() => void dispatch(refreshFeed()), [dispatch]))
   useEffect(() => {
@@ -63,8 +63,6 @@ export function FeedList(): ReactNode {
         renderItem={renderCard}
         ListHeaderComponent={FeedTop}
         ListFooterComponent={FeedEnd}
-        // At the top, new cards should come into view. Anywhere else, nothing may move.
-        maintainVisibleContentPosition={{ disabled: atTop }}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
         onEndReached={() => dispatch(loadMoreFeed())}
         onEndReachedThreshold={4}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
+import { View } from 'react-native'
 import { InviteButton } from '@/components/people/InviteButton'
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
@@ -8,7 +9,7 @@ import { useAppDispatch, useAppSelector } from '@/state/store'
 import { DraftBanners } from './DraftBanners'
 import { ThemeBanner } from './ThemeBanner'
 
-/** What comes above the first card. */
+/** What comes above the first card. It changes height only at the top, where that shifts nobody. */
 export function FeedTop(): ReactNode {
   const dispatch = useAppDispatch()
   const hasCards = useAppSelector((state) => selectFeedIds(state).length > 0)
@@ -16,8 +17,15 @@ export function FeedTop(): ReactNode {
     (state) => state.device.online && state.feed.failure?.of === 'top'
   )
   const friendless = useMe()?.friendsCount === 0
+  const atTop = useAppSelector((state) => state.feed.atTop)
+  const [height, setHeight] = useState(0)
   return (
-    <>
+    <View
+      style={!atTop && { height, overflow: 'hidden' }}
+      onLayout={({ nativeEvent }) =>
+        atTop && nativeEvent.layout.width > 0 && setHeight(nativeEvent.layout.height)
+      }
+    >
       <ThemeBanner />
       <DraftBanners />
       {hasCards && outOfDate && (
@@ -34,6 +42,6 @@ export function FeedTop(): ReactNode {
           <InviteButton small label="Invite" />
         </Banner>
       )}
-    </>
+    </View>
   )
 }

@@ -56,7 +56,7 @@ export function MomentMedia({
       {themePrompt && (
         <Pill position="absolute" t={12} l={12} maxW="65%" pointerEvents="none">
           <Icon name="sun" size={14} tone="amber" />
-          <Text bold size={13} tone="snow" shrink={1} numberOfLines={1}>
+          <Text bold size={13} tone="snow" shrink={1} oneLine>
             {themePrompt}
           </Text>
         </Pill>

@@ -41,7 +41,7 @@ export function TimeLeft({ moment, giftMinutes }: Previewed): ReactNode {
         <Text bold tone={giftMinutes ? 'gift' : resting}>
           {formatCountdown(withGift)} left
         </Text>
-        <Text size={13} tone="muted" numberOfLines={1}>
+        <Text size={13} tone="muted" oneLine>
           {moment.totalTicMinutes
             ? `+${formatGift(moment.totalTicMinutes)} given`
             : 'No tics yet'}

@@ -14,11 +14,11 @@ export function PersonRow({ person, onPress, children }: Props): ReactNode {
     <Row flex={1} gap={12}>
       <Avatar person={person} size={45} />
       <Box flex={1}>
-        <Text bold numberOfLines={1}>
+        <Text bold oneLine>
           {person?.handle ?? 'Someone'}
         </Text>
         {person && (
-          <Text size={13} tone="muted" numberOfLines={1}>
+          <Text size={13} tone="muted" oneLine>
             {person.displayName}
           </Text>
         )}
@@ -30,7 +30,6 @@ export function PersonRow({ person, onPress, children }: Props): ReactNode {
       {person ? (
         <Tap
           role="link"
-          label={`@${person.handle}, ${person.displayName}`}
           style={{ flex: 1 }}
           onPress={onPress ?? (() => openPerson(person.id))}
         >

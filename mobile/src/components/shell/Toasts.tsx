@@ -1,9 +1,12 @@
 import { Toast, type ToastItemRenderProps } from '@tamagui/toast'
 import type { ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Row } from '@/components/ui/layout'
 import { Tap } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
+
+const MARGIN = 16
 
 function renderToast({ toast, index, handleClose }: ToastItemRenderProps): ReactNode {
   const { action, title } = toast
@@ -38,7 +41,8 @@ export function Toasts(): ReactNode {
         portalToRoot={false}
         role="log"
         top={useSafeAreaInsets().top}
-        offset={{ top: 60 }}
+        offset={{ top: 60, left: MARGIN, right: MARGIN }}
+        maxW={useWindowDimensions().width - 2 * MARGIN}
       >
         <Toast.List renderItem={renderToast} />
       </Toast.Viewport>

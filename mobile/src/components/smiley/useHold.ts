@@ -1,6 +1,6 @@
 import { HOLD_STEP_MS, HOUR, levelForHold, type TicLevel } from '@moments/core'
 import { useEffect, useMemo } from 'react'
-import { Gesture, type TapGesture } from 'react-native-gesture-handler'
+import { Gesture, PointerType, type TapGesture } from 'react-native-gesture-handler'
 import {
   cancelAnimation,
   Easing,
@@ -17,6 +17,7 @@ export const SMILEY_SIZE = 56
 export const FULL_HOLD_MS: number = 3 * HOLD_STEP_MS
 /** How far from the smiley's centre a thumb still counts as on it. */
 const REACH = SMILEY_SIZE / 2 + 6
+const { KEY } = PointerType
 
 /** A list emits this when the user starts to drag it. */
 export const scrollStarts = createSignal()
@@ -78,7 +79,9 @@ export function useHold({
       .enabled(momentId !== null)
       .maxDuration(HOUR)
       .shouldCancelWhenOutside(false)
-      .onBegin(({ x, y, absoluteX, absoluteY }) => {
+      .onBegin(({ x, y, absoluteX, absoluteY, pointerType }) => {
+        // Enter and Space open the list of levels instead.
+        if (pointerType === KEY) return
         start.set({
           momentId,
           centreX: absoluteX - x + SMILEY_SIZE / 2,

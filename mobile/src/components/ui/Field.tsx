@@ -36,6 +36,7 @@ export function Field({
           borderRadius: 14,
           borderWidth: 1,
           borderColor: error ? palette.danger : palette.line,
+          outlineColor: error ? palette.danger : palette.accent,
           backgroundColor: palette.surface,
           color: palette.color,
           fontFamily: FONTS.regular,

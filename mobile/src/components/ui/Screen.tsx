@@ -25,7 +25,7 @@ export function Screen({ title, action, onBack = goBack, children }: Props): Rea
         {title && (
           <Row minH={56} pl={4} pr={8} gap={4}>
             <IconButton label="Back" icon="chevron-left" onPress={onBack} />
-            <Heading flex={1} numberOfLines={1}>
+            <Heading flex={1} oneLine>
               {title}
             </Heading>
             {action}

@@ -2,9 +2,21 @@ import { Text as BaseText, type TextProps } from '@tamagui/core'
 import type { ReactNode } from 'react'
 import type { Tone } from '@/lib/theme'
 
-type Props = TextProps & { size?: number; bold?: boolean; tone?: Tone }
+type Props = TextProps & { size?: number; bold?: boolean; tone?: Tone; oneLine?: boolean }
 
-export function Text({ size = 16, bold, tone = 'color', ...rest }: Props): ReactNode {
+const ONE_LINE = {
+  overflow: 'hidden',
+  textOverflow: 'ellipsis',
+  whiteSpace: 'nowrap',
+} as const
+
+export function Text({
+  size = 16,
+  bold,
+  tone = 'color',
+  oneLine,
+  ...rest
+}: Props): ReactNode {
   return (
     <BaseText
       fontFamily={bold ? 'heading' : 'body'}
@@ -12,6 +24,7 @@ export function Text({ size = 16, bold, tone = 'color', ...rest }: Props): React
       lineHeight={`${Math.round(size * 1.35)}px`}
       letterSpacing={size >= 20 ? -0.5 : 0}
       color={tone}
+      {...(oneLine && ONE_LINE)}
       {...rest}
     />
   )

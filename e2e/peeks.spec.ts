@@ -1,0 +1,116 @@
+import { readFile } from 'node:fs/promises'
+import { DAY } from '@moments/core'
+import { clockClip, readClock } from '../server/test/clips'
+import {
+  button,
+  card,
+  expect,
+  PEEK,
+  playhead,
+  scrollFeed,
+  test,
+  text,
+  touch,
+} from './support'
+
+test('a hold previews its seconds, and the peek goes on with no restart or blank frame', async ({
+  cast: { a, b },
+  open,
+}) => {
+  await a.publish(await clockClip(50), PEEK)
+  const page = await open(b)
+  await expect(page.getByTestId('frost')).toBeVisible()
+  await expect(card(page)).toContainText('47 s locked')
+  await page.evaluate(() => {
+    window.shown = []
+    const note = () => {
+      const top = [...document.querySelectorAll('video')].findLast(
+        (video) => getComputedStyle(video.parentElement).opacity === '1'
+      )
+      window.shown.push(top?.readyState >= 2 ? top.currentTime : -1)
+      requestAnimationFrame(note)
+    }
+    note()
+  })
+  const finger = await touch(button(page, 'Give time'))
+  await expect(card(page)).toContainText('This tic opens 30 s more')
+  await finger.lift()
+  await expect.poll(async () => (await playhead(page)).at).toBeGreaterThan(4)
+  await expect(page.getByTestId('frost')).toHaveCount(0)
+  await expect(page.locator('video')).toHaveCount(1)
+  expect(await page.evaluate(() => Math.min(...window.shown))).toBeCloseTo(3, 1)
+})
+
+test('a frozen peek replays with one tap, and is silenced by leaving it', async ({
+  cast: { a, b },
+  open,
+}) => {
+  await a.publish(await clockClip(12), PEEK)
+  const page = await open(b)
+  await button(page, 'Replay').click()
+  await expect.poll(() => playhead(page)).toMatchObject({ playing: true, muted: true })
+  await button(page, 'Turn sound on').click()
+  await expect.poll(() => playhead(page)).toMatchObject({ muted: false })
+  await button(page, 'Memories').click()
+  await expect(page.locator('video')).toHaveCount(0)
+  await button(page, 'Back').click()
+  await expect.poll(() => playhead(page)).toMatchObject({ at: 3, playing: false })
+  await expect(page.getByTestId('frost')).toBeVisible()
+})
+
+test('scrolling through 50 peeks plays one at a time, with at most 3 players', async ({
+  cast: { a, b },
+  open,
+}) => {
+  test.slow()
+  const clip = await clockClip(2)
+  const uploads = await Promise.all(
+    Array.from({ length: 50 }, () => a.upload(clip, PEEK))
+  )
+  for (const upload of uploads) await a.settled(upload)
+  const page = await open(b)
+  const played = new Set()
+  for (let step = 0; step < 50; step++) {
+    await expect(async () => {
+      const source = await page.locator('video').last().getAttribute('src')
+      expect(played).not.toContain(source)
+      played.add(source)
+    }).toPass({ intervals: [50], timeout: 20_000 })
+    const paused = await page
+      .locator('video')
+      .evaluateAll((videos) => videos.map((video) => video.paused))
+    expect(paused.length).toBeLessThanOrEqual(3)
+    expect(paused.filter((still) => !still).length).toBeLessThanOrEqual(1)
+    await scrollFeed(page, (await card(page).first().boundingBox()).height)
+  }
+})
+
+test('the owner watches all of it, saves it, shares only its start, and keeps it as a memory', async ({
+  world,
+  cast: { a },
+  open,
+}) => {
+  await a.publish(await clockClip(6), { ...PEEK, overlayText: 'Hi' })
+  const page = await open(a)
+  await expect(card(page)).toContainText('Friends freeze at 0:03')
+  await expect.poll(() => playhead(page)).toMatchObject({ at: 6, playing: false })
+
+  for (const [action, seconds] of [
+    ['Save peek', 6],
+    ['Instagram story', 3],
+  ]) {
+    await button(page, 'More').click()
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      button(page, action).click(),
+    ])
+    const { frames } = await readClock(await readFile(await download.path()))
+    expect(frames).toHaveLength(seconds * 30)
+  }
+
+  world.advance(DAY)
+  await page.goto('/memories')
+  await page.getByRole('link', { name: 'Open the peek' }).click()
+  await expect(text(page, 'A memory from')).toBeVisible()
+  await expect.poll(() => playhead(page)).toMatchObject({ length: 6, playing: true })
+})

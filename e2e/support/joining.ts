@@ -1,0 +1,24 @@
+import { expect } from '@playwright/test'
+import { button, typeCredential } from './phone'
+
+export async function enterBirthDate(page, day, month, year) {
+  await button(page, 'Create an account').click()
+  for (const [label, value] of Object.entries({ Day: day, Month: month, Year: year })) {
+    await expect(page.getByLabel(label)).toHaveValue('')
+    await page.getByLabel(label).fill(value)
+  }
+  await button(page, 'Continue').click()
+}
+
+export async function saveProfile(page, handle) {
+  await page.getByLabel('Handle').fill(handle)
+  await page.getByLabel('Display name').fill('Sample person')
+  await button(page, 'Save profile').click()
+}
+
+export async function signUp(page, handle) {
+  await enterBirthDate(page, '3', '2', '2001')
+  await typeCredential(page, handle)
+  await button(page, 'Create account').click()
+  await saveProfile(page, handle)
+}
