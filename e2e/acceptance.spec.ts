@@ -131,7 +131,7 @@ test('8. a 40 s peek freezes at 3 s, and 210 minutes open it to everyone', async
   await outsider
     .locator('video')
     .evaluate((video) => Object.assign(video, { playbackRate: 8 }))
-  await expect(button(outsider, 'Replay')).toBeVisible()
+  await expect(button(outsider, /Replay/)).toBeVisible()
   expect(await playhead(outsider)).toMatchObject({ at: 40 })
   await expect(outsider.getByTestId('frost')).toHaveCount(0)
 })

@@ -47,7 +47,7 @@ test('a frozen peek replays with one tap, and is silenced by leaving it', async 
 }) => {
   await a.publish(await clockClip(12), PEEK)
   const page = await open(b)
-  await button(page, 'Replay').click()
+  await button(page, /Replay/).click()
   await expect.poll(() => playhead(page)).toMatchObject({ playing: true, muted: true })
   await button(page, 'Turn sound on').click()
   await expect.poll(() => playhead(page)).toMatchObject({ muted: false })

@@ -10,6 +10,8 @@
       html { color-scheme: light dark; }
       body { overflow: hidden; -webkit-tap-highlight-color: transparent; }
       #root { display: flex; }
+      /* Lists keep their own place, as on a phone. */
+      div { overflow-anchor: none; }
       button { text-align: start; }
       /* Each text takes its own direction, as on a phone. */
       span { unicode-bidi: plaintext; }

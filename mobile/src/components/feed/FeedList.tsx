@@ -43,7 +43,7 @@ export function FeedList(): ReactNode {
 
   useFocusEffect(useCallback(() => void dispatch(refreshFeed()), [dispatch]))
   useEffect(() => {
-    if (restarts) list.current?.scrollToTop()
+    if (restarts) list.current?.scrollToTop({ animated: false })
   }, [restarts])
 
   async function refresh(): Promise<void> {

@@ -33,7 +33,7 @@ export function Standstill({ frozen, failed, onReplay }: Props): ReactNode {
           />
         </Animated.View>
       )}
-      <Tap label={failed ? undefined : 'Replay'} onPress={onReplay}>
+      <Tap onPress={onReplay}>
         <Pill px={16} py={10} gap={8} rounded={22}>
           {frozen && (
             <Text bold size={14} tone="snow" mr={6}>

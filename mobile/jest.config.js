@@ -1,0 +1,25 @@
+const UNTRANSFORMED =
+  'react-native|@react-native|expo|@expo|standard-navigation|@sentry|@shopify|@gorhom|@tamagui|@reduxjs|immer|react-redux'
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The source, as Metro takes it: worklets cannot be made from the CommonJS build.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSFORMED})`,
+      '/plugin/',
+      '/babel-preset/',
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '<rootDir>/test/support/native.ts',
+    ],
+  })),
+}

@@ -1,0 +1,58 @@
+import {
+  after,
+  fireEvent,
+  friend,
+  launch,
+  me,
+  photoBy,
+  press,
+  screen,
+  sent,
+  visit,
+} from './support/app'
+
+const page =
+  (...items) =>
+  () => ({ items, nextCursor: null, revival: 'available' })
+const requester = { ...friend, relation: 'incoming', requestId: friend.id }
+
+test.each([
+  ['/memories', 'Bring back for a day'],
+  ['/profile', me.inviteUrl],
+  ['/edit-profile', 'Save profile'],
+  ['/friends', 'Requests for you'],
+  ['/i/sample12', 'Requests for you'],
+  ['/blocked', 'Unblock'],
+  [`/u/${friend.id}`, 'Accept'],
+  ['/nowhere', "This isn't available"],
+])('%s draws with native components', async (path, text) => {
+  await launch([], {
+    'GET /memories': page(photoBy(me, { status: 'expired' })),
+    'GET /friend-requests': page(requester),
+    'GET /blocks': page(friend),
+    [`GET /users/${friend.id}`]: () => requester,
+  })
+  await visit(path)
+  expect(await screen.findByText(text)).toBeOnTheScreen()
+})
+
+test('the report sheet sends its reason and note', async () => {
+  const photo = photoBy(friend)
+  await launch([photo])
+  for (const step of ['More', 'Report']) await press(step)
+  await after(() => fireEvent.press(screen.getByRole('radio', { name: 'spam' })))
+  await after(() =>
+    fireEvent.changeText(screen.getByLabelText('Note (optional)'), ' Again ')
+  )
+  await press('Send report')
+  expect(sent('POST /reports')).toMatchObject([
+    {
+      body: {
+        targetUserId: friend.id,
+        momentId: photo.id,
+        reason: 'spam',
+        note: 'Again',
+      },
+    },
+  ])
+})
