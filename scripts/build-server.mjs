@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs'
+import { readFileSync, rmSync } from 'node:fs'
 import { join } from 'node:path'
 import { build } from 'esbuild'
 import { ROOT } from './programs.mjs'
@@ -6,10 +6,12 @@ import { ROOT } from './programs.mjs'
 /** Bundles the command and its workers with core. @returns {Promise<void>} */
 export default async function buildServer() {
   const { dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'), 'utf8'))
+  rmSync(join(ROOT, 'dist/server'), { recursive: true, force: true })
   await build({
     absWorkingDir: ROOT,
     entryPoints: ['server/src/cli.ts', 'server/src/**/*-worker.ts'],
     entryNames: '[name]',
+    splitting: true,
     outdir: 'dist/server',
     bundle: true,
     platform: 'node',

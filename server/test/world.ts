@@ -21,6 +21,21 @@ export function mediaFiles(folder) {
     .map((entry) => relative(folder, join(entry.parentPath, entry.name)))
 }
 
+/** A signed-in person, without the cost of a password hash. */
+export function addPerson(ctx, url, handle) {
+  const pk = createAccount(ctx, `password:${randomUUID()}`, '2001-02-03', null)
+  ctx.db.run(
+    'UPDATE users SET handle = ?, display_name = ? WHERE pk = ?',
+    handle,
+    `Sample ${handle}`,
+    pk
+  )
+  return Object.assign(
+    new Client(url, openSession(ctx, pk, 'app'), ownAccount(ctx, pk)),
+    { pk }
+  )
+}
+
 /**
  * The real server with its own data folder. Its clock stands still unless `ticking`, and its
  * check answers with `world.judge` unless another `checker` is given.
@@ -48,21 +63,7 @@ export async function createWorld({
     minuteJob: () => runMinuteJob(world.ctx),
     files: () => mediaFiles(folder),
 
-    /** A signed-in person, without the cost of a password hash. */
-    person(handle) {
-      const { ctx } = world
-      const pk = createAccount(ctx, `password:${randomUUID()}`, '2001-02-03', null)
-      ctx.db.run(
-        'UPDATE users SET handle = ?, display_name = ? WHERE pk = ?',
-        handle,
-        `Sample ${handle}`,
-        pk
-      )
-      return Object.assign(
-        new Client(world.url, openSession(ctx, pk, 'app'), ownAccount(ctx, pk)),
-        { pk }
-      )
-    },
+    person: (handle) => addPerson(world.ctx, world.url, handle),
     crowd: (count, prefix = 'crowd') =>
       Array.from({ length: count }, (_, index) => world.person(`${prefix}_${index}`)),
     /** An owner, their friend and a stranger. */

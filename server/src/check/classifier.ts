@@ -20,7 +20,7 @@ async function score(model: NSFWJS, image: tf.Tensor3D): Promise<number> {
     .reduce((sum, { probability }) => sum + probability, 0)
 }
 
-export default async function judge({ frame, thresholds }: CheckTask): Promise<Verdict> {
+export async function judge({ frame, thresholds }: CheckTask): Promise<Verdict> {
   const image = tf.tensor3d(new Float32Array(frame), [FRAME_SIDE, FRAME_SIDE, 3])
   const askCareful = async (): Promise<number> => {
     careful ??= await load('InceptionV3')

@@ -1,0 +1,46 @@
+import { execFile } from 'node:child_process'
+import { rmSync } from 'node:fs'
+import { promisify } from 'node:util'
+import { onTestFinished } from 'vitest'
+import { BUILT_SERVER, spawnServer } from '../dev/process'
+import { Db, databaseFile } from '../src/db/db'
+import { addPerson, mediaFiles, scratchFolder } from './world'
+
+export function tempFolder() {
+  const folder = scratchFolder()
+  onTestFinished(() => rmSync(folder, { recursive: true, maxRetries: 5 }))
+  return folder
+}
+
+/** The built command in a process of its own, with the real check and some signed-in people. */
+export async function startProcess({
+  people: count = 2,
+  env = {},
+  command = BUILT_SERVER,
+} = {}) {
+  const DATA_DIR = tempFolder()
+  const db = new Db(databaseFile(DATA_DIR))
+  const ctx = { db, clock: Date.now, publicUrl: '' }
+  const people = db.transaction(() =>
+    Array.from({ length: count }, (_, index) => addPerson(ctx, '', `person_${index}`))
+  )
+  db.close()
+
+  const server = {
+    people,
+    DATA_DIR,
+    files: () => mediaFiles(DATA_DIR),
+    async start(moreEnv, program) {
+      Object.assign(server, await spawnServer({ DATA_DIR, ...moreEnv }, program))
+      for (const person of people) person.url = server.url
+    },
+    async command(...args) {
+      const [node, cli] = BUILT_SERVER
+      return (await promisify(execFile)(node, [cli, ...args], { env: { DATA_DIR } }))
+        .stdout
+    },
+  }
+  await server.start(env, command)
+  onTestFinished(() => server.stop('SIGKILL'))
+  return server
+}
