@@ -121,14 +121,17 @@ CREATE TABLE moments (
   rejected_at INTEGER,
   idempotency_key TEXT
 ) STRICT;
-CREATE INDEX moments_by_owner ON moments (owner, status, expires_at);
+-- No index holds a column that a tic changes, which keeps a tic's commit small.
+CREATE INDEX moments_by_owner ON moments (owner, status);
 CREATE UNIQUE INDEX moments_once ON moments (owner, idempotency_key)
   WHERE idempotency_key IS NOT NULL;
-CREATE INDEX moments_shown_by_owner ON moments (owner, listed_at, expires_at, fully_unlocked)
+CREATE INDEX moments_shown_by_owner ON moments (owner, listed_at, fully_unlocked)
   WHERE status = 'live' AND hidden = 0 AND owner_active = 1;
 CREATE INDEX moments_shown_by_time ON moments (listed_at, pk, owner, fully_unlocked)
   WHERE status = 'live' AND hidden = 0 AND owner_active = 1;
-CREATE INDEX moments_ending ON moments (expires_at) WHERE status = 'live';
+CREATE INDEX moments_unshown ON moments (owner, listed_at)
+  WHERE status IN ('pending', 'rejected') OR (status = 'live' AND hidden = 1);
+CREATE INDEX moments_live ON moments (listed_at) WHERE status = 'live';
 CREATE INDEX moments_rejected ON moments (pk, rejected_at) WHERE status = 'rejected';
 CREATE INDEX moments_held ON moments (pk) WHERE status = 'pending' AND held = 1;
 
@@ -145,6 +148,7 @@ CREATE TABLE tics (
   created_at INTEGER NOT NULL,
   PRIMARY KEY (moment, giver)
 ) STRICT, WITHOUT ROWID;
+CREATE INDEX tics_by_giver ON tics (giver, moment);
 
 CREATE TABLE revivals (
   user INTEGER NOT NULL REFERENCES users,

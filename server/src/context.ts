@@ -5,6 +5,7 @@ import type { Db } from './db/db'
 import type { Limits } from './http/limits'
 import type { Hub } from './live/hub'
 import type { MediaStore } from './media/store'
+import type { Cards } from './moments/cards'
 import type { Settings } from './settings'
 import type { UploadQueue } from './uploads/queue'
 
@@ -17,6 +18,7 @@ export type Context = {
   clock: Clock
   log: Logger
   db: Db
+  cards: Cards
   store: MediaStore
   checker: Checker
   queue: UploadQueue
@@ -27,8 +29,4 @@ export type Context = {
 /** Now, in the server's zone, which the settings have validated. */
 export function localNow({ clock, settings }: Context): DateTime<true> {
   return DateTime.fromMillis(clock(), { zone: settings.TIME_ZONE }) as DateTime<true>
-}
-
-export function iso(ms: number): string {
-  return new Date(ms).toISOString()
 }

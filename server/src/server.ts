@@ -13,6 +13,7 @@ import { Limits } from './http/limits'
 import { Hub } from './live/hub'
 import { serveSockets } from './live/socket'
 import { MediaStore } from './media/store'
+import { Cards } from './moments/cards'
 import type { Settings } from './settings'
 import { runMinuteJob } from './upkeep/minute-job'
 import { processUpload } from './uploads/process'
@@ -47,6 +48,7 @@ export async function startServer(
     clock,
     log,
     db,
+    cards: new Cards(db),
     store,
     checker: parts.checker ?? createChecker(log),
     queue: new UploadQueue({ db, clock, log }, (job, signal) =>

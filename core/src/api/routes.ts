@@ -22,6 +22,53 @@ const acquaintances = listOf(people.acquaintance)
 
 /** Every route under /api: the server mounts it, the app calls it, OpenAPI describes it. */
 export const routes = {
+  // Routes are matched in order, so the busiest come first.
+  'GET /feed': {
+    summary: "Own and friends' moments, then everyone else's",
+    query: pageQuery,
+    reply: moments.momentPage,
+  },
+  'GET /memories': {
+    summary: 'Own expired moments',
+    query: pageQuery,
+    reply: moments.memoriesPage,
+  },
+  'POST /moments': {
+    summary:
+      'Upload a photo or peek. Repeating an Idempotency-Key header gives the same moment',
+    form: moments.uploadFields,
+    reply: moments.moment,
+  },
+  'GET /moments/:id': { summary: 'One moment', reply: moments.moment },
+  'DELETE /moments/:id': {
+    summary: 'Delete an own moment, with its tics and files',
+    reply: moments.moment,
+  },
+  'GET /moments/:id/export': {
+    summary: 'Owner only: the key of this peek with its text drawn on it',
+    reply: z.object({ mediaKey: z.string() }),
+  },
+  'POST /moments/:id/tics': {
+    summary: 'Give a tic. 409 means that you already gave one',
+    body: moments.ticBody,
+    reply: moments.moment,
+  },
+  'GET /moments/:id/tics': {
+    summary: 'Owner only: who gave time, newest first',
+    query: pageQuery,
+    reply: moments.ticPage,
+  },
+  'GET /media/:key': {
+    summary: 'A picture or clip. Takes the token or the media cookie, and Range',
+    raw: 'file',
+  },
+  'POST /revivals': {
+    summary: 'On a Thursday, bring one memory back for a day',
+    body: moments.revivalBody,
+    reply: moments.moment,
+  },
+  'GET /theme/today': { summary: "Today's theme", reply: moments.theme },
+
   'GET /health': {
     summary: 'Readiness',
     public: true,
@@ -136,52 +183,6 @@ export const routes = {
     body: people.reportBody,
     reply: z.object({ id }),
   },
-
-  'GET /feed': {
-    summary: "Own and friends' moments, then everyone else's",
-    query: pageQuery,
-    reply: moments.momentPage,
-  },
-  'GET /memories': {
-    summary: 'Own expired moments',
-    query: pageQuery,
-    reply: moments.memoriesPage,
-  },
-  'POST /moments': {
-    summary:
-      'Upload a photo or peek. Repeating an Idempotency-Key header gives the same moment',
-    form: moments.uploadFields,
-    reply: moments.moment,
-  },
-  'GET /moments/:id': { summary: 'One moment', reply: moments.moment },
-  'DELETE /moments/:id': {
-    summary: 'Delete an own moment, with its tics and files',
-    reply: moments.moment,
-  },
-  'GET /moments/:id/export': {
-    summary: 'Owner only: the key of this peek with its text drawn on it',
-    reply: z.object({ mediaKey: z.string() }),
-  },
-  'POST /moments/:id/tics': {
-    summary: 'Give a tic. 409 means that you already gave one',
-    body: moments.ticBody,
-    reply: moments.moment,
-  },
-  'GET /moments/:id/tics': {
-    summary: 'Owner only: who gave time, newest first',
-    query: pageQuery,
-    reply: moments.ticPage,
-  },
-  'GET /media/:key': {
-    summary: 'A picture or clip. Takes the token or the media cookie, and Range',
-    raw: 'file',
-  },
-  'POST /revivals': {
-    summary: 'On a Thursday, bring one memory back for a day',
-    body: moments.revivalBody,
-    reply: moments.moment,
-  },
-  'GET /theme/today': { summary: "Today's theme", reply: moments.theme },
 } as const satisfies Record<
   `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`,
   RouteSpec

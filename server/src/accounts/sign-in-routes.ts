@@ -5,8 +5,9 @@ import {
   newPassword,
   type SessionBody,
 } from '@moments/core'
-import { type Context, iso, localNow } from '../context'
+import { type Context, localNow } from '../context'
 import { ApiError, invalid } from '../http/errors'
+import { iso } from '../http/iso'
 import type { Handlers } from '../http/router'
 import {
   admit,

@@ -16,6 +16,8 @@ type GroupedWrite = {
 export class Db {
   readonly sqlite: Sqlite.Database
   readonly transaction: <Result>(work: () => Result) => Result
+  /** Several reads under one lock. */
+  readonly snapshot: <Result>(work: () => Result) => Result
   readonly #statements = new Map<string, Sqlite.Statement>()
   #group: GroupedWrite[] = []
 
@@ -27,10 +29,12 @@ export class Db {
       PRAGMA foreign_keys = ON;
       PRAGMA secure_delete = FAST;
       PRAGMA temp_store = MEMORY;
-      PRAGMA cache_size = -131072;
+      PRAGMA mmap_size = 2000000000;
     `)
     migrate(this.sqlite)
-    this.transaction = this.sqlite.transaction((work) => work()).immediate
+    const { immediate, deferred } = this.sqlite.transaction((work) => work())
+    this.transaction = immediate
+    this.snapshot = deferred
   }
 
   statement(sql: string): Sqlite.Statement {

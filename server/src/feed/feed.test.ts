@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto'
-import { DAY, HOUR } from '@moments/core'
+import { DAY } from '@moments/core'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { idsIn, MONDAY, outcome, range, startCast, startWorld } from '../../test'
@@ -11,9 +11,11 @@ import { MANY_FRIENDS } from './queries'
 function plant(
   { ctx },
   owner,
-  { age = 0, left = HOUR, status = 'live', hidden = false, locked = false } = {}
+  { age = 0, left = DAY, status = 'live', hidden = false, locked = false } = {}
 ) {
   const id = randomUUID()
+  // No life is shorter than a day.
+  const listedAt = MONDAY - age - (DAY - left)
   ctx.db.run(
     `INSERT INTO moments (id, owner, kind, status, hidden, duration_sec, fully_unlocked, created_at, listed_at, expires_at)
      VALUES (?, ?, 'peek', ?, ?, ?, ?, ?, ?, ?)`,
@@ -23,8 +25,8 @@ function plant(
     +hidden,
     locked ? 40 : 2,
     +!locked,
-    MONDAY - age,
-    MONDAY - age,
+    listedAt,
+    listedAt,
     MONDAY + left
   )
   return id

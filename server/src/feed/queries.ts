@@ -1,3 +1,4 @@
+import { LIFETIME_MS } from '@moments/core'
 import type { Db } from '../db/db'
 import { PAGE_LIMIT } from '../http/paging'
 import { isBlocked, isFriend } from '../people/sql'
@@ -9,64 +10,82 @@ export type Slot = { at: number; pk: number }
 export type Vantage = Slot & { viewer: number; now: number; graph: number }
 
 const SLOT = 'm.listed_at AS at, m.pk'
-const NEWEST_FIRST = 'ORDER BY m.listed_at DESC, m.pk DESC'
+const NEWEST_FIRST = 'ORDER BY 1 DESC, 2 DESC'
 const PAGE = `${NEWEST_FIRST} LIMIT ${PAGE_LIMIT}`
 const BELOW = '(m.listed_at, m.pk) < (:at, :pk)'
 /** Must match the partial indexes `moments_shown_*` word for word. */
 const SHOWN = "m.status = 'live' AND m.hidden = 0 AND m.owner_active = 1"
-const RUNNING = 'm.expires_at > :now'
+/** Most moments are under a day old, which an index can tell without reading their rows. */
+const RUNNING = `(m.listed_at > :now - ${LIFETIME_MS} OR (SELECT expires_at FROM moments WHERE pk = m.pk) > :now)`
 /** A locked peek is listed for friends only. */
 const LISTED = `(m.fully_unlocked OR ${isFriend('m.owner')}) AND NOT ${isBlocked('m.owner')}`
 const SPAN =
   's.user = :viewer AND s.since <= :graph AND (s.until IS NULL OR s.until > :graph)'
 const SORTS_AS_FRIEND = `EXISTS (SELECT 1 FROM friend_spans s WHERE ${SPAN} AND s.friend = m.owner)`
 
+/** Pending, rejected and hidden moments are listed for their owner alone. */
 const OWN = `
-  SELECT ${SLOT} FROM moments m INDEXED BY moments_by_owner
-  WHERE m.owner = :viewer AND m.status IN ('live', 'pending', 'rejected')
-    AND (m.status != 'live' OR ${RUNNING}) AND ${BELOW} ${PAGE}`
+  SELECT ${SLOT} FROM moments m INDEXED BY moments_unshown
+  WHERE m.owner = :viewer AND (m.status IN ('pending', 'rejected') OR (m.status = 'live' AND m.hidden = 1))
+    AND (m.status != 'live' OR ${RUNNING}) AND ${BELOW}
+  UNION ALL SELECT ${SLOT} FROM moments m INDEXED BY moments_shown_by_owner
+  WHERE m.owner = :viewer AND ${SHOWN} AND ${RUNNING} AND ${BELOW}`
 
-const FRIEND_BY_FRIEND = `
-  SELECT ${SLOT} FROM friend_spans s
-  CROSS JOIN moments m INDEXED BY moments_shown_by_owner ON m.owner = s.friend
-  WHERE ${SPAN} AND ${SHOWN} AND ${RUNNING} AND ${BELOW} AND (s.until IS NULL OR ${LISTED})
-  ${PAGE}`
+const FROM_FRIEND = `${SPAN} AND s.friend = m.owner AND iif(s.until IS NULL OR ${LISTED}, ${RUNNING}, 0)`
 
-const FRIENDS_AMONG_NEWEST = `
-  SELECT ${SLOT} FROM moments m INDEXED BY moments_shown_by_time
-  WHERE ${SHOWN} AND ${BELOW} AND m.listed_at >= :floor
-    AND ${SORTS_AS_FRIEND} AND ${LISTED} AND ${RUNNING} ${PAGE}`
+/** One JSON text crosses from SQLite faster than a page of rows. */
+const slots = (select: string): string =>
+  `SELECT json_group_array(json_object('at', at, 'pk', pk)) FROM (${select} ${PAGE})`
 
-const EVERYONE_ELSE = `
+const OWN_SLOTS = slots(OWN)
+
+const FRIEND_BY_FRIEND = slots(`
+  SELECT ${SLOT} FROM friend_spans s CROSS JOIN moments m INDEXED BY moments_shown_by_owner
+  WHERE ${SHOWN} AND ${BELOW} AND ${FROM_FRIEND}`)
+
+const FRIENDS_AMONG_NEWEST = slots(`
+  SELECT ${SLOT} FROM (
+    SELECT listed_at, pk, owner, fully_unlocked FROM moments m INDEXED BY moments_shown_by_time
+    WHERE ${SHOWN} AND ${BELOW} ${NEWEST_FIRST} LIMIT +:reach
+  ) m CROSS JOIN friend_spans s WHERE ${FROM_FRIEND}`)
+
+const EVERYONE_ELSE = slots(`
   SELECT ${SLOT} FROM moments m INDEXED BY moments_shown_by_time
   WHERE ${SHOWN} AND ${BELOW} AND m.owner != :viewer
-    AND NOT ${SORTS_AS_FRIEND} AND ${LISTED} AND ${RUNNING} ${PAGE}`
+    AND NOT ${SORTS_AS_FRIEND} AND ${LISTED} AND ${RUNNING}`)
 
-const ONE_PERSON = `
+const ONE_PERSON = slots(`
   SELECT ${SLOT} FROM moments m INDEXED BY moments_shown_by_owner
   WHERE m.owner = :owner AND ${SHOWN} AND ${RUNNING} AND ${BELOW}
-    AND (m.owner = :viewer OR ${LISTED}) ${PAGE}`
+    AND (m.owner = :viewer OR ${LISTED})`)
+
+function find(db: Db, sql: string, params: object): Slot[] {
+  return JSON.parse(db.value(sql, params) as string)
+}
 
 export const MANY_FRIENDS = 500
 
-function friendSlots(db: Db, vantage: Vantage, friendsCount: number): Slot[] {
-  if (friendsCount >= MANY_FRIENDS) {
-    const floor = Math.min(vantage.at, vantage.now) - 3_600_000
-    const slots = db.all<Slot>(FRIENDS_AMONG_NEWEST, { ...vantage, floor })
-    if (slots.length === PAGE_LIMIT) return slots
+/** Asking each friend costs a lookup per friend; scanning, one per moment until a page is full. */
+function friendSlots(db: Db, vantage: Vantage, friends: number): Slot[] {
+  const expectedScan = (): number =>
+    (PAGE_LIMIT * (db.value('SELECT max(pk) FROM users') as number)) / friends
+  if (friends >= MANY_FRIENDS && expectedScan() < friends) {
+    const found = find(db, FRIENDS_AMONG_NEWEST, { ...vantage, reach: friends })
+    if (found.length === PAGE_LIMIT) return found
   }
-  return db.all<Slot>(FRIEND_BY_FRIEND, vantage)
+  return find(db, FRIEND_BY_FRIEND, vantage)
 }
 
 /** The viewer's own moments and their friends'. */
 export function circleSlots(db: Db, vantage: Vantage, friendsCount: number): Slot[] {
-  return [...db.all<Slot>(OWN, vantage), ...friendSlots(db, vantage, friendsCount)].sort(
-    (a, b) => b.at - a.at || b.pk - a.pk
-  )
+  return [
+    ...find(db, OWN_SLOTS, vantage),
+    ...friendSlots(db, vantage, friendsCount),
+  ].sort((a, b) => b.at - a.at || b.pk - a.pk)
 }
 
 export function everyoneElseSlots(db: Db, vantage: Vantage): Slot[] {
-  return db.all<Slot>(EVERYONE_ELSE, vantage)
+  return find(db, EVERYONE_ELSE, vantage)
 }
 
 export function personSlots(
@@ -74,5 +93,5 @@ export function personSlots(
   vantage: Omit<Vantage, 'graph'>,
   owner: number
 ): Slot[] {
-  return db.all<Slot>(ONE_PERSON, { ...vantage, owner })
+  return find(db, ONE_PERSON, { ...vantage, owner })
 }

@@ -20,12 +20,15 @@ type Call<Name extends RouteName> = {
   res: Response
 }
 
+/** A reply that is already serialised. */
+export type Json<Value> = string & { parsesTo?: Value }
+
 type Handler<Name extends RouteName> = (
   ctx: Context,
   call: Call<Name>
 ) => ReplyOf<Name> extends undefined
   ? void | Promise<void>
-  : ReplyOf<Name> | Promise<ReplyOf<Name>>
+  : ReplyOf<Name> | Json<ReplyOf<Name>> | Promise<ReplyOf<Name>>
 
 export type AllHandlers = { [Name in RouteName]: Handler<Name> }
 export type Handlers = Partial<AllHandlers>
@@ -50,7 +53,10 @@ export function apiRouter(ctx: Context, handlers: AllHandlers): Router {
           req,
           res,
         })
-        if (spec.reply) res.json(reply)
+        if (spec.reply)
+          res
+            .setHeader('Content-Type', 'application/json; charset=utf-8')
+            .end(typeof reply === 'string' ? reply : JSON.stringify(reply))
         else if (!spec.raw) res.status(204).end()
       }
     )

@@ -1,5 +1,6 @@
 import type { ServerEvent } from '@moments/core'
-import { type Context, iso } from '../context'
+import type { Context } from '../context'
+import { iso } from '../http/iso'
 import { type Sight, sightOf, unlockOf } from '../moments/access'
 import { keysFor, present } from '../moments/present'
 import { findRecord, type MomentRecord, NOBODY } from '../moments/records'

@@ -12,8 +12,9 @@ import {
   signedOut,
   viewerOfToken,
 } from '../accounts/sessions'
-import { type Context, iso } from '../context'
+import type { Context } from '../context'
 import { ApiError, explain, invalid } from '../http/errors'
+import { iso } from '../http/iso'
 import { watch } from './announce'
 import type { Listener } from './hub'
 

@@ -2,7 +2,8 @@ import { rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { MAX_PHOTO_PIXELS } from '@moments/core'
 import { encode as blurhash } from 'blurhash'
-import sharp, { type ResizeOptions, type Sharp } from 'sharp'
+import sharp, { type Raw, type ResizeOptions, type Sharp } from 'sharp'
+import { FRAME_SIDE } from '../check/frame'
 import { FileFault } from '../moments/rejections'
 import { heicAsPng } from './heic'
 import { AVATAR, SOURCE, THUMB, WHOLE } from './keys'
@@ -24,14 +25,10 @@ const within = (side: number): ResizeOptions => ({
   withoutEnlargement: true,
 })
 
-/**
- * Decodes a folder's source once, to upright sRGB pixels, and removes it: nothing made from
- * bare pixels can carry a location or an embedded video.
- */
-async function decodeSource(
-  folder: string,
-  size: ResizeOptions
-): Promise<{ image: Sharp; width: number; height: number }> {
+type Source = { image: Sharp; shrinksOnLoad: boolean }
+
+/** A folder's source, upright and opaque, if it is a photo within the limits. */
+async function openSource(folder: string): Promise<Source> {
   const source = join(folder, SOURCE)
   const about = await sharp(source, { limitInputPixels: false })
     .metadata()
@@ -50,21 +47,38 @@ async function decodeSource(
       ? await heicAsPng(source, about.icc, within(PHOTO_SIDE))
       : source
   // Many phones write JPEGs that draw a harmless warning, which the default would refuse.
-  const { data, info } = await sharp(input, {
+  const image = sharp(input, {
     autoOrient: true,
     failOn: 'error',
     limitInputPixels: MAX_PHOTO_PIXELS,
   })
+  return {
+    image: image.flatten({ background: 'white' }),
+    shrinksOnLoad: about.format === 'jpeg' && !about.isProgressive,
+  }
+}
+
+/** Bare sRGB pixels: nothing made from them can carry a location or an embedded video. */
+async function decode(
+  image: Sharp,
+  size: ResizeOptions
+): Promise<{ data: Buffer; raw: Raw }> {
+  const { data, info } = await image
+    .clone()
     .resize(size)
-    .flatten({ background: 'white' })
     .raw()
     .toBuffer({ resolveWithObject: true })
     .catch(() => {
       throw new FileFault('damaged_photo')
     })
-  await rm(source)
   const { width, height, channels } = info
-  return { image: sharp(data, { raw: { width, height, channels } }), width, height }
+  return { data, raw: { width, height, channels } }
+}
+
+/** A picture as the check sees it. */
+export async function frameOf(image: Sharp): Promise<Buffer> {
+  return (await decode(image, { width: FRAME_SIDE, height: FRAME_SIDE, fit: 'fill' }))
+    .data
 }
 
 async function saveJpeg(image: Sharp, path: string): Promise<void> {
@@ -81,24 +95,35 @@ async function placeholderOf(image: Sharp): Promise<string> {
   return blurhash(new Uint8ClampedArray(pixels), side, side, 4, 3)
 }
 
-/** Replaces a folder's source picture with a thumbnail and, for a photo, its feed size. */
+/**
+ * Replaces a folder's source picture with a thumbnail and, for a photo, its feed size.
+ * `onFrame` gets the check's frame as early as it can be had.
+ */
 export async function renderPicture(
   folder: string,
-  kind: keyof typeof WHOLE
+  kind: keyof typeof WHOLE,
+  onFrame?: (frame: Buffer) => void
 ): Promise<Look> {
-  const { image, width, height } = await decodeSource(folder, within(PHOTO_SIDE))
-  const [placeholder] = await Promise.all([
-    placeholderOf(image.clone()),
-    saveJpeg(image.clone().resize(within(THUMB_SIDE)), join(folder, THUMB)),
-    kind === 'photo' && saveJpeg(image, join(folder, WHOLE.photo)),
+  const source = await openSource(folder)
+  const early = onFrame && source.shrinksOnLoad
+  const [{ data, raw }] = await Promise.all([
+    decode(source.image, within(PHOTO_SIDE)),
+    early && frameOf(source.image).then(onFrame),
   ])
-  return { width, height, placeholder }
+  const image = (): Sharp => sharp(data, { raw })
+  const [placeholder] = await Promise.all([
+    placeholderOf(image()),
+    onFrame && !early && frameOf(image()).then(onFrame),
+    saveJpeg(image().resize(within(THUMB_SIDE)), join(folder, THUMB)),
+    kind === 'photo' && saveJpeg(image(), join(folder, WHOLE.photo)),
+    rm(join(folder, SOURCE)),
+  ])
+  return { width: raw.width, height: raw.height, placeholder }
 }
 
 export async function renderAvatar(folder: string): Promise<void> {
-  const { image } = await decodeSource(folder, {
-    width: AVATAR_SIDE,
-    height: AVATAR_SIDE,
-  })
-  await saveJpeg(image, join(folder, AVATAR))
+  const { image } = await openSource(folder)
+  const { data, raw } = await decode(image, { width: AVATAR_SIDE, height: AVATAR_SIDE })
+  await saveJpeg(sharp(data, { raw }), join(folder, AVATAR))
+  await rm(join(folder, SOURCE))
 }

@@ -1,6 +1,6 @@
 import type { Page } from '@moments/core'
-import { iso } from '../context'
 import type { Db } from '../db/db'
+import { iso } from '../http/iso'
 import { PAGE_LIMIT, pageOf } from '../http/paging'
 import { AVATAR, mediaKey, WHOLE } from '../media/keys'
 import { findRecord, NOBODY } from '../moments/records'

@@ -7,7 +7,8 @@ import { PAGE_LIMIT, pageOf, readCursor, TOP } from '../http/paging'
 import type { Handlers } from '../http/router'
 import { announceChange } from '../live/announce'
 import { requireOwn, statusAt } from './access'
-import { present, presentPage } from './present'
+import { presentPage } from './pages'
+import { present } from './present'
 
 const THURSDAY = 4
 
@@ -41,10 +42,8 @@ export const memoryRoutes = {
       (row) => [row.at, row.pk],
       (row) => row.pk
     )
-    return {
-      ...presentPage(ctx, viewer.pk, page, now),
-      revival: revivalState(ctx.db, viewer.pk, today),
-    }
+    const revival = revivalState(ctx.db, viewer.pk, today)
+    return presentPage(ctx, viewer.pk, { ...page, revival }, now)
   },
 
   'POST /revivals': (ctx, { viewer, body }) => {

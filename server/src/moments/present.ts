@@ -1,10 +1,11 @@
-import type { Moment, MomentPage, Page, Person } from '@moments/core'
-import { type Context, iso } from '../context'
+import type { Moment, Person } from '@moments/core'
+import type { Context } from '../context'
 import type { Db } from '../db/db'
+import { iso } from '../http/iso'
 import { cutName, mediaKey, THUMB, WHOLE } from '../media/keys'
 import { findPerson } from '../people/people'
 import { type Sight, sightOf, statusAt, unlockOf } from './access'
-import { findRecords, type MomentRecord } from './records'
+import type { MomentRecord } from './records'
 import { REJECTIONS } from './rejections'
 
 const isoOrNull = (ms: number | null): string | null => (ms === null ? null : iso(ms))
@@ -79,17 +80,4 @@ export function present(
     underReview: record.hidden === 1,
     rejection: rejection && { code: rejection, message: REJECTIONS[rejection] },
   }
-}
-
-/** Fills in a page of moment pks. Whatever SQL chose them, the access rule has the last word. */
-export function presentPage(
-  ctx: Context,
-  viewer: number,
-  page: Page<number>,
-  now: number
-): MomentPage {
-  const items = findRecords(ctx.db, viewer, page.items)
-    .filter((record) => sightOf(viewer, record, now) !== 'none')
-    .map((record) => present(ctx, viewer, record, now))
-  return { items, nextCursor: page.nextCursor, serverTime: iso(now) }
 }

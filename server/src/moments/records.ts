@@ -34,15 +34,40 @@ export type MomentRecord = {
   myTicLevel: TicLevel | null
 }
 
+const COLUMNS: Record<keyof MomentRecord, string> = {
+  pk: 'm.pk',
+  id: 'm.id',
+  owner: 'm.owner',
+  ownerId: 'u.id',
+  handle: 'u.handle',
+  displayName: 'u.display_name',
+  avatarKey: 'u.avatar_key',
+  ownerActive: 'm.owner_active',
+  kind: 'm.kind',
+  status: 'm.status',
+  hidden: 'm.hidden',
+  width: 'm.width',
+  height: 'm.height',
+  placeholder: 'm.placeholder',
+  durationSec: 'm.duration_sec',
+  overlayText: 'm.overlay_text',
+  mentions: 'm.mentions',
+  themeId: 'm.theme_id',
+  themePrompt: 'th.prompt',
+  createdAt: 'm.created_at',
+  publishedAt: 'm.published_at',
+  revivedAt: 'm.revived_at',
+  expiresAt: 'm.expires_at',
+  totalTicMinutes: 'm.total_tic_minutes',
+  rejection: 'm.rejection',
+  blocked: isBlocked('m.owner'),
+  myTicLevel: 't.level',
+}
+const NAMES = Object.keys(COLUMNS)
+
+// Wide rows cross from SQLite as one JSON text, in a third of the time that objects take.
 const select = (from: string): string => `
-  SELECT m.pk, m.id, m.owner, u.id AS ownerId, u.handle, u.display_name AS displayName,
-    u.avatar_key AS avatarKey, m.owner_active AS ownerActive, m.kind, m.status, m.hidden,
-    m.width, m.height, m.placeholder, m.duration_sec AS durationSec,
-    m.overlay_text AS overlayText, m.mentions, m.theme_id AS themeId, th.prompt AS themePrompt,
-    m.created_at AS createdAt, m.published_at AS publishedAt, m.revived_at AS revivedAt,
-    m.expires_at AS expiresAt, m.total_tic_minutes AS totalTicMinutes, m.rejection,
-    ${isBlocked('m.owner')} AS blocked, t.level AS myTicLevel
-  FROM ${from}
+  SELECT json_group_array(json_array(${Object.values(COLUMNS)})) FROM ${from}
   CROSS JOIN users u ON u.pk = m.owner
   LEFT JOIN themes th ON th.id = m.theme_id
   LEFT JOIN tics t ON t.moment = m.pk AND t.giver = :viewer`
@@ -52,14 +77,25 @@ const BY_PKS = select(
   'json_each(:pks) wanted CROSS JOIN moments m ON m.pk = wanted.value'
 )
 
+function read(db: Db, sql: string, params: object): MomentRecord[] {
+  const rows: unknown[][] = JSON.parse(db.value(sql, params) as string)
+  return rows.map((row) => {
+    const record: Record<string, unknown> = { ...COLUMNS }
+    NAMES.forEach((name, index) => {
+      record[name] = row[index]
+    })
+    return record as MomentRecord
+  })
+}
+
 /** The viewer to name when the server reads a moment for its own purposes. */
 export const NOBODY = 0
 
 export function findRecord(db: Db, viewer: number, id: string): MomentRecord | undefined {
-  return db.get<MomentRecord>(BY_ID, { viewer, id })
+  return read(db, BY_ID, { viewer, id })[0]
 }
 
 /** In the order given. */
 export function findRecords(db: Db, viewer: number, pks: number[]): MomentRecord[] {
-  return db.all<MomentRecord>(BY_PKS, { viewer, pks: JSON.stringify(pks) })
+  return read(db, BY_PKS, { viewer, pks: JSON.stringify(pks) })
 }

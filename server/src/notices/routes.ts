@@ -1,5 +1,5 @@
 import { type TicLevel, ticNotice } from '@moments/core'
-import { iso } from '../context'
+import { iso } from '../http/iso'
 import { PAGE_LIMIT, pageOf, readCursor } from '../http/paging'
 import type { Handlers } from '../http/router'
 import { findPerson } from '../people/people'

@@ -10,14 +10,11 @@ export function userPk(db: Db, id: string): number {
   return pk
 }
 
+const ONE_PERSON = `SELECT ${PERSON} FROM users u WHERE u.pk = :pk AND ${PERSON_VISIBLE}`
+
 /** Null for someone whom the viewer may not see. */
 export function findPerson(db: Db, viewer: number, pk: number): Person | null {
-  return (
-    db.get<Person>(
-      `SELECT ${PERSON} FROM users u WHERE u.pk = :pk AND ${PERSON_VISIBLE}`,
-      { viewer, pk }
-    ) ?? null
-  )
+  return db.get<Person>(ONE_PERSON, { viewer, pk }) ?? null
 }
 
 export function requireAcquaintance(db: Db, viewer: number, pk: number): Acquaintance {

@@ -6,7 +6,8 @@ export const BLOCKED_USERS = `
   UNION ALL SELECT blocker FROM blocks WHERE blocked = :viewer`
 
 export function isBlocked(user: string): string {
-  return `${user} IN (${BLOCKED_USERS})`
+  return `(EXISTS (SELECT 1 FROM blocks WHERE blocker = :viewer AND blocked = ${user})
+    OR EXISTS (SELECT 1 FROM blocks WHERE blocker = ${user} AND blocked = :viewer))`
 }
 
 export function isFriend(user: string): string {

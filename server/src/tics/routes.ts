@@ -1,6 +1,6 @@
 import type { TicLevel } from '@moments/core'
 import { requireProfile } from '../accounts/sessions'
-import { iso } from '../context'
+import { iso } from '../http/iso'
 import { PAGE_LIMIT, pageOf, readCursor, TOP } from '../http/paging'
 import type { Handlers } from '../http/router'
 import { requireOwn } from '../moments/access'

@@ -1,17 +1,15 @@
 import sharp from 'sharp'
 import { settleAvatar } from '../accounts/avatars'
-import { FRAME_SIDE } from '../check/frame'
 import type { Verdict } from '../check/verdict'
 import type { Context } from '../context'
 import { AVATAR, THUMB } from '../media/keys'
+import { frameOf } from '../media/photo'
 import { settleMoment } from '../moments/lifecycle'
 import { processPeek } from './process-peek'
 import type { Job } from './queue'
 
 async function judgePicture({ checker }: Context, file: string): Promise<Verdict> {
-  return checker.judge(
-    await sharp(file).resize(FRAME_SIDE, FRAME_SIDE, { fit: 'fill' }).raw().toBuffer()
-  )
+  return checker.judge(await frameOf(sharp(file)))
 }
 
 export async function processUpload(
@@ -27,6 +25,10 @@ export async function processUpload(
 
   if (kind === 'peek') await processPeek(ctx, job, signal)
   else if (kind === 'photo')
-    settleMoment(ctx, id, await judgePicture(ctx, ctx.store.path(id, THUMB)))
+    settleMoment(
+      ctx,
+      id,
+      await (job.verdict ?? judgePicture(ctx, ctx.store.path(id, THUMB)))
+    )
   else await settleAvatar(ctx, id, await judgePicture(ctx, ctx.store.path(id, AVATAR)))
 }

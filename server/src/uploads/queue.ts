@@ -1,4 +1,5 @@
 import { MINUTE, type MomentKind, SECOND } from '@moments/core'
+import type { Verdict } from '../check/verdict'
 import type { Context } from '../context'
 import type { EncodePlan } from '../media/probe'
 
@@ -6,6 +7,8 @@ export type Job = {
   mediaId: string
   kind: MomentKind | 'avatar'
   plan?: EncodePlan
+  /** A check that began while the photo was being resized. It serves the first attempt only. */
+  verdict?: Promise<Verdict>
   attempts: number
 }
 type Running = { mediaId: string; cancel: AbortController; done: Promise<void> }
@@ -19,6 +22,7 @@ type Lane = (typeof LANES)[number]
  */
 export class UploadQueue {
   readonly #running = new Map<Lane, Running>()
+  readonly #begun = new Map<string, Job['verdict']>()
   #timer: NodeJS.Timeout | undefined
 
   constructor(
@@ -32,7 +36,7 @@ export class UploadQueue {
   }
 
   /** Call inside the transaction that creates the upload's row. */
-  add({ mediaId, kind, plan }: Omit<Job, 'attempts'>): void {
+  add({ mediaId, kind, plan, verdict }: Omit<Job, 'attempts'>): void {
     const { db, clock } = this.ctx
     db.run(
       'INSERT INTO upload_jobs (media_id, kind, plan, run_at) VALUES (?, ?, ?, ?)',
@@ -41,10 +45,12 @@ export class UploadQueue {
       JSON.stringify(plan ?? null),
       clock()
     )
+    this.#begun.set(mediaId, verdict)
     queueMicrotask(() => this.#fillLanes())
   }
 
   forget(mediaId: string): void {
+    this.#begun.delete(mediaId)
     this.ctx.db.run('DELETE FROM upload_jobs WHERE media_id = ?', mediaId)
   }
 
@@ -75,7 +81,13 @@ export class UploadQueue {
       )
       if (!row) continue
       const cancel = new AbortController()
-      const done = this.#attempt({ ...row, plan: JSON.parse(row.plan) }, cancel.signal)
+      const job = {
+        ...row,
+        plan: JSON.parse(row.plan),
+        verdict: this.#begun.get(row.mediaId),
+      }
+      this.#begun.delete(row.mediaId)
+      const done = this.#attempt(job, cancel.signal)
         .finally(() => this.#running.delete(lane))
         .then(() => this.#fillLanes())
         .catch((err) => log.error({ err }, 'could not update the upload queue'))

@@ -2,6 +2,7 @@ import { join } from 'node:path'
 import { type UploadFields, uploadFields } from '@moments/core'
 import type { Request } from 'express'
 import { requireProfile } from '../accounts/sessions'
+import type { Verdict } from '../check/verdict'
 import type { Context } from '../context'
 import type { Db } from '../db/db'
 import { invalid } from '../http/errors'
@@ -38,17 +39,23 @@ function mentionedFriends(db: Db, viewer: number, ids: string[] = []): string | 
   return pks.length > 0 ? JSON.stringify(pks) : null
 }
 
-/** Gives the new moment's id, which is unused if the same upload got there first. */
+/** Gives the new moment as it was stored, or nothing if the same upload got there first. */
 function createMoment(
   ctx: Context,
   req: Request,
   owner: number,
   key: string | null
-): Promise<string> {
+): Promise<MomentRecord | undefined> {
   const { db, store } = ctx
   return store.inWorkspace(async (folder) => {
     const fields = parseFields(await receiveUpload(req, folder))
     const { kind, themeId } = fields
+    let verdict: Promise<Verdict> | undefined
+    const beginCheck = (frame: Buffer): void => {
+      verdict = ctx.checker.judge(frame)
+      // The queue meets a failure, and tries again.
+      verdict.catch(() => {})
+    }
     const row = {
       owner,
       key,
@@ -57,15 +64,16 @@ function createMoment(
       mentions: mentionedFriends(db, owner, fields.mentions),
       themeId: themeId && isOpenTheme(ctx, themeId) ? themeId : null,
       ...(kind === 'photo'
-        ? await renderPicture(folder, kind)
+        ? await renderPicture(folder, kind, beginCheck)
         : { width: null, height: null, placeholder: null }),
     }
     const plan =
       kind === 'peek'
         ? planEncode(await probeVideo(join(folder, SOURCE)), fields)
         : undefined
-    return store.adopt(folder, (id) => {
-      const added = db.run(
+    let created: MomentRecord | undefined
+    await store.adopt(folder, (id) => {
+      db.run(
         `INSERT INTO moments (id, owner, owner_active, kind, status, width, height, placeholder,
            overlay_text, mentions, theme_id, created_at, listed_at, fully_unlocked, idempotency_key)
          SELECT :id, pk, active, :kind, 'pending', :width, :height, :placeholder,
@@ -73,9 +81,11 @@ function createMoment(
          FROM users WHERE pk = :owner ON CONFLICT DO NOTHING`,
         { ...row, id, now: ctx.clock() }
       )
-      if (added) ctx.queue.add({ mediaId: id, kind, plan })
-      return added > 0
+      created = findRecord(db, owner, id)
+      if (created) ctx.queue.add({ mediaId: id, kind, plan, verdict })
+      return created !== undefined
     })
+    return created
   })
 }
 
@@ -85,19 +95,20 @@ export const uploadRoutes = {
     const key = req.get('Idempotency-Key') || null
     if (key && key.length > 200)
       throw invalid('', 'An Idempotency-Key has at most 200 characters.')
-    const earlier = (): string | undefined =>
-      ctx.db.value(
+    const earlier = (): MomentRecord | undefined => {
+      const id = ctx.db.value<string>(
         'SELECT id FROM moments WHERE owner = ? AND idempotency_key = ?',
         viewer.pk,
         key
       )
-
-    let id = earlier()
-    if (!id) {
-      await ctx.limits.spend('uploads', viewer.pk)
-      const created = await createMoment(ctx, req, viewer.pk, key)
-      id = earlier() ?? created
+      return findRecord(ctx.db, viewer.pk, id ?? '')
     }
-    return present(ctx, viewer.pk, findRecord(ctx.db, viewer.pk, id) as MomentRecord)
+
+    let record = earlier()
+    if (!record) {
+      await ctx.limits.spend('uploads', viewer.pk)
+      record = (await createMoment(ctx, req, viewer.pk, key)) ?? earlier()
+    }
+    return present(ctx, viewer.pk, record as MomentRecord)
   },
 } satisfies Handlers
