@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config'
+import { withEntitlementsPlist } from 'expo/config-plugins'
 
 const appId = process.env.APP_ID ?? 'example.moments'
 const server = process.env.EXPO_PUBLIC_SERVER_URL ?? ''
@@ -22,6 +23,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -45,7 +47,7 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-video',
     'expo-notifications',
-    '@sentry/react-native',
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native'] : []),
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -82,4 +84,8 @@ const config: ExpoConfig = {
   ],
 }
 
-export default config
+// Every notification is local, so the push entitlement that expo-notifications adds is unused.
+export default withEntitlementsPlist(config, (mod) => {
+  delete mod.modResults['aps-environment']
+  return mod
+})

@@ -3,7 +3,7 @@ import type { Db } from '../db/db'
 import { findRecords, type MomentRecord, NOBODY } from './records'
 
 /** About 1.5 kB each. */
-const MAX_CARDS = 80_000
+const MAX_CARDS = 60_000
 
 /** A moment apart from any viewer, with the JSON that most viewers get for it once that is known. */
 export type Card = { record: MomentRecord; json: string | null }
