@@ -29,7 +29,7 @@ export class Db {
       PRAGMA foreign_keys = ON;
       PRAGMA secure_delete = FAST;
       PRAGMA temp_store = MEMORY;
-      PRAGMA mmap_size = 2000000000;
+      PRAGMA cache_size = -131072;
     `)
     migrate(this.sqlite)
     const { immediate, deferred } = this.sqlite.transaction((work) => work())

@@ -39,8 +39,8 @@ const slots = (select: string): string =>
 
 const OWN_SLOTS = slots(OWN)
 
-const FRIEND_BY_FRIEND = slots(`
-  SELECT ${SLOT} FROM friend_spans s CROSS JOIN moments m INDEXED BY moments_shown_by_owner
+const OWN_AND_EACH_FRIEND = slots(`${OWN}
+  UNION ALL SELECT ${SLOT} FROM friend_spans s CROSS JOIN moments m INDEXED BY moments_shown_by_owner
   WHERE ${SHOWN} AND ${BELOW} AND ${FROM_FRIEND}`)
 
 const FRIENDS_AMONG_NEWEST = slots(`
@@ -66,22 +66,22 @@ function find(db: Db, sql: string, params: object): Slot[] {
 export const MANY_FRIENDS = 500
 
 /** Asking each friend costs a lookup per friend; scanning, one per moment until a page is full. */
-function friendSlots(db: Db, vantage: Vantage, friends: number): Slot[] {
-  const expectedScan = (): number =>
-    (PAGE_LIMIT * (db.value('SELECT max(pk) FROM users') as number)) / friends
-  if (friends >= MANY_FRIENDS && expectedScan() < friends) {
-    const found = find(db, FRIENDS_AMONG_NEWEST, { ...vantage, reach: friends })
-    if (found.length === PAGE_LIMIT) return found
-  }
-  return find(db, FRIEND_BY_FRIEND, vantage)
+function isScanCheaper(db: Db, friends: number): boolean {
+  if (friends < MANY_FRIENDS) return false
+  const share = friends / (db.value('SELECT max(pk) FROM users') as number)
+  return PAGE_LIMIT / share < friends
 }
 
 /** The viewer's own moments and their friends'. */
-export function circleSlots(db: Db, vantage: Vantage, friendsCount: number): Slot[] {
-  return [
-    ...find(db, OWN_SLOTS, vantage),
-    ...friendSlots(db, vantage, friendsCount),
-  ].sort((a, b) => b.at - a.at || b.pk - a.pk)
+export function circleSlots(db: Db, vantage: Vantage, friends: number): Slot[] {
+  if (isScanCheaper(db, friends)) {
+    const found = find(db, FRIENDS_AMONG_NEWEST, { ...vantage, reach: friends })
+    if (found.length === PAGE_LIMIT)
+      return [...find(db, OWN_SLOTS, vantage), ...found].sort(
+        (a, b) => b.at - a.at || b.pk - a.pk
+      )
+  }
+  return find(db, OWN_AND_EACH_FRIEND, vantage)
 }
 
 export function everyoneElseSlots(db: Db, vantage: Vantage): Slot[] {

@@ -17,7 +17,7 @@ import { themeRoutes } from '../themes/themes'
 import { ticRoutes } from '../tics/routes'
 import { uploadRoutes } from '../uploads/routes'
 import { jsonErrors } from './errors'
-import { type AllHandlers, apiRouter } from './router'
+import { type AllHandlers, mountApi } from './router'
 import { webRouter } from './web'
 
 const handlers: AllHandlers = {
@@ -53,7 +53,7 @@ export function createApp(ctx: Context): Express {
       next()
     })
   }
-  app.use('/api', helmet.noSniff(), apiRouter(ctx, handlers))
+  mountApi(app, ctx, handlers)
   app.use(
     helmet({
       // "no-referrer" would blank the Origin header that the back office checks.

@@ -6,7 +6,7 @@ import {
   type RouteSpec,
   routes,
 } from '@moments/core'
-import { json, type Request, type Response, Router } from 'express'
+import { type Express, json, type Request, type Response } from 'express'
 import { authenticate, type Viewer } from '../accounts/sessions'
 import type { Context } from '../context'
 import { notFound } from './errors'
@@ -34,17 +34,18 @@ export type AllHandlers = { [Name in RouteName]: Handler<Name> }
 export type Handlers = Partial<AllHandlers>
 
 /** Mounts core's route table. A route needs a token unless the table says otherwise. */
-export function apiRouter(ctx: Context, handlers: AllHandlers): Router {
-  const router = Router()
+export function mountApi(app: Express, ctx: Context, handlers: AllHandlers): void {
   const readJson = json({ limit: '32kb' })
   for (const [name, spec] of Object.entries<RouteSpec>(routes)) {
     const [method, path] = name.toLowerCase().split(' ') as ['get', string]
     const handle = handlers[name as RouteName] as (ctx: Context, call: object) => unknown
-    router[method](
-      path,
+    app[method](
+      `/api${path}`,
       spec.body ? [readJson] : [],
       async (req: Request, res: Response) => {
-        res.setHeader('Cache-Control', 'no-store')
+        res
+          .setHeader('Cache-Control', 'no-store')
+          .setHeader('X-Content-Type-Options', 'nosniff')
         const reply = await handle(ctx, {
           viewer: spec.public ? undefined : authenticate(ctx, req, spec.raw === 'file'),
           params: req.params,
@@ -61,7 +62,7 @@ export function apiRouter(ctx: Context, handlers: AllHandlers): Router {
       }
     )
   }
-  return router.use(() => {
+  app.use('/api', () => {
     throw notFound()
   })
 }
