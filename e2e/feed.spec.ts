@@ -61,6 +61,24 @@ test('tics, new posts, deletions and a reconnect leave the reader in place', asy
   await expect(card(page, posters[0])).toBeInViewport()
 })
 
+test('a picture that failed loads once the connection is back', async ({
+  world,
+  cast: { a, b },
+  open,
+}) => {
+  const page = await open(b)
+  await page.route('**/api/media/*', (route) => route.abort())
+  await a.publish(photo)
+  await Promise.all([page.waitForRequest('**/api/media/*'), page.reload()])
+  await page.waitForTimeout(1000)
+  await page.unrouteAll()
+  await world.restart()
+  await expect(page.locator('img[src*="photo.jpg"]')).toHaveJSProperty(
+    'naturalWidth',
+    600
+  )
+})
+
 test('pulling down refreshes', async ({ cast: { a, b, stranger }, open }) => {
   await stranger.publish(photo)
   const page = await open(b)

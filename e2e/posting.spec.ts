@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises'
 import { DAY, MINUTE } from '@moments/core'
 import { clockClip, readClock } from '../server/test/clips'
 import {
@@ -145,6 +146,15 @@ test('a file that is no photo is refused with its cause', async ({
   for (const step of ['Open', 'Back', 'Discard']) await button(page, step).click()
   await expect(text(page, 'No moments yet')).toBeVisible()
   await expect(text(page, KEPT)).toHaveCount(0)
+})
+
+test('an oversized photo is refused before any upload', async ({ cast: { a }, open }) => {
+  const file = test.info().outputPath('huge.jpg')
+  await writeFile(file, Buffer.alloc(51 * 1024 * 1024))
+  const page = await open(a, '/camera')
+  page.on('filechooser', (chooser) => chooser.setFiles(file))
+  await button(page, 'Pick from library').click()
+  await expect(text(page, 'That photo is over 50 MB.')).toBeVisible()
 })
 
 test('after 30 minutes without a verdict the owner reads "Still checking"', async ({

@@ -15,6 +15,10 @@ import { ROOT, run } from './programs.mjs'
 
 const WEB = join(ROOT, 'dist/web')
 const STAMP = join(ROOT, 'dist/web.stamp')
+const TREE_SHAKING = {
+  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
+  EXPO_UNSTABLE_TREE_SHAKING: '1',
+}
 
 /** @param {string} folder @param {boolean} [recursive] @returns {string[]} */
 function filesIn(folder, recursive = true) {
@@ -39,7 +43,10 @@ await buildServer()
 
 const fingerprint = webFingerprint()
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
-  run(['npm', 'run', 'export', '--', '--platform', 'web'], { cwd: join(ROOT, 'mobile') })
+  run(['npm', 'run', 'export', '--', '--platform', 'web'], {
+    cwd: join(ROOT, 'mobile'),
+    env: { ...process.env, ...TREE_SHAKING },
+  })
   for (const file of filesIn('mobile/dist').filter((name) =>
     /\.(js|css|ttf)$/.test(name)
   )) {

@@ -1,7 +1,9 @@
 export const PAGE_SIZE = 20
-export const MAX_PHOTO_BYTES = 50 * 1024 * 1024
+export const MAX_FILE = {
+  photo: { bytes: 50 * 1024 * 1024, refusal: 'That photo is over 50 MB.' },
+  peek: { bytes: 1024 * 1024 * 1024, refusal: 'That video is over 1 GB.' },
+} as const
 export const MAX_PHOTO_PIXELS = 210_000_000
-export const MAX_PEEK_BYTES = 1024 * 1024 * 1024
 export const MAX_OVERLAY_LENGTH = 120
 export const MAX_MENTIONS = 10
 export const MAX_DISPLAY_NAME_LENGTH = 50

@@ -1,4 +1,5 @@
-import type { MomentKind } from '@moments/core'
+import { MAX_FILE, type MomentKind } from '@moments/core'
+import { Refusal } from './http'
 
 /** A photo or clip fresh from the camera or the library. */
 export type Captured = {
@@ -6,6 +7,11 @@ export type Captured = {
   uri: string
   /** Null for a photo, and for a clip that this device cannot read. */
   seconds: number | null
+}
+
+/** Says at once what the server would say only after a long upload. */
+export function refuseOversize(kind: MomentKind, bytes: number): void {
+  if (bytes > MAX_FILE[kind].bytes) throw new Refusal(MAX_FILE[kind].refusal)
 }
 
 export type UploadRequest = {

@@ -1,22 +1,22 @@
 import * as Sentry from '@sentry/react-native'
 
+const KEPT = [
+  'event_id',
+  'timestamp',
+  'platform',
+  'level',
+  'release',
+  'dist',
+  'environment',
+  'sdk',
+  'debug_meta',
+] as const
+
 /**
  * Keeps the kind of error and where in the code it happened. Everything else is left out by
  * not being listed, since any message, address or breadcrumb could quote a user.
  */
 function withoutUserContent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
-  const {
-    type,
-    event_id,
-    timestamp,
-    platform,
-    level,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
-  } = event
   const values = event.exception?.values?.map((error) => ({
     type: error.type,
     mechanism: error.mechanism && {
@@ -37,16 +37,8 @@ function withoutUserContent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
     },
   }))
   return {
-    type,
-    event_id,
-    timestamp,
-    platform,
-    level,
-    release,
-    dist,
-    environment,
-    sdk,
-    debug_meta,
+    ...Object.fromEntries(KEPT.map((name) => [name, event[name]])),
+    type: undefined,
     exception: { values },
   }
 }

@@ -1,6 +1,6 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system'
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
-import type { Captured, UploadRequest } from './captured'
+import { type Captured, refuseOversize, type UploadRequest } from './captured'
 import type { RawReply } from './http'
 
 /** Half again the size that the server keeps: enough to stay sharp, and quick to send. */
@@ -24,6 +24,7 @@ export async function keepDraftFile(
   { kind, uri }: Captured
 ): Promise<string> {
   const file = new File(kind === 'photo' ? await shrunk(uri) : uri)
+  refuseOversize(kind, file.size)
   const name = id + file.extension
   new Directory(Paths.document, 'drafts').create({ idempotent: true })
   await file.copy(draftFile(name))

@@ -1,5 +1,5 @@
 import { createStore, del, get, set } from 'idb-keyval'
-import type { Captured, UploadRequest } from './captured'
+import { type Captured, refuseOversize, type UploadRequest } from './captured'
 import { type RawReply, Refusal } from './http'
 
 const drafts = createStore('moments', 'drafts')
@@ -7,8 +7,13 @@ const uris = new Map<string, string>()
 
 const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob()
 
-export async function keepDraftFile(id: string, { uri }: Captured): Promise<string> {
-  await set(id, await blobAt(uri), drafts)
+export async function keepDraftFile(
+  id: string,
+  { kind, uri }: Captured
+): Promise<string> {
+  const blob = await blobAt(uri)
+  refuseOversize(kind, blob.size)
+  await set(id, blob, drafts)
   uris.set(id, uri)
   return id
 }

@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES } from '@moments/core'
+import { MAX_FILE } from '@moments/core'
 import decodeHeic from 'heic-decode'
 import sharp from 'sharp'
 import { describe, expect, test } from 'vitest'
@@ -145,8 +145,8 @@ test.each([
     422,
     /not a photo/,
   ],
-  ['a byte over the limit', () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, /50 MB/],
-  ['far over the limit', () => Buffer.alloc(MAX_PHOTO_BYTES * 2), 413, /50 MB/],
+  ['a byte over the limit', () => Buffer.alloc(MAX_FILE.photo.bytes + 1), 413, /50 MB/],
+  ['far over the limit', () => Buffer.alloc(MAX_FILE.photo.bytes * 2), 413, /50 MB/],
   ['225 megapixels', () => claimingSize(15_000), 413, /210 megapixels/],
 ])(
   'a file that is %s is refused by name and leaves nothing',

@@ -1,4 +1,4 @@
-import { MAX_PEEK_SEC } from '@moments/core'
+import { MAX_FILE, MAX_PEEK_SEC } from '@moments/core'
 import { ApiError } from '../http/errors'
 
 /** Why an upload is not published. The database stores these codes. */
@@ -8,12 +8,12 @@ export const REJECTIONS = {
   empty_file: 'That file is empty.',
   not_a_photo: 'That file is not a photo. Use JPEG, PNG, WebP, AVIF or HEIC.',
   damaged_photo: 'That photo is cut off or damaged.',
-  photo_too_large: 'That photo is over 50 MB.',
+  photo_too_large: MAX_FILE.photo.refusal,
   too_many_pixels: 'That photo is over 210 megapixels.',
   not_a_video: 'That file is not a video. Use MP4, MOV or WebM.',
   no_picture: 'That file is audio only: it has no video.',
   damaged_video: 'That video is cut off or damaged.',
-  video_too_large: 'That video is over 1 GB.',
+  video_too_large: MAX_FILE.peek.refusal,
   video_too_long: `That video is longer than ${MAX_PEEK_SEC} seconds. Trim it first.`,
   trim_outside: 'The trim starts after the video ends.',
   video_too_heavy: 'That video is too heavy to convert. Try a lower resolution.',

@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs'
 import { stat } from 'node:fs/promises'
 import { join } from 'node:path'
 import { finished, pipeline } from 'node:stream/promises'
-import { MAX_PEEK_BYTES, MAX_PHOTO_BYTES, MINUTE } from '@moments/core'
+import { MAX_FILE, MINUTE } from '@moments/core'
 import busboy, { type Busboy } from 'busboy'
 import type { Request } from 'express'
 import { ApiError, invalid } from '../http/errors'
@@ -16,8 +16,9 @@ const malformed = (): ApiError =>
   invalid('media', 'Send a complete multipart form that ends with one file, "media".')
 
 function sizeFault(bytes: number, kind: string | null): FileFault | undefined {
-  if (kind === 'photo' && bytes > MAX_PHOTO_BYTES) return new FileFault('photo_too_large')
-  return bytes > MAX_PEEK_BYTES ? new FileFault('video_too_large') : undefined
+  if (kind === 'photo' && bytes > MAX_FILE.photo.bytes)
+    return new FileFault('photo_too_large')
+  return bytes > MAX_FILE.peek.bytes ? new FileFault('video_too_large') : undefined
 }
 
 function formParser(req: Request): Busboy {

@@ -14,7 +14,13 @@ export function SheetFrame({
 }): ReactNode {
   return (
     <Modal transparent aria-label={title} onRequestClose={closeSheet}>
-      <Box flex={1} w="100%" maxW={COLUMN_WIDTH} self="center">
+      <Box
+        flex={1}
+        w="100%"
+        maxW={COLUMN_WIDTH}
+        self="center"
+        boxShadow="0 0 0 100vmax rgba(0,0,0,0.5)"
+      >
         {children}
       </Box>
     </Modal>

@@ -1,7 +1,8 @@
 import { Image, type ImageProps } from 'expo-image'
-import { memo, type ReactNode, useMemo } from 'react'
+import { memo, type ReactNode, useEffect, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { mediaSource } from '@/lib/mediaSource'
+import { serverEvents } from '@/lib/socket'
 
 type Props = {
   mediaKey: string | null
@@ -18,8 +19,16 @@ export const Picture = memo(function Picture({
   fit = 'cover',
 }: Props): ReactNode {
   const source = useMemo(() => (mediaKey ? mediaSource(mediaKey) : null), [mediaKey])
+  const [{ attempt, failed }, setLoad] = useState({ attempt: 0, failed: false })
+  // A picture that failed is tried again when the server is next heard from.
+  useEffect(() => {
+    if (failed)
+      return serverEvents.on(() => setLoad({ attempt: attempt + 1, failed: false }))
+  }, [attempt, failed])
   return (
     <Image
+      key={attempt}
+      onError={() => setLoad({ attempt, failed: true })}
       source={source}
       recyclingKey={mediaKey}
       placeholder={blurhash ? { blurhash } : null}
