@@ -1,5 +1,8 @@
-import * as Sentry from '@sentry/react-native'
-import { startCrashReports } from './crashReports'
+// Sentry starts a clean-up interval as it loads, which would outlive the test.
+jest.useFakeTimers()
+const Sentry = require('@sentry/react-native')
+const { startCrashReports } = require('./crashReports')
+jest.useRealTimers()
 
 const SECRETS = [
   'sample_handle',

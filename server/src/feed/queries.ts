@@ -19,8 +19,9 @@ const SHOWN = "m.status = 'live' AND m.hidden = 0 AND m.owner_active = 1"
 const RUNNING = `(m.listed_at > :now - ${LIFETIME_MS} OR (SELECT expires_at FROM moments WHERE pk = m.pk) > :now)`
 /** A locked peek is listed for friends only. */
 const LISTED = `(m.fully_unlocked OR ${isFriend('m.owner')}) AND NOT ${isBlocked('m.owner')}`
+/** The + keeps `since` out of the index seek, which is quicker with a shorter key. */
 const SPAN =
-  's.user = :viewer AND s.since <= :graph AND (s.until IS NULL OR s.until > :graph)'
+  's.user = :viewer AND +s.since <= :graph AND (s.until IS NULL OR s.until > :graph)'
 const SORTS_AS_FRIEND = `EXISTS (SELECT 1 FROM friend_spans s WHERE ${SPAN} AND s.friend = m.owner)`
 
 /** Pending, rejected and hidden moments are listed for their owner alone. */
@@ -35,7 +36,7 @@ const FROM_FRIEND = `${SPAN} AND s.friend = m.owner AND iif(s.until IS NULL OR $
 
 /** One JSON text crosses from SQLite faster than a page of rows. */
 const slots = (select: string): string =>
-  `SELECT json_group_array(json_object('at', at, 'pk', pk)) FROM (${select} ${PAGE})`
+  `SELECT json_group_array(json_array(at, pk)) FROM (${select} ${PAGE})`
 
 const OWN_SLOTS = slots(OWN)
 
@@ -60,7 +61,8 @@ const ONE_PERSON = slots(`
     AND (m.owner = :viewer OR ${LISTED})`)
 
 function find(db: Db, sql: string, params: object): Slot[] {
-  return JSON.parse(db.value(sql, params) as string)
+  const pairs: [number, number][] = JSON.parse(db.value(sql, params) as string)
+  return pairs.map(([at, pk]) => ({ at, pk }))
 }
 
 export const MANY_FRIENDS = 500

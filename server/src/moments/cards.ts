@@ -2,7 +2,7 @@ import { LRUCache } from 'lru-cache'
 import type { Db } from '../db/db'
 import { findRecords, type MomentRecord, NOBODY } from './records'
 
-/** About 1.5 kB each. */
+/** The newest half-day's worth at 100,000 posts a day, which is what first pages list. */
 const MAX_CARDS = 60_000
 
 /** A moment apart from any viewer, with the JSON that most viewers get for it once that is known. */

@@ -3,7 +3,7 @@ import type { Context } from '../context'
 import type { Db } from '../db/db'
 import { iso } from '../http/iso'
 import { cutName, mediaKey, THUMB, WHOLE } from '../media/keys'
-import { findPerson } from '../people/people'
+import { isBlocked, PERSON, PERSON_VISIBLE } from '../people/sql'
 import { type Sight, sightOf, statusAt, unlockOf } from './access'
 import type { MomentRecord } from './records'
 import { REJECTIONS } from './rejections'
@@ -23,15 +23,16 @@ export function keysFor(
 }
 
 /** A mention goes when there is a block between that person and the owner or the viewer. */
+const MENTIONED = `
+  SELECT ${PERSON} FROM json_each(:mentions) named CROSS JOIN users u ON u.pk = named.value
+  WHERE ${PERSON_VISIBLE} AND NOT ${isBlocked('u.pk', ':owner')}`
+
 export function mentionedIn(
   db: Db,
   viewer: number,
   { mentions, owner }: MomentRecord
 ): Person[] {
-  if (!mentions) return []
-  return (JSON.parse(mentions) as number[])
-    .filter((pk) => findPerson(db, owner, pk))
-    .flatMap((pk) => findPerson(db, viewer, pk) ?? [])
+  return mentions ? db.all<Person>(MENTIONED, { viewer, owner, mentions }) : []
 }
 
 /** The API's view of a moment, for a viewer whom the access rule has let in. */

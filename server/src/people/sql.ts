@@ -5,9 +5,9 @@ export const BLOCKED_USERS = `
   SELECT blocked FROM blocks WHERE blocker = :viewer
   UNION ALL SELECT blocker FROM blocks WHERE blocked = :viewer`
 
-export function isBlocked(user: string): string {
-  return `(EXISTS (SELECT 1 FROM blocks WHERE blocker = :viewer AND blocked = ${user})
-    OR EXISTS (SELECT 1 FROM blocks WHERE blocker = ${user} AND blocked = :viewer))`
+export function isBlocked(user: string, other = ':viewer'): string {
+  return `(EXISTS (SELECT 1 FROM blocks WHERE blocker = ${other} AND blocked = ${user})
+    OR EXISTS (SELECT 1 FROM blocks WHERE blocker = ${user} AND blocked = ${other}))`
 }
 
 export function isFriend(user: string): string {
