@@ -102,4 +102,3 @@ export const serverInfo = z.object({
   today: z.iso.date().describe("In the server's zone."),
   serverTime: timestamp,
 })
-export type ServerInfo = z.infer<typeof serverInfo>

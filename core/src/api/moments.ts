@@ -102,7 +102,6 @@ export const givenTic = z.object({
 export type GivenTic = z.infer<typeof givenTic>
 
 export const ticPage = listOf(givenTic).extend({ totalMinutes: z.int() })
-export type TicPage = z.infer<typeof ticPage>
 
 export const revivalBody = z.object({ momentId: id })
 

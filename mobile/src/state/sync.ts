@@ -3,6 +3,7 @@ import { AppState, Platform } from 'react-native'
 import { watchConnectivity } from '@/lib/connectivity'
 import { everyPage } from '@/lib/everyPage'
 import { call } from '@/lib/http'
+import { isShown } from '@/lib/isShown'
 import { openNotice } from '@/lib/navigation'
 import { localPushChannel } from '@/lib/pushChannel'
 import { serverNow, startTicker, ticks } from '@/lib/serverClock'
@@ -44,7 +45,7 @@ function expireMoments(): Thunk<void> {
 function reloadOwnMoments(id: string): Thunk {
   return async (dispatch, getState) => {
     const known = Object.values(getState().moments.byId).filter(
-      (moment) => moment.ownerId === id && moment.status === 'live' && !moment.underReview
+      (moment) => moment.ownerId === id && isShown(moment)
     )
     const live = await everyPage((cursor) =>
       call('GET /users/:id/moments', { id, query: { cursor } })

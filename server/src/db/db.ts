@@ -61,6 +61,11 @@ export class Db {
       .get(...params) as Value | undefined
   }
 
+  /** That value, parsed. One JSON text crosses from SQLite faster than a page of rows. */
+  json<Value>(sql: string, ...params: unknown[]): Value {
+    return JSON.parse(this.value(sql, ...params) as string)
+  }
+
   /** The first column of every row. */
   values<Value>(sql: string, ...params: unknown[]): Value[] {
     return this.statement(sql)

@@ -34,7 +34,6 @@ const OWN = `
 
 const FROM_FRIEND = `${SPAN} AND s.friend = m.owner AND iif(s.until IS NULL OR ${LISTED}, ${RUNNING}, 0)`
 
-/** One JSON text crosses from SQLite faster than a page of rows. */
 const slots = (select: string): string =>
   `SELECT json_group_array(json_array(at, pk)) FROM (${select} ${PAGE})`
 
@@ -61,8 +60,7 @@ const ONE_PERSON = slots(`
     AND (m.owner = :viewer OR ${LISTED})`)
 
 function find(db: Db, sql: string, params: object): Slot[] {
-  const pairs: [number, number][] = JSON.parse(db.value(sql, params) as string)
-  return pairs.map(([at, pk]) => ({ at, pk }))
+  return db.json<[number, number][]>(sql, params).map(([at, pk]) => ({ at, pk }))
 }
 
 export const MANY_FRIENDS = 500

@@ -65,7 +65,6 @@ const COLUMNS: Record<keyof MomentRecord, string> = {
 }
 const NAMES = Object.keys(COLUMNS)
 
-// Wide rows cross from SQLite as one JSON text, in a third of the time that objects take.
 const select = (from: string): string => `
   SELECT json_group_array(json_array(${Object.values(COLUMNS)})) FROM ${from}
   CROSS JOIN users u ON u.pk = m.owner
@@ -78,8 +77,7 @@ const BY_PKS = select(
 )
 
 function read(db: Db, sql: string, params: object): MomentRecord[] {
-  const rows: unknown[][] = JSON.parse(db.value(sql, params) as string)
-  return rows.map((row) => {
+  return db.json<unknown[][]>(sql, params).map((row) => {
     const record: Record<string, unknown> = { ...COLUMNS }
     NAMES.forEach((name, index) => {
       record[name] = row[index]

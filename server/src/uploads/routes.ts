@@ -101,7 +101,7 @@ export const uploadRoutes = {
         viewer.pk,
         key
       )
-      return findRecord(ctx.db, viewer.pk, id ?? '')
+      return id ? findRecord(ctx.db, viewer.pk, id) : undefined
     }
 
     let record = earlier()

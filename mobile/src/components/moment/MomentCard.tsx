@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Box, Row } from '@/components/ui/layout'
 import { Tap } from '@/components/ui/Tap'
 import { useIsMe } from '@/hooks/useAccount'
+import { isShown } from '@/lib/isShown'
 import { openMoment } from '@/lib/navigation'
 import { watchMoment } from '@/lib/socket'
 import { useAppSelector } from '@/state/store'
@@ -28,7 +29,7 @@ export const MomentCard = memo(function MomentCard({
   useEffect(() => watchMoment(id), [id])
   if (!moment) return null
 
-  const shown = moment.status === 'live' && !moment.underReview
+  const shown = isShown(moment)
   const previewed = { moment, giftMinutes: heldLevel ? TICS[heldLevel].minutes : 0 }
   const title = `Moment by @${moment.owner.handle}`
   const timeLeft = shown ? <TimeLeft {...previewed} /> : <StatusLine moment={moment} />
@@ -38,9 +39,7 @@ export const MomentCard = memo(function MomentCard({
         <IconButton
           label="More"
           icon="more-horizontal"
-          onPress={() =>
-            openSheet(title, <MomentMenu moment={moment} shareable={shown} />)
-          }
+          onPress={() => openSheet(title, <MomentMenu moment={moment} />)}
         />
       </PersonRow>
       <MomentMedia {...previewed} inFeed={inFeed} />

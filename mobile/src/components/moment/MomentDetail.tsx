@@ -16,10 +16,7 @@ export function MomentDetail({ moment }: { moment: Moment }): ReactNode {
   ))
   const card = <MomentCard id={moment.id} />
   return (
-    <Screen
-      title="Moment"
-      action={moment.status === 'live' && !moment.underReview && shares}
-    >
+    <Screen title="Moment" action={shares}>
       <OfflineBanner />
       {isMine && moment.publishedAt ? (
         <Givers moment={moment}>{card}</Givers>

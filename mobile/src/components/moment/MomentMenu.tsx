@@ -13,13 +13,7 @@ import { deleteMoment } from '@/state/changes'
 import { useAppDispatch } from '@/state/store'
 import { useShareActions } from './useShareActions'
 
-export function MomentMenu({
-  moment,
-  shareable,
-}: {
-  moment: Moment
-  shareable: boolean
-}): ReactNode {
+export function MomentMenu({ moment }: { moment: Moment }): ReactNode {
   const dispatch = useAppDispatch()
   const isMine = useIsMe(moment.ownerId)
   const shares = useShareActions(moment)
@@ -41,10 +35,9 @@ export function MomentMenu({
 
   return (
     <>
-      {shareable &&
-        shares.map(({ onPress, ...row }) => (
-          <SheetRow key={row.label} {...row} onPress={() => onPress().then(closeSheet)} />
-        ))}
+      {shares.map(({ onPress, ...row }) => (
+        <SheetRow key={row.label} {...row} onPress={() => onPress().then(closeSheet)} />
+      ))}
       {isMine && moment.kind === 'peek' && moment.mediaKey && (
         <SheetRow label="Save peek" icon="download" onPress={save} />
       )}
