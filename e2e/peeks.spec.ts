@@ -58,6 +58,22 @@ test('a frozen peek replays with one tap, and is silenced by leaving it', async 
   await expect(page.getByTestId('frost')).toBeVisible()
 })
 
+test('a peek that is left while it loads plays on return', async ({
+  cast: { a, b },
+  open,
+}) => {
+  const page = await open(b)
+  await a.publish(await clockClip(12), PEEK)
+  const asked = page.waitForRequest(/\.mp4$/)
+  await page.route(/\.mp4$/, () => {}, { times: 1 })
+  await page.reload({ waitUntil: 'commit' })
+  await asked
+  await button(page, 'Memories').click()
+  await expect(page.locator('video')).toHaveCount(0)
+  await button(page, 'Back').click()
+  await expect(page.getByTestId('frost')).toBeVisible()
+})
+
 test('scrolling through 50 peeks plays one at a time, with at most 3 players', async ({
   cast: { a, b },
   open,

@@ -38,7 +38,10 @@ export const test = base.extend({
     await use(async (person, path, options) => {
       const context = await browser.newContext({ baseURL: world.url, ...options })
       contexts.push(context)
-      context.on('weberror', (fault) => faults.push(fault.error().stack))
+      context.on('weberror', (fault) => {
+        // A browser's own exceptions come with no stack.
+        faults.push(fault.error().stack || String(fault.error()))
+      })
       context.on('request', (request) => {
         if (!/^(data:|blob:|http:\/\/127\.0\.0\.1:)/.test(request.url()))
           faults.push(request.url())

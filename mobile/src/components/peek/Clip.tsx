@@ -1,7 +1,8 @@
 import { useEventListener } from 'expo'
 import { useVideoPlayer, type VideoSource, VideoView } from 'expo-video'
-import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { play } from './play'
 
 export const REPORT_MS = 100
 
@@ -30,6 +31,7 @@ export function Clip({
   onEnd,
   onError,
 }: Props): ReactNode {
+  const view = useRef<VideoView>(null)
   const [hasFrame, setHasFrame] = useState(false)
   const player = useVideoPlayer(source, (created) => {
     created.muted = muted
@@ -43,7 +45,9 @@ export function Clip({
     ({ status }) => status === 'error' && onError?.()
   )
   const report = useEffectEvent(() => onTime?.(player.currentTime))
-  const resume = useEffectEvent(() => playing && player.play())
+  const resume = useEffectEvent(() => {
+    if (playing) play(player, view.current).catch(() => onError?.())
+  })
 
   useEffect(() => {
     player.muted = muted
@@ -56,7 +60,7 @@ export function Clip({
 
   useEffect(() => {
     if (!playing) return player.pause()
-    player.play()
+    resume()
     const timer = setInterval(report, REPORT_MS)
     return () => clearInterval(timer)
   }, [player, playing])
@@ -70,6 +74,7 @@ export function Clip({
       ]}
     >
       <VideoView
+        ref={view}
         player={player}
         contentFit={fit}
         nativeControls={false}
