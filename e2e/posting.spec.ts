@@ -34,6 +34,36 @@ test('the camera takes a photo and records a peek', async ({ cast: { a }, open }
     ])
 })
 
+test('the shutter waits for the camera now chosen, and not for one that has closed', async ({
+  cast: { a },
+  open,
+}) => {
+  const page = await open(a, '/camera', { permissions: ['camera', 'microphone'] })
+  await expect(button(page, 'Take photo')).toBeEnabled()
+  const slowCamera = await page.evaluateHandle(() => {
+    const { mediaDevices } = navigator
+    const openNow = mediaDevices.getUserMedia.bind(mediaDevices)
+    const gate = Promise.withResolvers()
+    mediaDevices.getUserMedia = (wish) => gate.promise.then(() => openNow(wish))
+    return gate
+  })
+  await page.getByRole('radio', { name: 'peek' }).click()
+  // A camera that is closed while it starts still reports that it plays.
+  await page.locator('video').dispatchEvent('playing')
+  await page.evaluate(() => new Promise(requestIdleCallback))
+  expect(await button(page, 'Start recording').isDisabled()).toBe(true)
+  await slowCamera.evaluate((gate) => gate.resolve())
+  await expect(button(page, 'Start recording')).toBeEnabled()
+
+  await page
+    .locator('video')
+    .evaluate(({ srcObject }) =>
+      srcObject.getVideoTracks()[0].dispatchEvent(new Event('ended'))
+    )
+  await expect(text(page, 'No camera to use')).toBeVisible()
+  await expect(button(page, 'Start recording')).toBeDisabled()
+})
+
 test('a denied camera is explained', async ({ cast: { a }, open }) => {
   const page = await open(a, '/camera', { permissions: [] })
   await expect(text(page, 'Camera access is off')).toBeVisible()
@@ -146,6 +176,17 @@ test('a file that is no photo is refused with its cause', async ({
   for (const step of ['Open', 'Back', 'Discard']) await button(page, step).click()
   await expect(text(page, 'No moments yet')).toBeVisible()
   await expect(text(page, KEPT)).toHaveCount(0)
+})
+
+test('a clip that the browser cannot play says so, and is refused with its cause', async ({
+  cast: { a },
+  open,
+}) => {
+  const page = await open(a)
+  await compose(page, Buffer.from('not a clip'), 'video/mp4')
+  await expect(text(page, "This device can't preview the file")).toBeVisible()
+  await button(page, 'Publish').click()
+  await expect(text(page, 'Your peek is kept as a draft')).toBeVisible()
 })
 
 test('an oversized photo is refused before any upload', async ({ cast: { a }, open }) => {

@@ -5,8 +5,19 @@ import {
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker'
 import { Linking } from 'react-native'
-import { after, fireEvent, launch, me, photoBy, press, screen, wait } from './support/app'
-import { answers, recordings } from './support/camera'
+import {
+  after,
+  button,
+  fireEvent,
+  launch,
+  me,
+  photoBy,
+  press,
+  screen,
+  setAppState,
+  wait,
+} from './support/app'
+import { answers, recordings, SETTLE_MS } from './support/camera'
 
 const upload = jest.spyOn(File.prototype, 'upload')
 const draftFiles = () => new Directory(Paths.document, 'drafts').list()
@@ -19,11 +30,13 @@ async function openCamera(permissions) {
   })
   await launch()
   await press('Camera')
-  await after(() => screen.UNSAFE_queryByType('Camera')?.props.onStarted())
+  await wait(SETTLE_MS)
 }
 
-const choosePeek = () =>
-  after(() => fireEvent.press(screen.getByRole('radio', { name: 'peek' })))
+async function choosePeek(settleMs = SETTLE_MS) {
+  await after(() => fireEvent.press(screen.getByRole('radio', { name: 'peek' })))
+  await wait(settleMs)
+}
 
 test('a photo is shrunk, kept outside the cache, streamed from disk and then let go', async () => {
   await openCamera()
@@ -72,6 +85,30 @@ test('a recording shows the time used and stops at 60 s', async () => {
   await wait(100)
   expect(recordings.at(-1)).toEqual({ enableAudio: true })
   expect(screen.getByText(/5 h 30 min of given time unlocks all of it/)).toBeOnTheScreen()
+})
+
+test('the shutter waits out each change of the camera, and a double tap stops nothing', async () => {
+  await openCamera()
+  const changes = [
+    () => choosePeek(0),
+    () => press('Switch camera'),
+    async () => {
+      await setAppState('background')
+      await wait(SETTLE_MS)
+      await setAppState('active')
+    },
+  ]
+  for (const change of changes) {
+    await change()
+    expect(button('Start recording')).toBeDisabled()
+    await wait(SETTLE_MS)
+    expect(button('Start recording')).toBeEnabled()
+  }
+  await press('Start recording')
+  expect(button('Stop recording')).toBeDisabled()
+  await wait(1000)
+  await press('Stop recording')
+  expect(screen.getByText(/starts unlocked/)).toBeOnTheScreen()
 })
 
 test('a denied microphone still records, silently, and says so', async () => {

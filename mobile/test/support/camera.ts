@@ -1,5 +1,5 @@
 import { File } from 'expo-file-system'
-import { useCallback, useState } from 'react'
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react'
 
 /** What the user will say to each question. */
 export const answers = { camera: true, microphone: true }
@@ -21,15 +21,27 @@ function captured(name) {
   return `/mock/cache/${name}`
 }
 
-export const Camera = 'Camera'
-export const useCameraDevice = (position) => ({ position })
-export const useCameraPermission = () => usePermission('camera')
-export const useMicrophonePermission = () => usePermission('microphone')
-export const usePhotoOutput = () => ({
-  capturePhotoToFile: async () => ({ filePath: captured('shot.jpg') }),
-})
+export const SETTLE_MS = 500
 
-export const useVideoOutput = ({ enableAudio }) => ({
+/** Like the real one, it takes a while to start and to change what it is connected to. */
+export function Camera({ device, outputs: [output], isActive, ...on }) {
+  const tell = useEffectEvent((event) => on[event]())
+  useEffect(() => {
+    const timer = setTimeout(() => device && output && tell('onConfigured'), SETTLE_MS)
+    return () => clearTimeout(timer)
+  }, [device, output])
+  useEffect(() => {
+    const timer = setTimeout(() => tell(isActive ? 'onStarted' : 'onStopped'), SETTLE_MS)
+    return () => clearTimeout(timer)
+  }, [isActive])
+  return null
+}
+
+const photoOutput = {
+  capturePhotoToFile: async () => ({ filePath: captured('shot.jpg') }),
+}
+
+const videoOutput = (enableAudio) => ({
   async createRecorder({ maxDuration }) {
     recordings.push({ enableAudio })
     return {
@@ -44,3 +56,10 @@ export const useVideoOutput = ({ enableAudio }) => ({
     }
   },
 })
+
+export const useCameraDevice = (position) => useMemo(() => ({ position }), [position])
+export const useCameraPermission = () => usePermission('camera')
+export const useMicrophonePermission = () => usePermission('microphone')
+export const usePhotoOutput = () => photoOutput
+export const useVideoOutput = ({ enableAudio }) =>
+  useMemo(() => videoOutput(enableAudio), [enableAudio])

@@ -74,7 +74,8 @@ export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
         />
         <Shutter
           mode={recording ? 'recording' : kind}
-          disabled={!recording && state !== 'ready' && state !== 'silent'}
+          // A recording stopped at once, as by a double tap, would have no frames.
+          disabled={recording ? seconds < 1 : state !== 'ready' && state !== 'silent'}
           onPress={recording ? () => lens.current?.stop() : shoot}
         />
         <IconButton

@@ -28,6 +28,9 @@ export function Viewfinder({
   const videos = useVideoOutput({ enableAudio: microphone.hasPermission })
   const recorder = useRef<Recorder>(null)
   const [session, setSession] = useState<LensState>('starting')
+  // A running session takes a while to change its output or its camera.
+  const output = kind === 'photo' ? photos : videos
+  const [connected, setConnected] = useState<unknown[]>([])
 
   // One question at a time, and the microphone's only when a peek is chosen.
   const needed = camera.hasPermission && kind === 'peek' ? microphone : camera
@@ -40,7 +43,9 @@ export function Viewfinder({
     if (ask && ask !== answered) return 'starting'
     if (!camera.hasPermission) return 'denied'
     if (!device) return 'missing'
-    return session === 'ready' && !needed.hasPermission ? 'silent' : session
+    if (session !== 'ready') return session
+    if (!connected.includes(output) || !connected.includes(device)) return 'starting'
+    return needed.hasPermission ? 'ready' : 'silent'
   }
   const state = currentState()
   useEffect(() => onState(state), [onState, state])
@@ -67,11 +72,13 @@ export function Viewfinder({
       style={StyleSheet.absoluteFill}
       device={device}
       isActive={active}
-      outputs={[kind === 'photo' ? photos : videos]}
+      outputs={[output]}
       resizeMode="contain"
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
+      onConfigured={() => setConnected([output, device])}
       onStarted={() => setSession('ready')}
+      onStopped={() => setSession((was) => (was === 'ready' ? 'starting' : was))}
       onError={() => setSession('missing')}
     />
   )

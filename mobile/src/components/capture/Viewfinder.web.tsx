@@ -1,6 +1,6 @@
 import { MAX_PEEK_SEC, SECOND } from '@moments/core'
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react'
-import type { ViewfinderProps } from './lens'
+import type { LensState, ViewfinderProps } from './lens'
 
 async function openCamera(facing: string, audio: boolean): Promise<MediaStream> {
   const video = {
@@ -29,19 +29,23 @@ export function Viewfinder({
     const video = preview.current
     if (!active || !video) return
     let wanted = true
-    onState('starting')
+    // A camera's events can arrive after it has closed, and say nothing about the next one.
+    const report = (state: LensState): void => void (wanted && onState(state))
+    report('starting')
     const opened = openCamera(facing, kind === 'peek').then(
       (stream) => {
         const silent = kind === 'peek' && stream.getAudioTracks().length === 0
+        for (const track of stream.getVideoTracks())
+          track.onended = () => report('missing')
         if (wanted)
           Object.assign(video, {
             srcObject: stream,
-            onplaying: () => onState(silent ? 'silent' : 'ready'),
+            onplaying: () => report(silent ? 'silent' : 'ready'),
           })
         return stream.getTracks()
       },
       ({ name }: Error) => {
-        if (wanted) onState(name === 'NotAllowedError' ? 'denied' : 'missing')
+        report(name === 'NotAllowedError' ? 'denied' : 'missing')
         return []
       }
     )
