@@ -1,0 +1,75 @@
+import { hash } from 'node:crypto'
+import { openAuthSessionAsync } from 'expo-web-browser'
+import { Platform } from 'react-native'
+import { forgetSession } from '@/state/session'
+import { store } from '@/state/store'
+import {
+  after,
+  button,
+  iso,
+  launch,
+  press,
+  sent,
+  server,
+  visit,
+  wait,
+} from './support/app'
+
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }))
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: () => require('node:crypto').randomUUID(),
+  digestStringAsync: async (algorithm, text, { encoding }) =>
+    require('node:crypto').hash(algorithm, text, encoding),
+}))
+
+const ISSUER_PAGE = 'https://issuer.example/authorize'
+const started = () => sent('POST /auth/oidc/start')[0].body
+
+async function openWelcome() {
+  await launch([], {
+    'GET /server': () => ({
+      issuers: [{ id: 'school', name: 'School' }],
+      today: iso().slice(0, 10),
+    }),
+    'POST /auth/oidc/start': () => ({ url: ISSUER_PAGE }),
+  })
+  await after(() => store.dispatch(forgetSession()))
+  await wait(500)
+  server.calls = []
+}
+
+test("an issuer's answer signs in once, with the verifier of the challenge", async () => {
+  await openWelcome()
+  const answer = () => `code=c0de&state=${started().state}`
+  openAuthSessionAsync.mockImplementation(async () => ({
+    type: 'success',
+    url: `moments://oidc?${answer()}`,
+  }))
+  await press('Sign in with School')
+  expect(openAuthSessionAsync).toHaveBeenCalledWith(ISSUER_PAGE, 'moments://oidc')
+  // Android also hands the answer to the router, as a deep link.
+  if (Platform.OS === 'android') await visit(`/oidc?${answer()}`)
+  await wait(500)
+
+  const sessions = sent('POST /auth/session').map(({ body }) => body)
+  expect(sessions).toMatchObject([
+    {
+      provider: 'oidc',
+      create: false,
+      credential: { issuerId: 'school', callbackQuery: answer() },
+    },
+  ])
+  expect(hash('sha256', sessions[0].credential.codeVerifier, 'base64url')).toBe(
+    started().codeChallenge
+  )
+  expect(button('Camera')).toBeOnTheScreen()
+})
+
+test("closing the issuer's page leaves the user at Welcome", async () => {
+  await openWelcome()
+  openAuthSessionAsync.mockResolvedValue({ type: 'cancel' })
+  await press('Sign in with School')
+  expect(sent('POST /auth/session')).toEqual([])
+  expect(button('Sign in with School')).toBeEnabled()
+})
