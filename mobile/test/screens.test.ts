@@ -1,5 +1,6 @@
 import {
   after,
+  emit,
   fireEvent,
   friend,
   launch,
@@ -56,3 +57,20 @@ test('the report sheet sends its reason and note', async () => {
     },
   ])
 })
+
+test.each(['/', '/profile'])(
+  '%s outlives measurements that arrive after its list has shrunk',
+  async (path) => {
+    const photos = [photoBy(me), photoBy(me), photoBy(me)]
+    await launch(photos)
+    await visit(path)
+    const measurers = screen.UNSAFE_root.findAll(
+      ({ type, props }) => type === 'View' && 'index' in props
+    ).map(({ props }) => props.onLayout)
+    expect(measurers.length).toBeGreaterThanOrEqual(3)
+    for (const { id } of [photos[0], photos[2]])
+      await emit({ type: 'moment.gone', momentId: id })
+    const measured = { nativeEvent: { layout: { width: 400, height: 550 } } }
+    await after(() => expect(() => measurers.map((tell) => tell(measured))).not.toThrow())
+  }
+)

@@ -11,6 +11,7 @@ import {
 import { MomentCard } from '@/components/moment/MomentCard'
 import { scrollStarts } from '@/components/smiley/useHold'
 import { Button } from '@/components/ui/Button'
+import { ListCell } from '@/components/ui/ListCell'
 import { Box } from '@/components/ui/layout'
 import {
   loadMoreFeed,
@@ -61,6 +62,7 @@ export function FeedList(): ReactNode {
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderCard}
+        CellRendererComponent={ListCell}
         ListHeaderComponent={FeedTop}
         ListFooterComponent={FeedEnd}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
 import type { Paged } from '@/hooks/useServerData'
+import { ListCell } from './ListCell'
 import { LoadState } from './LoadState'
 
 type Props<Item> = {
@@ -23,6 +24,7 @@ export function PagedList<Item extends { id: string }>({
       data={list.items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => row(item)}
+      CellRendererComponent={ListCell}
       numColumns={columns}
       onEndReached={list.loadMore}
       keyboardShouldPersistTaps="handled"
