@@ -1,15 +1,15 @@
 import { once } from 'node:events'
 import { mkdirSync } from 'node:fs'
-import { createServer } from 'node:http'
 import { type AddressInfo, isIPv6 } from 'node:net'
-import { HOUR, MINUTE, SECOND } from '@moments/core'
+import { MINUTE, SECOND } from '@moments/core'
 import { type Logger, pino } from 'pino'
 import { type Checker, createChecker } from './check/checker'
 import type { Clock, Context } from './context'
 import { Db, databaseFile } from './db/db'
 import { lockDataDir } from './db/lock'
-import { createApp } from './http/app'
+import { mountApp } from './http/app'
 import { Limits } from './http/limits'
+import { createListener } from './http/listener'
 import { Hub } from './live/hub'
 import { serveSockets } from './live/socket'
 import { MediaStore } from './media/store'
@@ -39,7 +39,7 @@ export async function startServer(
   const store = new MediaStore(DATA_DIR, db)
   await store.recover()
 
-  const http = createServer({ requestTimeout: 2 * HOUR, keepAliveTimeout: 65 * SECOND })
+  const { app, http } = createListener()
   await once(http.listen({ port: PORT, host: HOST, backlog: 4096 }), 'listening')
   const url = `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${(http.address() as AddressInfo).port}`
   const ctx: Context = {
@@ -57,7 +57,7 @@ export async function startServer(
     hub: new Hub(),
     limits: new Limits(),
   }
-  http.on('request', createApp(ctx))
+  mountApp(app, ctx)
   const closeSockets = serveSockets(ctx, http)
   ctx.queue.start()
 

@@ -1,4 +1,4 @@
-import express, { type Express } from 'express'
+import type { Express } from 'express'
 import helmet from 'helmet'
 import { profileRoutes } from '../accounts/profile-routes'
 import { signInRoutes } from '../accounts/sign-in-routes'
@@ -38,8 +38,8 @@ const handlers: AllHandlers = {
   ...noticeRoutes,
 }
 
-export function createApp(ctx: Context): Express {
-  const app = express().disable('x-powered-by').disable('etag')
+export function mountApp(app: Express, ctx: Context): void {
+  app.disable('x-powered-by').disable('etag')
   app.set('trust proxy', ctx.settings.TRUST_PROXY)
   if (ctx.log.isLevelEnabled('debug')) {
     app.use((req, res, next) => {
@@ -72,5 +72,5 @@ export function createApp(ctx: Context): Express {
   )
   app.use('/moderation', backOffice(ctx))
   app.use(webRouter(ctx.settings))
-  return app.use(jsonErrors(ctx.log))
+  app.use(jsonErrors(ctx.log))
 }
