@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { clockClip, everyItem, PEEK, photo, startCast } from '../../test'
 import { Db, databaseFile } from '../db/db'
+import { MAX_CARDS } from './cards'
 
 test('whatever happens, each listed moment is what its own route gives that viewer', async () => {
   const { world, owner, friend, stranger } = await startCast()
@@ -39,6 +40,14 @@ test('whatever happens, each listed moment is what its own route gives that view
     }
   }
   expect(compared).toBeGreaterThan(500)
+})
+
+test('two moments that share a place in the ring are both listed', async () => {
+  const { world, owner, friend } = await startCast()
+  const [older, newer] = [await owner.publish(photo), await owner.publish(photo)]
+  world.ctx.db.run('UPDATE moments SET pk = pk - 1 + ? WHERE id = ?', MAX_CARDS, newer.id)
+  for (const _read of ['fresh', 'kept'])
+    expect((await friend.ok('GET /feed')).items).toEqual([newer, older])
 })
 
 test("another process's write shows in the next page", async () => {
