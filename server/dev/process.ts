@@ -2,10 +2,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { packagePath } from '../src/paths'
 
-export const BUILT_SERVER: string[] = [
-  process.execPath,
-  packagePath('dist/server/cli.js'),
-]
+export const BUILT_SERVER: string = packagePath('bin/moments')
 
 export type ServerProcess = {
   url: string
@@ -18,7 +15,7 @@ export type ServerProcess = {
 /** Runs a server as its own process on a free port, and waits for it to print its address. */
 export function spawnServer(
   env: Record<string, string>,
-  [program = '', ...args]: string[] = BUILT_SERVER
+  [program = '', ...args]: string[] = [BUILT_SERVER]
 ): Promise<ServerProcess> {
   const child = spawn(program, args, {
     env: { ...process.env, HOST: '127.0.0.1', PORT: '0', ...env },

@@ -131,3 +131,18 @@ export function scenePhoto(
     .jpeg({ quality: 90 })
     .toBuffer()
 }
+
+/** Smooth sand, which the check's quick model doubts, so that the careful one is asked. */
+export function sandPhoto(): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="600" height="600">
+    <filter id="sand">
+      <feTurbulence baseFrequency="0.003" seed="2"/>
+      <feDiffuseLighting lighting-color="#e0ac69" surfaceScale="120">
+        <feDistantLight azimuth="45" elevation="55"/>
+      </feDiffuseLighting>
+      <feGaussianBlur stdDeviation="3"/>
+    </filter>
+    <rect width="600" height="600" filter="url(#sand)"/>
+  </svg>`
+  return sharp(Buffer.from(svg)).png().toBuffer()
+}

@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import { existsSync } from 'node:fs'
 import { setFlagsFromString } from 'node:v8'
 import { resetPassword, setModerator } from './accounts/operator'

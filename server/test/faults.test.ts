@@ -4,6 +4,7 @@ import { request } from 'node:http'
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
 import { BUILT_SERVER } from '../dev/process'
+import { packagePath } from '../src/paths'
 import { clockClip, eventually, listen, outcome, PEEK, photo, range, uploadForm } from '.'
 import { startProcess, tempFolder } from './real-process'
 
@@ -41,7 +42,10 @@ test('while the check worker keeps crashing nothing is approved, tics go on, and
 })
 
 test('without ffmpeg a peek gets a clear error, and photos work', async () => {
-  const server = await startProcess({ env: { PATH: tempFolder() } })
+  const server = await startProcess({
+    env: { PATH: tempFolder() },
+    command: [process.execPath, packagePath('dist/server/cli.js')],
+  })
   const form = uploadForm(await clockClip(1), PEEK)
   expect(await outcome(server.people[0], 'POST /moments', form)).toMatchObject({
     status: 503,
@@ -52,7 +56,7 @@ test('without ffmpeg a peek gets a clear error, and photos work', async () => {
 })
 
 test('a failed disk write, of a file or of the database, is refused and loses nothing', async () => {
-  const command = ['sh', '-c', 'ulimit -f 2000; exec "$@"', 'sh', ...BUILT_SERVER]
+  const command = ['sh', '-c', 'ulimit -f 2000; exec "$@"', 'sh', BUILT_SERVER]
   const server = await startProcess({ people: 400, command })
   const [poster, ...givers] = server.people
   const refusal = { status: 503, code: 'storage_failed' }

@@ -16,7 +16,7 @@ export function tempFolder() {
 export async function startProcess({
   people: count = 2,
   env = {},
-  command = BUILT_SERVER,
+  command = [BUILT_SERVER],
 } = {}) {
   const DATA_DIR = tempFolder()
   const db = new Db(databaseFile(DATA_DIR))
@@ -35,9 +35,8 @@ export async function startProcess({
       for (const person of people) person.url = server.url
     },
     async command(...args) {
-      const [node, cli] = BUILT_SERVER
-      return (await promisify(execFile)(node, [cli, ...args], { env: { DATA_DIR } }))
-        .stdout
+      const options = { env: { ...process.env, DATA_DIR } }
+      return (await promisify(execFile)(BUILT_SERVER, args, options)).stdout
     },
   }
   await server.start(env, command)

@@ -1,5 +1,6 @@
 import { pino } from 'pino'
 import { expect, test, vi } from 'vitest'
+import { sandPhoto } from '../../dev/scenes'
 import { noSamples, photo, sample, startCast } from '../../test'
 import { createChecker } from './checker'
 import { strictest, THRESHOLDS, verdictFor } from './verdict'
@@ -29,6 +30,15 @@ test("a peek gets its worst frame's verdict", () => {
 test('both real models run, and reject under a lowered threshold', async () => {
   const { owner } = await withModel({ ...THRESHOLDS, clear: 1e-9, reject: 1e-9 })
   expect((await owner.publish(photo)).rejection).toMatchObject({ code: 'guidelines' })
+})
+
+test('a harmless picture that the real check doubts is held for a moderator', async () => {
+  const { world, owner } = await withModel()
+  const moment = await owner.upload(await sandPhoto())
+  await expect
+    .poll(() => world.ctx.db.value('SELECT held FROM moments'), { timeout: 90_000 })
+    .toBe(1)
+  expect((await owner.moment(moment)).status).toBe('pending')
 })
 
 test.skipIf(noSamples)('the real check approves every phone sample', async () => {

@@ -18,6 +18,8 @@ export function createChecker(log: Logger, thresholds: Thresholds = THRESHOLDS):
     filename: packagePath('dist/server/check-worker.js'),
     minThreads: 1,
     maxThreads: 1,
+    // By default an idle worker blocks, and would not load its model until the first upload.
+    atomics: 'disabled',
   })
   pool.on('error', (err) => log.error({ err }, 'the check worker failed'))
   return {
