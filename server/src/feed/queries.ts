@@ -32,7 +32,9 @@ const OWN = `
   UNION ALL SELECT ${SLOT} FROM moments m INDEXED BY moments_shown_by_owner
   WHERE m.owner = :viewer AND ${SHOWN} AND ${RUNNING} AND ${BELOW}`
 
-const FROM_FRIEND = `${SPAN} AND s.friend = m.owner AND iif(s.until IS NULL OR ${LISTED}, ${RUNNING}, 0)`
+/** The iif puts off its tests until a moment has proved to be a friend's. */
+const FROM_FRIEND = `${SHOWN} AND m.listed_at <= :at AND ${SPAN} AND s.friend = m.owner
+  AND iif(${BELOW} AND (s.until IS NULL OR ${LISTED}), ${RUNNING}, 0)`
 
 const slots = (select: string): string =>
   `SELECT json_group_array(json_array(at, pk)) FROM (${select} ${PAGE})`
@@ -41,13 +43,16 @@ const OWN_SLOTS = slots(OWN)
 
 const OWN_AND_EACH_FRIEND = slots(`${OWN}
   UNION ALL SELECT ${SLOT} FROM friend_spans s CROSS JOIN moments m INDEXED BY moments_shown_by_owner
-  WHERE ${SHOWN} AND ${BELOW} AND ${FROM_FRIEND}`)
+  WHERE ${FROM_FRIEND}`)
+
+/** How far back the newest `:reach` moments go. */
+const HORIZON = `ifnull((
+  SELECT listed_at FROM moments m INDEXED BY moments_shown_by_time
+  WHERE ${SHOWN} AND m.listed_at <= :at ORDER BY 1 DESC LIMIT 1 OFFSET +:reach), 0)`
 
 const FRIENDS_AMONG_NEWEST = slots(`
-  SELECT ${SLOT} FROM (
-    SELECT listed_at, pk, owner, fully_unlocked FROM moments m INDEXED BY moments_shown_by_time
-    WHERE ${SHOWN} AND ${BELOW} ${NEWEST_FIRST} LIMIT +:reach
-  ) m CROSS JOIN friend_spans s WHERE ${FROM_FRIEND}`)
+  SELECT ${SLOT} FROM moments m INDEXED BY moments_shown_by_time CROSS JOIN friend_spans s
+  WHERE m.listed_at >= ${HORIZON} AND ${FROM_FRIEND}`)
 
 const EVERYONE_ELSE = slots(`
   SELECT ${SLOT} FROM moments m INDEXED BY moments_shown_by_time
