@@ -33,6 +33,7 @@ type RunOptions = {
   signal?: AbortSignal
   /** Someone is waiting on this short task, so it goes before encodes. */
   urgent?: boolean
+  input?: Buffer
   onOutput?: (chunk: Buffer) => void
 }
 
@@ -45,11 +46,11 @@ export async function run(
   args: string[],
   options: RunOptions
 ): Promise<string> {
-  const { timeout, signal, urgent, onOutput } = options
+  const { timeout, signal, urgent, input, onOutput } = options
   signal?.throwIfAborted()
-  const child = spawn(tool, ['-v', 'error', ...args], {
-    stdio: ['ignore', 'pipe', 'pipe'],
-  })
+  const child = spawn(tool, ['-v', 'error', ...args])
+  // A tool that stops reading says why through its exit.
+  child.stdin.on('error', () => {}).end(input)
   const { PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority
   if (child.pid)
     setPriority(

@@ -2,6 +2,7 @@ import { MAX_FILE } from '@moments/core'
 import decodeHeic from 'heic-decode'
 import sharp from 'sharp'
 import { describe, expect, test } from 'vitest'
+import { ffmpegOutput } from '../../dev/clips'
 import { noSamples, outcome, photo, sample, startCast, uploadForm } from '../../test'
 
 async function served(owner, file) {
@@ -69,6 +70,15 @@ describe.skipIf(noSamples)('real phone photos', () => {
       )
     const dull = chroma(await tiny(sharp(data, { raw: { width, height, channels: 4 } })))
     expect(chroma(await tiny(sharp(result.bytes))) / dull).toBeGreaterThan(1.08)
+    // The same picture, with Display P3 named by number in place of its profile.
+    const coded = Buffer.from(buffer)
+    while (coded.includes('colrprof'))
+      coded.write('colrnclx\0\x0c\0\x0d\0\x06\x80', coded.indexOf('colrprof'), 'latin1')
+    expect((await sharp(coded).metadata()).icc).toBeUndefined()
+    const { bytes } = await served(owner, coded)
+    expect(
+      chroma(await tiny(sharp(bytes))) / chroma(await tiny(sharp(result.bytes)))
+    ).toBeCloseTo(1, 1.5)
     const cutOff = uploadForm(buffer.subarray(0, 900_000), { kind: 'photo' })
     expect(await outcome(owner, 'POST /moments', cutOff)).toMatchObject({
       code: 'damaged_photo',
@@ -78,7 +88,24 @@ describe.skipIf(noSamples)('real phone photos', () => {
 
 const RUST = [200, 60, 40]
 const rust = () => solid(`rgb(${RUST})`)
+/** Dark enough that tone mapping, which compresses highlights, must leave it alone. */
+const BRICK = [140, 45, 30]
+
+/** That colour in another space, which the file names by number and not by a profile. */
+const codedAvif = async (primaries, transfer, pixels) => {
+  const space = `-color_primaries ${primaries} -color_trc ${transfer} -colorspace bt709 -color_range pc`
+  const file = await ffmpegOutput(
+    `-i - -vf format=gbrp,zscale=pin=bt709:tin=iec61966-2-1:p=${primaries}:t=${transfer}:m=bt709:r=pc:npl=203,format=${pixels} ${space} -c:v libaom-av1`,
+    'avif',
+    await solid(`rgb(${BRICK})`).png().toBuffer()
+  )
+  return { toBuffer: () => file }
+}
+
 test.each([
+  ['Display P3 AVIF', () => codedAvif('smpte432', 'iec61966-2-1', 'yuv420p'), BRICK],
+  ['PQ AVIF', () => codedAvif('bt2020', 'smpte2084', 'yuv420p10'), BRICK],
+  ['HLG AVIF', () => codedAvif('bt2020', 'arib-std-b67', 'yuv420p10'), BRICK],
   ['PNG', () => rust().png(), RUST],
   ['16-bit PNG', () => rust().toColourspace('rgb16').png(), RUST],
   ['WebP', () => rust().webp(), RUST],
@@ -94,7 +121,10 @@ test.each([
   ['transparent PNG', () => solid('#0000').png(), [255, 255, 255]],
   ['sliver of a panorama', () => solid(`rgb(${RUST})`, 9000, 2).png(), RUST],
 ])('a %s keeps its colour', async (_name, make, colour) => {
-  const { bytes } = await served((await startCast()).owner, await make().toBuffer())
+  const { bytes } = await served(
+    (await startCast()).owner,
+    await (await make()).toBuffer()
+  )
   const pixels = await tiny(sharp(bytes))
   for (const [channel, value] of colour.entries())
     expect(Math.abs(pixels[channel] - value)).toBeLessThan(6)

@@ -5,11 +5,14 @@ import { encode as blurhash } from 'blurhash'
 import sharp, { type Raw, type ResizeOptions, type Sharp } from 'sharp'
 import { FRAME_SIDE } from '../check/frame'
 import { FileFault } from '../moments/rejections'
+import { readCodedColour, toSrgb } from './coded-colour'
 import { heicAsPng } from './heic'
 import { AVATAR, SOURCE, THUMB, WHOLE } from './keys'
 
 // Every upload is a new file, so libvips's cache would only hold memory and open files.
 sharp.cache(false)
+// One thread a picture leaves cores for requests and the check.
+sharp.concurrency(1)
 
 export const PHOTO_SIDE = 1440
 const THUMB_SIDE = 480
@@ -24,6 +27,10 @@ const within = (side: number): ResizeOptions => ({
   fit: 'inside',
   withoutEnlargement: true,
 })
+
+function refuseDamaged(): never {
+  throw new FileFault('damaged_photo')
+}
 
 type Source = { image: Sharp; shrinksOnLoad: boolean }
 
@@ -51,11 +58,19 @@ async function openSource(folder: string): Promise<Source> {
     autoOrient: true,
     failOn: 'error',
     limitInputPixels: MAX_PHOTO_PIXELS,
-  })
-  return {
-    image: image.flatten({ background: 'white' }),
-    shrinksOnLoad: about.format === 'jpeg' && !about.isProgressive,
+  }).flatten({ background: 'white' })
+  const colour = about.format === 'heif' && !about.icc && (await readCodedColour(source))
+  if (colour) {
+    const png = image
+      .resize(within(PHOTO_SIDE))
+      .toColourspace('rgb16')
+      .png({ compressionLevel: 0 })
+    return {
+      image: sharp(await toSrgb(await png.toBuffer().catch(refuseDamaged), colour)),
+      shrinksOnLoad: false,
+    }
   }
+  return { image, shrinksOnLoad: about.format === 'jpeg' && !about.isProgressive }
 }
 
 /** Bare sRGB pixels: nothing made from them can carry a location or an embedded video. */
@@ -68,9 +83,7 @@ async function decode(
     .resize(size)
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(() => {
-      throw new FileFault('damaged_photo')
-    })
+    .catch(refuseDamaged)
   const { width, height, channels } = info
   return { data, raw: { width, height, channels } }
 }

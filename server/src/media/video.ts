@@ -20,8 +20,9 @@ const H264 = words(`
 const SHRINK = 'min(1,min(720/min(iw*sar,ih),1280/max(iw*sar,ih)))'
 const even = (side: string): string => `'max(2,round(${side}*${SHRINK}/2)*2)'`
 const FIT_720P = `scale=${even('iw*sar')}:${even('ih')}`
-const TONE_MAP =
-  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0,zscale=t=bt709:m=bt709:r=tv'
+export const HDR_TO_LINEAR =
+  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0'
+const TONE_MAP = `${HDR_TO_LINEAR},zscale=t=bt709:m=bt709:r=tv`
 
 export function pictureFilter({ hdr }: EncodePlan): string {
   const colour = hdr ? `,${TONE_MAP}` : ':out_color_matrix=bt709:out_range=tv'
