@@ -165,7 +165,8 @@ test('oversized bodies and bad socket messages are refused', async () => {
     await outcome(owner, 'PATCH /me', { displayName: 'x'.repeat(40_000) })
   ).toMatchObject({ status: 413 })
   for (const [message, code] of [
-    ['x'.repeat(9000), 1009],
+    ['x'.repeat(9000), 4413],
+    ['x'.repeat(70_000), 1009],
     ['{', 4400],
     ['{"type":"other"}', 4400],
   ]) {

@@ -20,6 +20,8 @@ import type { Listener } from './hub'
 
 const HEARTBEAT_MS = 20 * SECOND
 const MAX_MESSAGE_BYTES = 8 * 1024
+/** A message past this is cut off unread, so it gets no explanation. */
+const MAX_READ_BYTES = 64 * 1024
 const MAX_UNREAD_BYTES = 1024 * 1024
 const MAX_SOCKETS_PER_USER = 20
 
@@ -74,8 +76,10 @@ function attend(ctx: Context, socket: WebSocket, req: IncomingMessage): void {
   socket.on('pong', () => {
     answered = true
   })
-  socket.on('message', (data) =>
+  socket.on('message', (data: Buffer) =>
     respond(() => {
+      if (data.length > MAX_MESSAGE_BYTES)
+        throw new ApiError(413, 'too_large', 'A message can be at most 8 kB.')
       const message = clientMessage.parse(JSON.parse(String(data)))
       if (!listener) return signIn(message.type === 'auth' ? message.token : '')
       if (message.type === 'watch') return watch(ctx, listener, message.momentIds)
@@ -97,7 +101,7 @@ export function serveSockets(ctx: Context, server: Server): () => void {
   const sockets = new WebSocketServer({
     server,
     path: '/api/socket',
-    maxPayload: MAX_MESSAGE_BYTES,
+    maxPayload: MAX_READ_BYTES,
   })
   sockets.on('connection', (socket, req) => attend(ctx, socket, req))
   return () => {
