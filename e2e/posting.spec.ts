@@ -187,6 +187,7 @@ test('a clip that the browser cannot play says so, and is refused with its cause
   await expect(text(page, "This device can't preview the file")).toBeVisible()
   await button(page, 'Publish').click()
   await expect(text(page, 'Your peek is kept as a draft')).toBeVisible()
+  await expect(text(page, 'That file is not a video.')).toBeVisible()
 })
 
 test('an oversized photo is refused before any upload', async ({ cast: { a }, open }) => {

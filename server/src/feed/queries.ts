@@ -10,8 +10,7 @@ export type Slot = { at: number; pk: number }
 export type Vantage = Slot & { viewer: number; now: number; graph: number }
 
 const SLOT = 'm.listed_at AS at, m.pk'
-const NEWEST_FIRST = 'ORDER BY 1 DESC, 2 DESC'
-const PAGE = `${NEWEST_FIRST} LIMIT ${PAGE_LIMIT}`
+const PAGE = `ORDER BY 1 DESC, 2 DESC LIMIT ${PAGE_LIMIT}`
 const BELOW = '(m.listed_at, m.pk) < (:at, :pk)'
 /** Must match the partial indexes `moments_shown_*` word for word. */
 const SHOWN = "m.status = 'live' AND m.hidden = 0 AND m.owner_active = 1"

@@ -2,7 +2,7 @@ import { crc32, deflateSync } from 'node:zlib'
 import { SECOND } from '@moments/core'
 import { Piscina } from 'piscina'
 import sharp, { type ResizeOptions } from 'sharp'
-import { FileFault } from '../moments/rejections'
+import { refuseDamagedPhoto } from '../moments/rejections'
 import { packagePath } from '../paths'
 
 export type HeicPixels = { width: number; height: number; data: Uint8ClampedArray }
@@ -32,9 +32,7 @@ export async function heicAsPng(
   profile: Buffer | undefined,
   size: ResizeOptions
 ): Promise<Buffer> {
-  const { data, width, height } = await decoder.run(file).catch(() => {
-    throw new FileFault('damaged_photo')
-  })
+  const { data, width, height } = await decoder.run(file).catch(refuseDamagedPhoto)
   const png = await sharp(data, { raw: { width, height, channels: 4 } })
     .resize(size)
     .png({ compressionLevel: 0 })

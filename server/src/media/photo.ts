@@ -4,7 +4,7 @@ import { MAX_PHOTO_PIXELS } from '@moments/core'
 import { encode as blurhash } from 'blurhash'
 import sharp, { type Raw, type ResizeOptions, type Sharp } from 'sharp'
 import { FRAME_SIDE } from '../check/frame'
-import { FileFault } from '../moments/rejections'
+import { FileFault, refuseDamagedPhoto } from '../moments/rejections'
 import { readCodedColour, toSrgb } from './coded-colour'
 import { heicAsPng } from './heic'
 import { AVATAR, SOURCE, THUMB, WHOLE } from './keys'
@@ -27,10 +27,6 @@ const within = (side: number): ResizeOptions => ({
   fit: 'inside',
   withoutEnlargement: true,
 })
-
-function refuseDamaged(): never {
-  throw new FileFault('damaged_photo')
-}
 
 type Source = { image: Sharp; shrinksOnLoad: boolean }
 
@@ -66,7 +62,7 @@ async function openSource(folder: string): Promise<Source> {
       .toColourspace('rgb16')
       .png({ compressionLevel: 0 })
     return {
-      image: sharp(await toSrgb(await png.toBuffer().catch(refuseDamaged), colour)),
+      image: sharp(await toSrgb(await png.toBuffer().catch(refuseDamagedPhoto), colour)),
       shrinksOnLoad: false,
     }
   }
@@ -83,7 +79,7 @@ async function decode(
     .resize(size)
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(refuseDamaged)
+    .catch(refuseDamagedPhoto)
   const { width, height, channels } = info
   return { data, raw: { width, height, channels } }
 }

@@ -28,3 +28,7 @@ export class FileFault extends ApiError {
     })
   }
 }
+
+export function refuseDamagedPhoto(): never {
+  throw new FileFault('damaged_photo')
+}
