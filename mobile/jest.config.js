@@ -1,5 +1,12 @@
+const { readdirSync } = require('node:fs')
+
 const UNTRANSFORMED =
   'react-native|@react-native|expo|@expo|standard-navigation|@sentry|@shopify|@gorhom|@tamagui|@reduxjs|immer|react-redux'
+
+// One for each library with native code. Where it has a seam below its JavaScript, that is used.
+const STAND_INS = readdirSync(`${__dirname}/test/native`).map(
+  (file) => `<rootDir>/test/native/${file}`
+)
 
 module.exports = {
   // The first test of a cold run waits for Babel to compile the app.
@@ -18,9 +25,6 @@ module.exports = {
       '/plugin/',
       '/babel-preset/',
     ],
-    setupFiles: [
-      'react-native-gesture-handler/jestSetup',
-      '<rootDir>/test/support/native.ts',
-    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup', ...STAND_INS],
   })),
 }

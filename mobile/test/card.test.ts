@@ -63,7 +63,7 @@ test("setting the phone's clock changes no countdown", async () => {
   shows('1:00 left')
 })
 
-test('the socket settles "Checking…" either way', async () => {
+test('the socket ends "Checking…" either way', async () => {
   const [good, bad] = [1, 2].map(() => photoBy(me, { status: 'pending' }))
   await launch([good, bad])
   expect(screen.getAllByText('Checking…')).toHaveLength(2)

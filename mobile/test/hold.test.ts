@@ -8,7 +8,7 @@ import {
   fireEvent,
   friend,
   iso,
-  lastSaid,
+  lastToast,
   launch,
   photoBy,
   press,
@@ -103,7 +103,7 @@ test('an expiry mid-hold gives nothing', async () => {
 test('a refused tic is taken back with a toast', async () => {
   await launchWithPhoto(() => ({ error: { status: 429, message: 'Too many tics.' } }))
   await (await holdFor(100)).release()
-  expect(lastSaid()).toBe('Too many tics.')
+  expect(lastToast()).toBe('Too many tics.')
   expect(screen.getByText('Too many tics.')).toBeOnTheScreen()
   expect(screen.getByText('12:00 left')).toBeOnTheScreen()
   expect(button('Give time')).toBeEnabled()

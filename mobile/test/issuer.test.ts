@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto'
 import { openAuthSessionAsync } from 'expo-web-browser'
 import { Platform } from 'react-native'
-import { forgetSession } from '@/state/session'
+import { forgetSession } from '@/state/session/session'
 import { store } from '@/state/store'
 import {
   after,

@@ -17,7 +17,7 @@ import {
   setAppState,
   wait,
 } from './support/app'
-import { answers, recordings, SETTLE_MS } from './support/camera'
+import { answers, CAMERA_DELAY_MS, recordings } from './support/camera'
 
 const upload = jest.spyOn(File.prototype, 'upload')
 const draftFiles = () => new Directory(Paths.document, 'drafts').list()
@@ -30,12 +30,12 @@ async function openCamera(permissions) {
   })
   await launch()
   await press('Camera')
-  await wait(SETTLE_MS)
+  await wait(CAMERA_DELAY_MS)
 }
 
-async function choosePeek(settleMs = SETTLE_MS) {
+async function choosePeek(delayMs = CAMERA_DELAY_MS) {
   await after(() => fireEvent.press(screen.getByRole('radio', { name: 'peek' })))
-  await wait(settleMs)
+  await wait(delayMs)
 }
 
 test('a photo is shrunk, kept outside the cache, streamed from disk and then let go', async () => {
@@ -94,14 +94,14 @@ test('the shutter waits out each change of the camera, and a double tap stops no
     () => press('Switch camera'),
     async () => {
       await setAppState('background')
-      await wait(SETTLE_MS)
+      await wait(CAMERA_DELAY_MS)
       await setAppState('active')
     },
   ]
   for (const change of changes) {
     await change()
     expect(button('Start recording')).toBeDisabled()
-    await wait(SETTLE_MS)
+    await wait(CAMERA_DELAY_MS)
     expect(button('Start recording')).toBeEnabled()
   }
   await press('Start recording')

@@ -1,7 +1,7 @@
 import { Asset, requestPermissionsAsync } from 'expo-media-library'
 import { Linking, Share } from 'react-native'
 import StoryShare from 'react-native-share'
-import { lastSaid, launch, me, peekBy, press } from './support/app'
+import { lastToast, launch, me, peekBy, press } from './support/app'
 
 async function chooseOnOwnPeek(action) {
   const peek = peekBy(me)
@@ -31,7 +31,7 @@ test('saving adds the captioned peek to the library, asking only to write', asyn
 test('saving without permission says so', async () => {
   requestPermissionsAsync.mockResolvedValue({ granted: false })
   await chooseOnOwnPeek('Save peek')
-  expect(lastSaid()).toBe("Can't save without permission")
+  expect(lastToast()).toBe("Can't save without permission")
   expect(Asset.create).not.toHaveBeenCalled()
 })
 

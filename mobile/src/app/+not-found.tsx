@@ -1,1 +1,1 @@
-export { DeadEnd as default } from '@/components/shell/DeadEnd'
+export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen'

@@ -6,13 +6,13 @@ import { DarkTheme, DefaultTheme, Slot, SplashScreen, ThemeProvider } from 'expo
 import { StatusBar } from 'expo-status-bar'
 import { type ReactNode, useEffect } from 'react'
 import { Providers } from '@/components/shell/Providers'
-import { startCrashReports } from '@/lib/crashReports'
-import { useScheme } from '@/lib/theme'
+import { startCrashReports } from '@/lib/diagnostics/crashReports'
+import { useScheme } from '@/lib/ui/theme'
 
 startCrashReports()
 void SplashScreen.preventAutoHideAsync()
 
-export default function AppLayout(): ReactNode {
+export default function MomentsRoot(): ReactNode {
   const scheme = useScheme()
   const [loaded, error] = useFonts({ Inter_400Regular, Inter_700Bold, ...Feather.font })
   const ready = loaded || error !== null

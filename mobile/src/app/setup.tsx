@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { ProfileForm } from '@/components/account/ProfileForm'
 import { Screen } from '@/components/ui/Screen'
 import { useMe } from '@/hooks/useAccount'
-import { signOut } from '@/state/session'
+import { signOut } from '@/state/session/session'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 
 /** Every sign-in passes through here, on its way to the feed or to the link that began it. */

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react'
-import { sayFailure } from '@/lib/toast'
+import { showErrorToast } from '@/lib/ui/toast'
 
 export type Action = () => unknown
 
@@ -13,7 +13,7 @@ export function useAction(action: Action): [run: () => Promise<void>, busy: bool
     if (!(result instanceof Promise)) return
     running.current = true
     setBusy(true)
-    await result.catch(sayFailure)
+    await result.catch(showErrorToast)
     running.current = false
     setBusy(false)
   }

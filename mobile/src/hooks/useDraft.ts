@@ -1,8 +1,8 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useState } from 'react'
-import { draftFileUri } from '@/lib/files'
-import { sayFailure } from '@/lib/toast'
-import type { Draft } from '@/state/drafts'
+import { draftFileUri } from '@/lib/posting/files'
+import { showErrorToast } from '@/lib/ui/toast'
+import type { Draft } from '@/state/posting/slice'
 import { useAppSelector } from '@/state/store'
 import { useIsMe } from './useAccount'
 
@@ -16,7 +16,7 @@ export function useDraft(): Draft | undefined {
 export function useDraftUri({ file }: Draft): string | undefined {
   const [uri, setUri] = useState<string>()
   useEffect(() => {
-    draftFileUri(file).then(setUri, sayFailure)
+    draftFileUri(file).then(setUri, showErrorToast)
   }, [file])
   return uri
 }

@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react'
-import { serverNow, ticks } from '@/lib/serverClock'
+import { clockTicks, serverNow } from '@/lib/server/serverClock'
 
 /** Something worked out from server time. The caller renders again only when it changes. */
 export function useServerTime<Value extends number | boolean | string>(
   derive: (now: number) => Value
 ): Value {
-  return useSyncExternalStore(ticks.on, () => derive(serverNow()))
+  return useSyncExternalStore(clockTicks.on, () => derive(serverNow()))
 }

@@ -1,10 +1,4 @@
-import {
-  combineReducers,
-  configureStore,
-  type Reducer,
-  type ThunkAction,
-  type UnknownAction,
-} from '@reduxjs/toolkit'
+import { combineReducers, configureStore, type Reducer } from '@reduxjs/toolkit'
 import { useDispatch, useSelector } from 'react-redux'
 import {
   createTransform,
@@ -12,17 +6,20 @@ import {
   persistReducer,
   persistStore,
 } from 'redux-persist'
-import { tokenRefused } from '@/lib/http'
-import { storage } from '@/lib/storage'
-import { readToken } from '@/lib/token'
-import { account, signedOut } from './account'
-import { api } from './api'
-import { device } from './device'
-import { drafts } from './drafts'
-import { feed, topShown } from './feed'
-import { type MomentsState, moments } from './moments'
-import { notices } from './notices'
-import { forgetSession } from './session'
+import { tokenRefused } from '@/lib/server/http'
+import { storage } from '@/lib/storage/storage'
+import { readToken } from '@/lib/storage/token'
+import { account, signedOut } from './account/slice'
+import { api } from './base/api'
+import type { AppState } from './base/types'
+import { device } from './device/slice'
+import { showFeedTop } from './feed/api'
+import { feed } from './feed/slice'
+import { type MomentsState, moments } from './moments/slice'
+import { notices } from './notices/slice'
+import { drafts } from './posting/slice'
+import { forgetSession } from './session/session'
+import { isKeptOffline } from './sync/dropUnusedMoments'
 
 const disk = {
   getItem: async (key: string): Promise<string | undefined> => storage.getString(key),
@@ -30,7 +27,7 @@ const disk = {
   removeItem: async (key: string): Promise<boolean> => storage.remove(key),
 }
 
-function stored<State>(
+function persisted<State>(
   key: string,
   reducer: Reducer<State>,
   options?: Partial<PersistConfig<State>>
@@ -41,45 +38,30 @@ function stored<State>(
   ) as unknown as Reducer<State>
 }
 
-function untilSignOut<State>(reducer: Reducer<State>): Reducer<State> {
+function resetOnSignOut<State>(reducer: Reducer<State>): Reducer<State> {
   return (state, action) => reducer(signedOut.match(action) ? undefined : state, action)
 }
 
-/** The offline copy: the feed's first page, and the user's own live moments. */
 const offlineCopy = createTransform(
-  (byId: MomentsState['byId']): MomentsState['byId'] => {
-    const state: AppState = store.getState()
-    return Object.fromEntries(
-      Object.entries(byId).filter(
-        ([id, { ownerId, status }]) =>
-          state.feed.top?.ids.includes(id) ||
-          (ownerId === state.account.user?.id && status === 'live')
-      )
-    )
-  },
+  (byId: MomentsState['byId']): MomentsState['byId'] =>
+    Object.fromEntries(
+      Object.entries(byId).filter(([, moment]) => isKeptOffline(store.getState(), moment))
+    ),
   null
 )
 
-const reducer = combineReducers({
+const reducer: Reducer<AppState> = combineReducers({
   api: api.reducer,
   device: device.reducer,
-  account: stored('account', untilSignOut(account.reducer)),
-  notices: stored('notices', untilSignOut(notices.reducer)),
-  feed: stored('feed', untilSignOut(feed.reducer), { whitelist: ['top'] }),
-  moments: stored('moments', untilSignOut(moments.reducer), {
+  account: persisted('account', resetOnSignOut(account.reducer)),
+  notices: persisted('notices', resetOnSignOut(notices.reducer)),
+  feed: persisted('feed', resetOnSignOut(feed.reducer), { whitelist: ['top'] }),
+  moments: persisted('moments', resetOnSignOut(moments.reducer), {
     whitelist: ['byId'],
     transforms: [offlineCopy],
   }),
-  drafts: stored('drafts', drafts.reducer, { whitelist: ['byId'] }),
+  drafts: persisted('drafts', drafts.reducer, { whitelist: ['byId'] }),
 })
-
-export type AppState = ReturnType<typeof reducer>
-export type Thunk<Result = Promise<void>> = ThunkAction<
-  Result,
-  AppState,
-  undefined,
-  UnknownAction
->
 
 export const store = configureStore({
   reducer,
@@ -90,7 +72,7 @@ export const persistor = persistStore(store, null, () => {
   // A restored phone can bring back the account without its token, and a reinstall the reverse.
   if (Boolean(store.getState().account.user) !== Boolean(readToken()))
     void store.dispatch(forgetSession())
-  store.dispatch(topShown())
+  store.dispatch(showFeedTop())
 })
 
 tokenRefused.on(() => store.dispatch(forgetSession()))

@@ -5,9 +5,9 @@ import { ExpoRoot, router } from 'expo-router'
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill'
 import { AccessibilityInfo, AppState } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
-import { device, deviceChanged } from '@/state/device'
-import { discardDraft } from '@/state/posting'
-import { forgetSession, signIn } from '@/state/session'
+import { device, deviceChanged } from '@/state/device/slice'
+import { discardDraft } from '@/state/posting/publish'
+import { forgetSession, signIn } from '@/state/session/session'
 import { store } from '@/state/store'
 import { resetServer, server } from './server'
 
@@ -50,7 +50,7 @@ export const setAppState = (state) =>
   after(() => [...appStateListeners].map((listener) => listener(state)))
 export const setOnline = (isConnected) =>
   after(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }))
-export const lastSaid = () =>
+export const lastToast = () =>
   AccessibilityInfo.announceForAccessibility.mock.lastCall?.[0]
 
 afterEach(async () => {

@@ -21,17 +21,23 @@ function captured(name) {
   return `/mock/cache/${name}`
 }
 
-export const SETTLE_MS = 500
+export const CAMERA_DELAY_MS = 500
 
 /** Like the real one, it takes a while to start and to change what it is connected to. */
 export function Camera({ device, outputs: [output], isActive, ...on }) {
   const tell = useEffectEvent((event) => on[event]())
   useEffect(() => {
-    const timer = setTimeout(() => device && output && tell('onConfigured'), SETTLE_MS)
+    const timer = setTimeout(
+      () => device && output && tell('onConfigured'),
+      CAMERA_DELAY_MS
+    )
     return () => clearTimeout(timer)
   }, [device, output])
   useEffect(() => {
-    const timer = setTimeout(() => tell(isActive ? 'onStarted' : 'onStopped'), SETTLE_MS)
+    const timer = setTimeout(
+      () => tell(isActive ? 'onStarted' : 'onStopped'),
+      CAMERA_DELAY_MS
+    )
     return () => clearTimeout(timer)
   }, [isActive])
   return null

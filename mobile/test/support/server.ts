@@ -91,7 +91,7 @@ export function resetServer(feed) {
   globalThis.fetch = async (url, { method, body }) => {
     const route = `${method} ${new URL(url).pathname.replace('/api', '')}`
     server.calls.push({ route, body: body && JSON.parse(body) })
-    const reply = (await server.replies[route]?.()) ?? page([])
+    const reply = (await server.replies[route]?.(new URL(url).searchParams)) ?? page([])
     return { status: reply.error?.status ?? 200, text: async () => JSON.stringify(reply) }
   }
   globalThis.WebSocket = FakeSocket

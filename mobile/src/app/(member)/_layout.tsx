@@ -2,7 +2,7 @@ import { Redirect, usePathname } from 'expo-router'
 import { type ReactNode, useEffect } from 'react'
 import { MemberShell } from '@/components/shell/MemberShell'
 import { useMe } from '@/hooks/useAccount'
-import { accountChanged } from '@/state/account'
+import { accountChanged } from '@/state/account/slice'
 import { useAppDispatch } from '@/state/store'
 
 const SHARED_LINK = /^\/[mi]\/[\w-]+$/
@@ -16,7 +16,7 @@ export default function MemberLayout(): ReactNode {
     if (turnedAway) dispatch(accountChanged({ destination: path }))
   }, [dispatch, turnedAway, path])
   return me?.handle ? (
-    <MemberShell userId={me.id} />
+    <MemberShell key={me.id} />
   ) : (
     <Redirect href={me ? '/setup' : '/welcome'} />
   )

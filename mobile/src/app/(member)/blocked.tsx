@@ -7,16 +7,17 @@ import { EmptyState } from '@/components/ui/EmptyState'
 import { IconButton } from '@/components/ui/IconButton'
 import { PagedList } from '@/components/ui/PagedList'
 import { Screen } from '@/components/ui/Screen'
-import { usePages } from '@/hooks/useServerData'
-import { changePeople } from '@/state/changes'
-import { useAppDispatch } from '@/state/store'
+import { itemsOf } from '@/state/base/api'
+import { peopleApi } from '@/state/people/api'
 
 export default function BlockedUsers(): ReactNode {
-  const dispatch = useAppDispatch()
+  const blocked = peopleApi.useBlockedPeopleInfiniteQuery()
+  const [unblock] = peopleApi.useUnblockMutation()
   return (
     <Screen title="Blocked users">
       <PagedList
-        list={usePages('GET /blocks')}
+        query={blocked}
+        items={itemsOf(blocked.data)}
         empty={
           <EmptyState
             icon="slash"
@@ -32,9 +33,7 @@ export default function BlockedUsers(): ReactNode {
                 small
                 look="quiet"
                 label="Unblock"
-                onPress={() =>
-                  dispatch(changePeople('DELETE /blocks/:id', { id: person.id }))
-                }
+                onPress={() => unblock({ id: person.id }).unwrap()}
               />
               <IconButton
                 label={report}

@@ -4,16 +4,20 @@ import { AcquaintanceRow } from '@/components/people/AcquaintanceRow'
 import { InviteButton } from '@/components/people/InviteButton'
 import { Requests } from '@/components/people/Requests'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { Field, VERBATIM } from '@/components/ui/Field'
+import { Field, NO_AUTOCORRECT } from '@/components/ui/Field'
 import { Box } from '@/components/ui/layout'
 import { PagedList } from '@/components/ui/PagedList'
 import { Screen } from '@/components/ui/Screen'
 import { SectionTitle } from '@/components/ui/Text'
-import { usePages } from '@/hooks/useServerData'
+import { itemsOf } from '@/state/base/api'
+import { peopleApi } from '@/state/people/api'
 
 export default function Friends(): ReactNode {
   const [typed, setTyped] = useState('')
   const q = normalizeName(typed)
+  const found = peopleApi.useHandleSearchInfiniteQuery({ query: { q } }, { skip: !q })
+  const friends = peopleApi.useFriendsInfiniteQuery(undefined, { skip: Boolean(q) })
+  const query = q ? found : friends
   const requests = (
     <>
       <Requests direction="incoming" />
@@ -30,11 +34,12 @@ export default function Friends(): ReactNode {
           value={typed}
           onChangeText={setTyped}
           returnKeyType="search"
-          {...VERBATIM}
+          {...NO_AUTOCORRECT}
         />
       </Box>
       <PagedList
-        list={usePages(q ? 'GET /users' : 'GET /friends', { query: { q } })}
+        query={query}
+        items={itemsOf(query.currentData)}
         row={(person) => <AcquaintanceRow person={person} />}
         header={q ? undefined : requests}
         empty={

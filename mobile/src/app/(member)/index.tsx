@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { FeedBar } from '@/components/feed/FeedBar'
 import { FeedList } from '@/components/feed/FeedList'
-import { OfflineBanner } from '@/components/feed/OfflineBanner'
+import { OfflineBanner } from '@/components/ui/OfflineBanner'
 import { Screen } from '@/components/ui/Screen'
 
 /** The offline banner is below the list, where coming and going cannot shift the cards. */

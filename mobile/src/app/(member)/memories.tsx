@@ -1,15 +1,16 @@
 import type { Moment } from '@moments/core'
 import type { ReactNode } from 'react'
+import { shallowEqual } from 'react-redux'
 import { MomentGrid } from '@/components/memories/MomentGrid'
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Box } from '@/components/ui/layout'
 import { Screen } from '@/components/ui/Screen'
-import { useMomentPages } from '@/hooks/useMomentPages'
-import { say } from '@/lib/toast'
-import { reviveMemory } from '@/state/changes'
-import { useAppDispatch } from '@/state/store'
+import { showToast } from '@/lib/ui/toast'
+import { memoriesApi } from '@/state/memories/api'
+import { selectListedMoments } from '@/state/moments/api'
+import { useAppSelector } from '@/state/store'
 
 const REVIVAL = {
   notThursday: 'On Thursdays you can bring one back for a day.',
@@ -18,9 +19,13 @@ const REVIVAL = {
 }
 
 export default function Memories(): ReactNode {
-  const dispatch = useAppDispatch()
-  const memories = useMomentPages('GET /memories', 'expired')
-  const revival = memories.firstPage?.revival ?? 'notThursday'
+  const [revive] = memoriesApi.useReviveMemoryMutation()
+  const query = memoriesApi.useMemoriesInfiniteQuery()
+  const memories = useAppSelector(
+    (state) => selectListedMoments(state, query.data, 'expired'),
+    shallowEqual
+  )
+  const revival = query.data?.pages[0]?.revival ?? 'notThursday'
   const bringBack = ({ id }: Moment): ReactNode => (
     <Box p={3} pb={10}>
       <Button
@@ -29,7 +34,9 @@ export default function Memories(): ReactNode {
         label="Bring back for a day"
         disabled={revival === 'used'}
         onPress={() =>
-          dispatch(reviveMemory(id)).then(() => say('It is back in the feed for a day.'))
+          revive(id)
+            .unwrap()
+            .then(() => showToast('It is back in the feed for a day.'))
         }
       />
     </Box>
@@ -37,7 +44,8 @@ export default function Memories(): ReactNode {
   return (
     <Screen title="Memories">
       <MomentGrid
-        list={memories}
+        query={query}
+        items={memories}
         header={
           <Banner icon="lock" title="Only you can see these" detail={REVIVAL[revival]} />
         }

@@ -7,16 +7,17 @@ import { Group } from '@/components/ui/layout'
 import { MenuRow } from '@/components/ui/MenuRow'
 import { Screen } from '@/components/ui/Screen'
 import { useMe } from '@/hooks/useAccount'
-import { usePages } from '@/hooks/useServerData'
+import { itemsOf } from '@/state/base/api'
+import { peopleApi } from '@/state/people/api'
 
 export default function OwnProfile(): ReactNode {
   const me = useMe()
-  const requests = usePages('GET /friend-requests', { query: { direction: 'incoming' } })
+  const requests = peopleApi.useFriendRequestsInfiniteQuery({
+    query: { direction: 'incoming' },
+  })
   if (!me?.handle) return null
-  const waiting =
-    requests.items.length > 0
-      ? ` · ${requests.items.length}${requests.hasMore ? '+' : ''} waiting`
-      : ''
+  const count = itemsOf(requests.data).length
+  const waiting = count ? ` · ${count}${requests.hasNextPage ? '+' : ''} waiting` : ''
   return (
     <Screen
       title="Profile"

@@ -5,7 +5,7 @@ import { Group } from '@/components/ui/layout'
 import { MenuRow } from '@/components/ui/MenuRow'
 import { Screen, ScrollBody } from '@/components/ui/Screen'
 import { Heading } from '@/components/ui/Text'
-import { deleteAccount, signOut } from '@/state/session'
+import { deleteAccount, signOut } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
 
 export default function Settings(): ReactNode {

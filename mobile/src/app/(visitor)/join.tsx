@@ -6,14 +6,14 @@ import { IssuerButtons } from '@/components/account/IssuerButtons'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { LoadState } from '@/components/ui/LoadState'
 import { Screen, ScrollBody } from '@/components/ui/Screen'
-import { useReply } from '@/hooks/useServerData'
+import { accountApi } from '@/state/account/api'
 
 /** The birth date comes first, so a child is never asked for anything else. */
 function Steps(): ReactNode {
-  const server = useReply('GET /server')
+  const server = accountApi.useServerInfoQuery()
   const [birthDate, setBirthDate] = useState<string>()
-  const today = server.reply?.today
-  if (!today) return <LoadState {...server} />
+  const today = server.data?.today
+  if (!today) return <LoadState query={server} />
   if (!birthDate) return <BirthDateForm today={today} onDone={setBirthDate} />
   if (!isOldEnough(birthDate, today)) {
     return (

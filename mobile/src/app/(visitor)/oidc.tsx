@@ -2,9 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { type ReactNode, useEffect, useState } from 'react'
 import { LoadState } from '@/components/ui/LoadState'
 import { Screen } from '@/components/ui/Screen'
-import { asRefusal, type Refusal } from '@/lib/http'
-import { finishOidc } from '@/lib/oidc'
-import { signIn } from '@/state/session'
+import { finishOidc } from '@/lib/auth/oidc'
+import { signIn } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
 
 export default function IssuerReturn(): ReactNode {
@@ -12,18 +11,15 @@ export default function IssuerReturn(): ReactNode {
   const answer = new URLSearchParams(
     useLocalSearchParams<Record<string, string>>()
   ).toString()
-  const [failure, setFailure] = useState<Refusal>()
+  const [error, setError] = useState<unknown>()
   useEffect(() => {
     const finish = async (): Promise<void> => dispatch(signIn(finishOidc(answer)))
-    finish().catch((error) => setFailure(asRefusal(error)))
+    finish().catch(setError)
   }, [dispatch, answer])
+  const refetch = (): void => router.dismissTo('/welcome')
   return (
     <Screen title="Signing in">
-      <LoadState
-        loading={!failure}
-        failure={failure}
-        retry={() => router.dismissTo('/welcome')}
-      />
+      <LoadState query={{ isFetching: !error, error, refetch }} />
     </Screen>
   )
 }

@@ -5,22 +5,18 @@ import { Avatar } from '@/components/people/Avatar'
 import { Button } from '@/components/ui/Button'
 import { Centre, Row } from '@/components/ui/layout'
 import { ErrorText, Text } from '@/components/ui/Text'
-import { call } from '@/lib/http'
-import { upload } from '@/lib/upload'
-import { accountChanged } from '@/state/account'
-import { api } from '@/state/api'
-import { useAppDispatch } from '@/state/store'
+import { accountApi } from '@/state/account/api'
 
 export function AvatarPicker({ me }: { me: User }): ReactNode {
-  const dispatch = useAppDispatch()
-  const show = (user: User): void => void dispatch(accountChanged({ user }))
+  const [uploadAvatar] = accountApi.useUploadAvatarMutation()
+  const [removeAvatar] = accountApi.useRemoveAvatarMutation()
   const checking = me.avatarStatus === 'pending'
   // Profile setup has no socket yet to bring the verdict.
-  api.useOneQuery({ route: 'GET /me' }, { skip: !checking, pollingInterval: 2000 })
+  accountApi.useMeQuery(undefined, { skip: !checking, pollingInterval: 2000 })
 
   async function choose(): Promise<void> {
     const picked = await pickMedia(['photo'])
-    if (picked) show(await upload('PUT /me/avatar', picked.uri))
+    if (picked) await uploadAvatar(picked.uri).unwrap()
   }
 
   return (
@@ -46,7 +42,7 @@ export function AvatarPicker({ me }: { me: User }): ReactNode {
             small
             look="quiet"
             label="Remove photo"
-            onPress={() => call('DELETE /me/avatar').then(show)}
+            onPress={() => removeAvatar().unwrap()}
           />
         )}
       </Row>

@@ -3,11 +3,11 @@ import { newPassword, passwordCredential } from '@moments/core'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { Button } from '@/components/ui/Button'
-import { FormField, VERBATIM } from '@/components/ui/Field'
+import { FormField, NO_AUTOCORRECT } from '@/components/ui/Field'
 import { ErrorText } from '@/components/ui/Text'
-import { signIn } from '@/state/session'
+import { signIn } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
-import { showRefusal } from './showRefusal'
+import { showFormError } from './showFormError'
 
 const newCredential = passwordCredential.extend({ password: newPassword })
 
@@ -21,7 +21,7 @@ export function CredentialForm({ birthDate }: { birthDate?: string }): ReactNode
   })
   const submit = form.handleSubmit((credential) =>
     dispatch(signIn({ provider: 'password', credential, create, birthDate })).catch(
-      (error) => showRefusal(form, error)
+      (error) => showFormError(form, error)
     )
   )
   return (
@@ -34,7 +34,7 @@ export function CredentialForm({ birthDate }: { birthDate?: string }): ReactNode
         autoComplete="username"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
-        {...VERBATIM}
+        {...NO_AUTOCORRECT}
       />
       <FormField
         control={form.control}
@@ -45,7 +45,7 @@ export function CredentialForm({ birthDate }: { birthDate?: string }): ReactNode
         autoComplete={create ? 'new-password' : 'current-password'}
         returnKeyType="go"
         onSubmitEditing={() => submit()}
-        {...VERBATIM}
+        {...NO_AUTOCORRECT}
       />
       <ErrorText>{form.formState.errors.root?.message}</ErrorText>
       <Button label={create ? 'Create account' : 'Sign in'} onPress={submit} />

@@ -5,11 +5,9 @@ import { LoadState } from '@/components/ui/LoadState'
 import { Group } from '@/components/ui/layout'
 import { SwitchRow } from '@/components/ui/SwitchRow'
 import { ErrorText } from '@/components/ui/Text'
-import { useReply } from '@/hooks/useServerData'
-import { call } from '@/lib/http'
-import { sayFailure } from '@/lib/toast'
-import { accountChanged } from '@/state/account'
-import { requestNotices } from '@/state/notifying'
+import { showErrorToast } from '@/lib/ui/toast'
+import { accountApi } from '@/state/account/api'
+import { requestNotices } from '@/state/notices/delivery'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 
 const KINDS = [
@@ -20,21 +18,18 @@ const KINDS = [
 
 export function NoticeSwitches(): ReactNode {
   const dispatch = useAppDispatch()
-  const loading = useReply('GET /me/notifications')
+  const query = accountApi.useNoticePrefsQuery()
+  const [savePrefs] = accountApi.useSaveNoticePrefsMutation()
   const prefs = useAppSelector((state) => state.account.prefs)
   const allowed = useAppSelector((state) => state.device.mayNotify === true)
   const [asked, setAsked] = useState(false)
 
   async function change(kind: keyof NotificationPrefs, on: boolean): Promise<void> {
     if (!(await dispatch(requestNotices()))) return setAsked(true)
-    dispatch(
-      accountChanged({
-        prefs: await call('PATCH /me/notifications', { body: { [kind]: on } }),
-      })
-    )
+    await savePrefs({ body: { [kind]: on } }).unwrap()
   }
 
-  if (!prefs) return <LoadState {...loading} />
+  if (!prefs) return <LoadState query={query} />
   return (
     <>
       <Group>
@@ -43,7 +38,7 @@ export function NoticeSwitches(): ReactNode {
             key={kind}
             label={label}
             value={allowed && prefs[kind]}
-            onChange={(on) => change(kind, on).catch(sayFailure)}
+            onChange={(on) => change(kind, on).catch(showErrorToast)}
           />
         ))}
       </Group>

@@ -3,33 +3,27 @@ import { profileFields, type User } from '@moments/core'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { Button } from '@/components/ui/Button'
-import { FormField, VERBATIM } from '@/components/ui/Field'
+import { FormField, NO_AUTOCORRECT } from '@/components/ui/Field'
 import { ScrollBody } from '@/components/ui/Screen'
 import { ErrorText } from '@/components/ui/Text'
-import { call } from '@/lib/http'
-import { accountChanged } from '@/state/account'
-import { useAppDispatch } from '@/state/store'
+import { accountApi } from '@/state/account/api'
 import { AvatarPicker } from './AvatarPicker'
-import { showRefusal } from './showRefusal'
+import { showFormError } from './showFormError'
 
-export function ProfileForm({
-  me,
-  onSaved,
-}: {
-  me: User
-  onSaved?: () => void
-}): ReactNode {
-  const dispatch = useAppDispatch()
+type Props = { me: User; onSaved?: () => void }
+
+export function ProfileForm({ me, onSaved }: Props): ReactNode {
+  const [saveProfile] = accountApi.useSaveProfileMutation()
   const form = useForm({
     resolver: zodResolver(profileFields),
     defaultValues: { handle: me.handle ?? '', displayName: me.displayName ?? '' },
   })
   const save = form.handleSubmit(async (body) => {
     try {
-      dispatch(accountChanged({ user: await call('PATCH /me', { body }) }))
+      await saveProfile({ body }).unwrap()
       onSaved?.()
     } catch (error) {
-      showRefusal(form, error)
+      showFormError(form, error)
     }
   })
   return (
@@ -40,7 +34,7 @@ export function ProfileForm({
         name="handle"
         label="Handle"
         hint="Friends find you by this. 3 to 20 letters, digits or _."
-        {...VERBATIM}
+        {...NO_AUTOCORRECT}
       />
       <FormField
         control={form.control}

@@ -7,13 +7,13 @@ import { Centre, Row } from '@/components/ui/layout'
 import { Screen } from '@/components/ui/Screen'
 import { useOpenTheme } from '@/hooks/useAccount'
 import { useAction } from '@/hooks/useAction'
-import { useInFront } from '@/hooks/useInFront'
-import type { Captured } from '@/lib/captured'
-import { startDraft } from '@/state/posting'
+import { useIsScreenActive } from '@/hooks/useIsScreenActive'
+import type { Captured } from '@/lib/posting/captured'
+import { startDraft } from '@/state/posting/publish'
 import { useAppDispatch } from '@/state/store'
+import { CameraNotice } from './CameraNotice'
+import type { CameraHandle, CameraStatus } from './camera'
 import { KindSwitch } from './KindSwitch'
-import { LensNotice } from './LensNotice'
-import type { Lens, LensState } from './lens'
 import { pickMedia } from './pickMedia'
 import { Shutter } from './Shutter'
 import { useRecording } from './useRecording'
@@ -22,10 +22,10 @@ import { Viewfinder } from './Viewfinder'
 export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
   const dispatch = useAppDispatch()
   const theme = useOpenTheme()
-  const lens = useRef<Lens>(null)
+  const camera = useRef<CameraHandle>(null)
   const [kind, setKind] = useState<MomentKind>('photo')
   const [front, setFront] = useState(false)
-  const [state, setState] = useState<LensState>('starting')
+  const [state, setState] = useState<CameraStatus>('starting')
   const [answering, setAnswering] = useState(forTheme)
   const [seconds, record] = useRecording()
   const recording = seconds !== null
@@ -36,15 +36,15 @@ export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
       startDraft(captured, answering && theme ? theme.id : null)
     )
     // If the user has left meanwhile, the draft waits in the feed.
-    if (lens.current) router.push(`/draft/${draft.id}${draft.trim ? '/trim' : ''}`)
+    if (camera.current) router.push(`/draft/${draft.id}${draft.trim ? '/trim' : ''}`)
   }
 
   const [shoot] = useAction(async () => {
-    if (!lens.current) return
+    if (!camera.current) return
     await compose(
       kind === 'peek'
-        ? await record(lens.current)
-        : { kind, uri: await lens.current.takePhoto(), seconds: null }
+        ? await record(camera.current)
+        : { kind, uri: await camera.current.takePhoto(), seconds: null }
     )
   })
 
@@ -52,13 +52,13 @@ export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
     <Screen title="New moment">
       <Centre flex={1} rounded={20} overflow="hidden" backgroundColor="surface">
         <Viewfinder
-          ref={lens}
+          ref={camera}
           kind={kind}
           facing={front ? 'front' : 'back'}
-          active={useInFront()}
+          active={useIsScreenActive()}
           onState={setState}
         />
-        <LensNotice state={state} seconds={seconds} />
+        <CameraNotice state={state} seconds={seconds} />
       </Centre>
       <ThemeSwitch
         value={answering}
@@ -76,7 +76,7 @@ export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
           mode={recording ? 'recording' : kind}
           // A recording stopped at once, as by a double tap, would have no frames.
           disabled={recording ? seconds < 1 : state !== 'ready' && state !== 'silent'}
-          onPress={recording ? () => lens.current?.stop() : shoot}
+          onPress={recording ? () => camera.current?.stop() : shoot}
         />
         <IconButton
           label="Switch camera"

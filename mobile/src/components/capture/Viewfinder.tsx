@@ -10,7 +10,7 @@ import {
   usePhotoOutput,
   useVideoOutput,
 } from 'react-native-vision-camera'
-import type { LensState, ViewfinderProps } from './lens'
+import type { CameraStatus, ViewfinderProps } from './camera'
 
 const asUri = (path: string): string => `file://${path}`
 
@@ -27,7 +27,7 @@ export function Viewfinder({
   const photos = usePhotoOutput({ containerFormat: 'jpeg' })
   const videos = useVideoOutput({ enableAudio: microphone.hasPermission })
   const recorder = useRef<Recorder>(null)
-  const [session, setSession] = useState<LensState>('starting')
+  const [session, setSession] = useState<CameraStatus>('starting')
   // A running session takes a while to change its output or its camera.
   const output = kind === 'photo' ? photos : videos
   const [connected, setConnected] = useState<unknown[]>([])
@@ -38,7 +38,7 @@ export function Viewfinder({
   const [answered, setAnswered] = useState<typeof ask>()
   useEffect(() => void ask?.().then(() => setAnswered(() => ask)), [ask])
 
-  function currentState(): LensState {
+  function currentState(): CameraStatus {
     // Android reports a first refusal as "not determined", so the answer itself is tracked.
     if (ask && ask !== answered) return 'starting'
     if (!camera.hasPermission) return 'denied'

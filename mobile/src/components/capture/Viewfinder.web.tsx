@@ -1,6 +1,6 @@
 import { MAX_PEEK_SEC, SECOND } from '@moments/core'
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react'
-import type { LensState, ViewfinderProps } from './lens'
+import type { CameraStatus, ViewfinderProps } from './camera'
 
 async function openCamera(facing: string, audio: boolean): Promise<MediaStream> {
   const video = {
@@ -30,7 +30,7 @@ export function Viewfinder({
     if (!active || !video) return
     let wanted = true
     // A camera's events can arrive after it has closed, and say nothing about the next one.
-    const report = (state: LensState): void => void (wanted && onState(state))
+    const report = (state: CameraStatus): void => void (wanted && onState(state))
     report('starting')
     const opened = openCamera(facing, kind === 'peek').then(
       (stream) => {

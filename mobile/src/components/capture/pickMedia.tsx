@@ -2,8 +2,8 @@ import type { MomentKind } from '@moments/core'
 import { openSheet } from '@/components/sheets/sheet'
 import { Box } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
-import type { Captured } from '@/lib/captured'
-import { pickFromLibrary } from '@/lib/library'
+import type { Captured } from '@/lib/posting/captured'
+import { pickFromLibrary } from '@/lib/posting/library'
 import { SettingsLink } from './SettingsLink'
 
 /** Opens the library, or explains why it cannot. Gives null if nothing was picked. */

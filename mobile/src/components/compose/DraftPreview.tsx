@@ -1,22 +1,22 @@
 import { Image } from 'expo-image'
 import { type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { Caption } from '@/components/moment/Caption'
+import { Caption } from '@/components/media/Caption'
 import { Clip } from '@/components/peek/Clip'
 import { Centre } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { useDraftUri } from '@/hooks/useDraft'
-import { useInFront } from '@/hooks/useInFront'
-import type { Draft } from '@/state/drafts'
+import { useIsScreenActive } from '@/hooks/useIsScreenActive'
+import type { Draft } from '@/state/posting/slice'
 
 /** A draft as it will look. A clip loops over the part that is kept. */
 export function DraftPreview({ draft }: { draft: Draft }): ReactNode {
   const uri = useDraftUri(draft)
-  const inFront = useInFront()
+  const screenActive = useIsScreenActive()
   const [unreadable, setUnreadable] = useState(false)
   const [loop, setLoop] = useState(0)
   const { startSec = 0, endSec = Number.POSITIVE_INFINITY } = draft.trim ?? {}
-  const cue = useMemo(() => ({ sec: startSec, loop }), [startSec, loop])
+  const seekTo = useMemo(() => ({ sec: startSec, loop }), [startSec, loop])
   const again = (): void => setLoop(loop + 1)
   const onError = (): void => setUnreadable(true)
 
@@ -32,8 +32,8 @@ export function DraftPreview({ draft }: { draft: Draft }): ReactNode {
     ) : (
       <Clip
         source={uri ?? null}
-        cue={cue}
-        playing={inFront}
+        seekTo={seekTo}
+        playing={screenActive}
         muted
         fit="contain"
         onTime={(sec) => sec >= endSec && again()}

@@ -3,19 +3,19 @@ import { type ReactNode, useState } from 'react'
 import { PersonRow } from '@/components/people/PersonRow'
 import { SheetInput } from '@/components/sheets/SheetInput'
 import { SheetRow } from '@/components/sheets/SheetRow'
-import { Field, VERBATIM } from '@/components/ui/Field'
+import { Field, NO_AUTOCORRECT } from '@/components/ui/Field'
 import { LoadState } from '@/components/ui/LoadState'
 import { Box } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
-import { usePages } from '@/hooks/useServerData'
+import { itemsOf } from '@/state/base/api'
+import { peopleApi } from '@/state/people/api'
 
-export function FriendPicker({
-  onPick,
-}: {
-  onPick: (friend: Person) => void
-}): ReactNode {
+type Props = { onPick: (friend: Person) => void }
+
+export function FriendPicker({ onPick }: Props): ReactNode {
   const [q, setQ] = useState('')
-  const friends = usePages('GET /friends', { query: { q } })
+  const query = peopleApi.useFriendsInfiniteQuery({ query: { q } })
+  const friends = itemsOf(query.currentData)
   return (
     <Box minH={280}>
       <Box px={16} pb={8}>
@@ -24,20 +24,20 @@ export function FriendPicker({
           value={q}
           onChangeText={setQ}
           Input={SheetInput}
-          {...VERBATIM}
+          {...NO_AUTOCORRECT}
         />
       </Box>
-      {friends.items.map((friend) => (
+      {friends.map((friend) => (
         <PersonRow key={friend.id} person={friend} onPress={() => onPick(friend)} />
       ))}
-      <LoadState {...friends}>
-        {friends.items.length === 0 && (
+      <LoadState query={query}>
+        {friends.length === 0 && (
           <Text p={16} tone="muted">
             No friends found. Only friends can be mentioned.
           </Text>
         )}
-        {friends.hasMore && (
-          <SheetRow label="Show more" icon="chevron-down" onPress={friends.loadMore} />
+        {query.hasNextPage && (
+          <SheetRow label="Show more" icon="chevron-down" onPress={query.fetchNextPage} />
         )}
       </LoadState>
     </Box>

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 import { Box } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
-import type { Trim } from '@/state/drafts'
+import type { Trim } from '@/state/posting/slice'
 import { moveTrim } from './moveTrim'
 import { HANDLE_WIDTH, TrimHandle } from './TrimHandle'
 

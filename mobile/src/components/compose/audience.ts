@@ -1,5 +1,5 @@
 import { FREE_PEEK_SEC, formatGift, minutesToUnlock, roundDuration } from '@moments/core'
-import type { Draft } from '@/state/drafts'
+import type { Draft } from '@/state/posting/slice'
 
 const EVERYONE = 'Everyone on Moments can see this for 24 hours, your friends first.'
 

@@ -1,5 +1,5 @@
 import { MAX_PEEK_SEC } from '@moments/core'
-import type { Trim } from '@/state/drafts'
+import type { Trim } from '@/state/posting/slice'
 
 const MIN_SEC = 1
 const clamp = (value: number, low: number, high: number): number =>

@@ -1,22 +1,32 @@
 import type { ReactNode } from 'react'
 import { LoadState } from '@/components/ui/LoadState'
 import { Text } from '@/components/ui/Text'
-import { loadMoreFeed, refreshFeed, selectFeedIds } from '@/state/feed'
+import {
+  loadMoreFeed,
+  refreshFeed,
+  selectFeedIds,
+  selectFeedRest,
+  selectFeedTop,
+  selectNextCursor,
+} from '@/state/feed/api'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 import { NoMoments } from './NoMoments'
 
 /** What comes below the last card, or in place of the first. */
 export function FeedEnd(): ReactNode {
   const dispatch = useAppDispatch()
-  const { top, nextCursor, loadingMore, failure } = useAppSelector((state) => state.feed)
+  const top = useAppSelector(selectFeedTop)
+  const rest = useAppSelector(selectFeedRest)
+  const hasPage = useAppSelector((state) => state.feed.top !== null)
+  const nextCursor = useAppSelector(selectNextCursor)
   const isEmpty = useAppSelector((state) => selectFeedIds(state).length === 0)
-  const ofMore = failure?.of === 'more'
+  const query = {
+    isFetching: rest.isLoading || (!hasPage && !top.error),
+    error: rest.error ?? (isEmpty && top.error),
+    refetch: () => dispatch(rest.error ? loadMoreFeed() : refreshFeed()),
+  }
   return (
-    <LoadState
-      loading={loadingMore || (!top && !failure)}
-      failure={isEmpty || ofMore ? failure : null}
-      retry={() => dispatch(ofMore ? loadMoreFeed() : refreshFeed())}
-    >
+    <LoadState query={query}>
       {isEmpty ? (
         <NoMoments />
       ) : (

@@ -18,8 +18,8 @@ import {
   refreshFeed,
   selectFeedIds,
   selectHasNewMoments,
-  topShown,
-} from '@/state/feed'
+  showFeedTop,
+} from '@/state/feed/api'
 import { store, useAppDispatch, useAppSelector } from '@/state/store'
 import { FeedEnd } from './FeedEnd'
 import { FeedTop } from './FeedTop'
@@ -35,17 +35,17 @@ export function FeedList(): ReactNode {
   const dispatch = useAppDispatch()
   const ids = useAppSelector(selectFeedIds)
   const hasNew = useAppSelector(selectHasNewMoments)
-  const restarts = useAppSelector((state) => state.feed.restarts)
+  const resetCount = useAppSelector((state) => state.feed.resetCount)
   const list = useRef<FlashListRef<string>>(null)
   const reportPosition = useFeedScroll(list)
   const [refreshing, setRefreshing] = useState(false)
   // The list holds the reader's card in place by its key. New keys let go of it.
-  const keyOf = useCallback((id: string) => `${restarts}:${id}`, [restarts])
+  const keyOf = useCallback((id: string) => `${resetCount}:${id}`, [resetCount])
 
   useFocusEffect(useCallback(() => void dispatch(refreshFeed()), [dispatch]))
   useEffect(() => {
-    if (restarts) list.current?.scrollToTop({ animated: false })
-  }, [restarts])
+    if (resetCount) list.current?.scrollToTop({ animated: false })
+  }, [resetCount])
 
   async function refresh(): Promise<void> {
     setRefreshing(true)
@@ -78,7 +78,7 @@ export function FeedList(): ReactNode {
             small
             icon="arrow-up"
             label="New moments"
-            onPress={() => dispatch(topShown())}
+            onPress={() => dispatch(showFeedTop())}
           />
         </Box>
       )}

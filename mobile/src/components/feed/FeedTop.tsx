@@ -4,7 +4,7 @@ import { InviteButton } from '@/components/people/InviteButton'
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { useMe } from '@/hooks/useAccount'
-import { refreshFeed, selectFeedIds } from '@/state/feed'
+import { refreshFeed, selectFeedIds, selectFeedTop } from '@/state/feed/api'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 import { DraftBanners } from './DraftBanners'
 import { ThemeBanner } from './ThemeBanner'
@@ -14,7 +14,7 @@ export function FeedTop(): ReactNode {
   const dispatch = useAppDispatch()
   const hasCards = useAppSelector((state) => selectFeedIds(state).length > 0)
   const outOfDate = useAppSelector(
-    (state) => state.device.online && state.feed.failure?.of === 'top'
+    (state) => state.device.online && selectFeedTop(state).error !== undefined
   )
   const friendless = useMe()?.friendsCount === 0
   const atTop = useAppSelector((state) => state.feed.atTop)

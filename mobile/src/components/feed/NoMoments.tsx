@@ -5,7 +5,7 @@ import { InviteButton } from '@/components/people/InviteButton'
 import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Box } from '@/components/ui/layout'
-import { usePalette } from '@/lib/theme'
+import { usePalette } from '@/lib/ui/theme'
 
 export function NoMoments(): ReactNode {
   const { color, background, accent } = usePalette()

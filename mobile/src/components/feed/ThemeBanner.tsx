@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { Banner } from '@/components/ui/Banner'
 import { Button } from '@/components/ui/Button'
 import { useOpenTheme } from '@/hooks/useAccount'
-import { answerTheme } from '@/lib/navigation'
+import { answerTheme } from '@/lib/ui/navigation'
 
 export function ThemeBanner(): ReactNode {
   const theme = useOpenTheme()

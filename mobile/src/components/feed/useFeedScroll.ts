@@ -1,8 +1,9 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { type RefObject, useCallback } from 'react'
-import { deviceChanged } from '@/state/device'
-import { feedChanged } from '@/state/feed'
-import { type AppState, useAppDispatch } from '@/state/store'
+import type { AppState } from '@/state/base/types'
+import { deviceChanged } from '@/state/device/slice'
+import { feedChanged } from '@/state/feed/slice'
+import { useAppDispatch } from '@/state/store'
 
 const TOP_SLACK = 8
 /** The share of a peek's card that must be on screen before it plays. */

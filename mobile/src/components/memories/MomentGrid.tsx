@@ -1,19 +1,15 @@
 import type { Moment } from '@moments/core'
 import type { ReactElement, ReactNode } from 'react'
-import { Fade } from '@/components/moment/Fade'
+import { Fade } from '@/components/media/Fade'
 import { Icon } from '@/components/ui/Icon'
 import { Box, Pill } from '@/components/ui/layout'
-import { PagedList } from '@/components/ui/PagedList'
+import { PagedList, type PagedListProps } from '@/components/ui/PagedList'
 import { Picture } from '@/components/ui/Picture'
 import { Tap } from '@/components/ui/Tap'
-import type { Paged } from '@/hooks/useServerData'
-import { formatDay } from '@/lib/formatDay'
-import { openMoment } from '@/lib/navigation'
+import { openMoment } from '@/lib/ui/navigation'
+import { formatDay } from '@/lib/util/formatDay'
 
-type Props = {
-  list: Paged<Moment>
-  empty: ReactNode
-  header: ReactElement
+type Props = Omit<PagedListProps<Moment>, 'row' | 'columns'> & {
   below?: (moment: Moment) => ReactNode
 }
 

@@ -8,7 +8,7 @@ type Props = { moment: Moment; onPreview: (level: TicLevel | null) => void }
 
 export function GiveTime({ moment, onPreview }: Props): ReactNode {
   const given = useAppSelector(
-    (state) => moment.myTicLevel ?? state.moments.giving[moment.id]?.level ?? null
+    (state) => moment.myTicLevel ?? state.moments.pendingTics[moment.id]?.level ?? null
   )
   const hint = useAppSelector((state) =>
     state.account.hasGivenTic ? '' : 'Hold to give time'

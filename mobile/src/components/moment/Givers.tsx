@@ -7,7 +7,8 @@ import { Emoji } from '@/components/smiley/Emoji'
 import { Row } from '@/components/ui/layout'
 import { PagedList } from '@/components/ui/PagedList'
 import { Heading, Text } from '@/components/ui/Text'
-import { usePages } from '@/hooks/useServerData'
+import { itemsOf } from '@/state/base/api'
+import { ticsApi } from '@/state/tics/api'
 
 function giverRow({ giver, level, minutes }: GivenTic): ReactElement {
   return (
@@ -29,19 +30,17 @@ function giverRow({ giver, level, minutes }: GivenTic): ReactElement {
   )
 }
 
+type Props = { moment: Moment; children: ReactNode }
+
 /** Who gave time to the owner's moment, below `children`. */
-export function Givers({
-  moment,
-  children,
-}: {
-  moment: Moment
-  children: ReactNode
-}): ReactNode {
+export function Givers({ moment, children }: Props): ReactNode {
+  const givers = ticsApi.useGiversInfiniteQuery({ id: moment.id })
   const advice =
     moment.status === 'live' ? 'Nobody yet. Send the link to a friend.' : 'Nobody did.'
   return (
     <PagedList
-      list={usePages('GET /moments/:id/tics', { id: moment.id })}
+      query={givers}
+      items={itemsOf(givers.currentData)}
       row={giverRow}
       empty={
         <Text px={16} pb={24} tone="muted">

@@ -7,9 +7,9 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Box, Row } from '@/components/ui/layout'
 import { Tap } from '@/components/ui/Tap'
 import { useIsMe } from '@/hooks/useAccount'
-import { isShown } from '@/lib/isShown'
-import { openMoment } from '@/lib/navigation'
-import { watchMoment } from '@/lib/socket'
+import { isVisibleToOthers } from '@/lib/moments/isVisibleToOthers'
+import { watchMoment } from '@/lib/server/socket'
+import { openMoment } from '@/lib/ui/navigation'
 import { useAppSelector } from '@/state/store'
 import { GiveTime } from './GiveTime'
 import { MomentMedia } from './MomentMedia'
@@ -29,10 +29,10 @@ export const MomentCard = memo(function MomentCard({
   useEffect(() => watchMoment(id), [id])
   if (!moment) return null
 
-  const shown = isShown(moment)
-  const previewed = { moment, giftMinutes: heldLevel ? TICS[heldLevel].minutes : 0 }
+  const shown = isVisibleToOthers(moment)
+  const preview = { moment, giftMinutes: heldLevel ? TICS[heldLevel].minutes : 0 }
   const title = `Moment by @${moment.owner.handle}`
-  const timeLeft = shown ? <TimeLeft {...previewed} /> : <StatusLine moment={moment} />
+  const timeLeft = shown ? <TimeLeft {...preview} /> : <StatusLine moment={moment} />
   return (
     <Box role="article" aria-label={title} pb={8}>
       <PersonRow person={moment.owner}>
@@ -42,7 +42,7 @@ export const MomentCard = memo(function MomentCard({
           onPress={() => openSheet(title, <MomentMenu moment={moment} />)}
         />
       </PersonRow>
-      <MomentMedia {...previewed} inFeed={inFeed} />
+      <MomentMedia {...preview} inFeed={inFeed} />
       <Row minH={72} px={16} py={8} gap={12} justify="space-between">
         {shown && inFeed ? (
           <Tap role="link" style={{ flexShrink: 1 }} onPress={() => openMoment(id)}>

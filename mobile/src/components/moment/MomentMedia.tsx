@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
+import { Caption } from '@/components/media/Caption'
+import { Fade, type GiftPreview } from '@/components/media/Fade'
 import { Peek } from '@/components/peek/Peek'
 import { Icon } from '@/components/ui/Icon'
 import { Centre, Pill } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
 import { Text } from '@/components/ui/Text'
-import { openMoment } from '@/lib/navigation'
-import { Caption } from './Caption'
-import { Fade, type Previewed } from './Fade'
+import { openMoment } from '@/lib/ui/navigation'
 
 /** A card and its smiley fit on one screen. The feed crops beyond these; Moment detail does not. */
 const TALLEST = 3 / 4
@@ -15,10 +15,10 @@ const WIDEST = 1.91
 
 export function MomentMedia({
   inFeed,
-  ...previewed
-}: Previewed & { inFeed: boolean }): ReactNode {
+  ...preview
+}: GiftPreview & { inFeed: boolean }): ReactNode {
   const { id, kind, mediaKey, width, height, placeholder, owner, themePrompt } =
-    previewed.moment
+    preview.moment
   const ratio = Math.min(WIDEST, Math.max(TALLEST, width && height ? width / height : 1))
   const fit = inFeed ? 'cover' : 'contain'
   const label = `Photo by @${owner.handle}`
@@ -32,10 +32,10 @@ export function MomentMedia({
     >
       {!mediaKey && <Icon name="film" size={40} tone="muted" />}
       {mediaKey && kind === 'peek' && (
-        <Peek key={id} {...previewed} mediaKey={mediaKey} fit={fit} inFeed={inFeed} />
+        <Peek key={id} {...preview} mediaKey={mediaKey} fit={fit} inFeed={inFeed} />
       )}
       {kind === 'photo' && (
-        <Fade {...previewed}>
+        <Fade {...preview}>
           <Picture
             mediaKey={mediaKey}
             blurhash={placeholder}
@@ -52,7 +52,7 @@ export function MomentMedia({
           onPress={() => openMoment(id)}
         />
       )}
-      <Caption {...previewed.moment} />
+      <Caption {...preview.moment} />
       {themePrompt && (
         <Pill position="absolute" t={12} l={12} maxW="65%" pointerEvents="none">
           <Icon name="sun" size={14} tone="amber" />

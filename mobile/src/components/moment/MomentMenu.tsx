@@ -6,30 +6,26 @@ import { confirm } from '@/components/sheets/confirm'
 import { SheetRow } from '@/components/sheets/SheetRow'
 import { closeSheet } from '@/components/sheets/sheet'
 import { useIsMe } from '@/hooks/useAccount'
-import { call } from '@/lib/http'
-import { goBack } from '@/lib/navigation'
-import { saveToDevice } from '@/lib/sharing'
-import { deleteMoment } from '@/state/changes'
-import { useAppDispatch } from '@/state/store'
+import { saveToDevice } from '@/lib/sharing/sharing'
+import { goBack } from '@/lib/ui/navigation'
+import { momentsApi } from '@/state/moments/api'
 import { useShareActions } from './useShareActions'
 
 export function MomentMenu({ moment }: { moment: Moment }): ReactNode {
-  const dispatch = useAppDispatch()
+  const [exportPeek] = momentsApi.useExportPeekMutation()
+  const [deleteMoment] = momentsApi.useDeleteMomentMutation()
   const isMine = useIsMe(moment.ownerId)
   const shares = useShareActions(moment)
   const isOpen = usePathname() === momentPath(moment.id)
   const { id } = moment
 
   async function save(): Promise<void> {
-    const { mediaKey } = await call('GET /moments/:id/export', {
-      id,
-      timeoutMs: 5 * MINUTE,
-    })
+    const { mediaKey } = await exportPeek({ id, timeoutMs: 5 * MINUTE }).unwrap()
     await saveToDevice(mediaKey)
     closeSheet()
   }
   async function remove(): Promise<void> {
-    await dispatch(deleteMoment(id))
+    await deleteMoment(id).unwrap()
     if (isOpen) goBack()
   }
 

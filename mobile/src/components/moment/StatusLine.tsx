@@ -5,7 +5,7 @@ import { Box } from '@/components/ui/layout'
 import { Spinner } from '@/components/ui/Spinner'
 import { Text } from '@/components/ui/Text'
 import { useServerTime } from '@/hooks/useServerTime'
-import { formatDay } from '@/lib/formatDay'
+import { formatDay } from '@/lib/util/formatDay'
 
 function headline(
   { status, rejection, underReview, createdAt }: Moment,

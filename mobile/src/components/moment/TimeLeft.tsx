@@ -6,19 +6,19 @@ import {
   ringFraction,
 } from '@moments/core'
 import type { ReactNode } from 'react'
+import type { GiftPreview } from '@/components/media/Fade'
 import { Box, Row } from '@/components/ui/layout'
 import { Ring } from '@/components/ui/Ring'
 import { Text } from '@/components/ui/Text'
-import { useEased } from '@/hooks/useEased'
-import { useRemaining } from '@/hooks/useRemaining'
-import { usePalette } from '@/lib/theme'
-import type { Previewed } from './Fade'
+import { useAnimatedTarget } from '@/hooks/useAnimatedTarget'
+import { useRemainingMs } from '@/hooks/useRemainingMs'
+import { usePalette } from '@/lib/ui/theme'
 
 const RING = { size: 40, stroke: 6 }
 
-export function TimeLeft({ moment, giftMinutes }: Previewed): ReactNode {
+export function TimeLeft({ moment, giftMinutes }: GiftPreview): ReactNode {
   const palette = usePalette()
-  const remaining = useRemaining(moment)
+  const remaining = useRemainingMs(moment)
   const withGift = remaining + giftMinutes * MINUTE
   const ending = withGift <= ENDING_SOON_MS
   const resting = ending ? 'danger' : 'color'
@@ -27,13 +27,13 @@ export function TimeLeft({ moment, giftMinutes }: Previewed): ReactNode {
       <Box w={RING.size} h={RING.size} aria-hidden>
         <Ring
           {...RING}
-          fraction={useEased(ringFraction(withGift), moment.id)}
+          fraction={useAnimatedTarget(ringFraction(withGift), moment.id)}
           color={giftMinutes ? palette.amber : 'transparent'}
           track={palette.raised}
         />
         <Ring
           {...RING}
-          fraction={useEased(ringFraction(remaining), moment.id)}
+          fraction={useAnimatedTarget(ringFraction(remaining), moment.id)}
           color={ending ? palette.danger : palette.accent}
         />
       </Box>

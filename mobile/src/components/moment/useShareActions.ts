@@ -1,14 +1,14 @@
 import { type Moment, momentPath } from '@moments/core'
 import type { IconName } from '@/components/ui/Icon'
 import { useMe } from '@/hooks/useAccount'
-import { isShown } from '@/lib/isShown'
-import { shareLink, shareStory } from '@/lib/sharing'
+import { isVisibleToOthers } from '@/lib/moments/isVisibleToOthers'
+import { shareLink, shareStory } from '@/lib/sharing/sharing'
 
 type ShareAction = { label: string; icon: IconName; onPress: () => Promise<void> }
 
 export function useShareActions(moment: Moment): ShareAction[] {
   const me = useMe()
-  if (!isShown(moment)) return []
+  if (!isVisibleToOthers(moment)) return []
   // The invite link carries the server's public address.
   const link = (): string => new URL(me?.inviteUrl ?? '').origin + momentPath(moment.id)
   // Even its owner shares only the unlocked part of a locked peek.

@@ -7,11 +7,11 @@ import { play } from './play'
 export const REPORT_MS = 100
 
 /** A place to go to. A new object seeks again, even to the same second. */
-export type Cue = { sec: number }
+export type SeekTarget = { sec: number }
 
 type Props = {
   source: VideoSource
-  cue: Cue
+  seekTo: SeekTarget
   playing: boolean
   muted: boolean
   fit: 'cover' | 'contain'
@@ -23,7 +23,7 @@ type Props = {
 /** One player, which lives as long as this component. It stays clear until it has a frame. */
 export function Clip({
   source,
-  cue,
+  seekTo,
   playing,
   muted,
   fit,
@@ -54,9 +54,9 @@ export function Clip({
   }, [player, muted])
 
   useEffect(() => {
-    player.currentTime = cue.sec
+    player.currentTime = seekTo.sec
     resume()
-  }, [player, cue])
+  }, [player, seekTo])
 
   useEffect(() => {
     if (!playing) return player.pause()

@@ -1,36 +1,36 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
 import { Easing, useSharedValue, withTiming } from 'react-native-reanimated'
-import { Fade, type Previewed } from '@/components/moment/Fade'
+import { Fade, type GiftPreview } from '@/components/media/Fade'
 import { IconButton } from '@/components/ui/IconButton'
 import { Row } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
 import { useIsMe } from '@/hooks/useAccount'
-import { useInFront } from '@/hooks/useInFront'
-import { openMoment } from '@/lib/navigation'
-import { deviceChanged } from '@/state/device'
+import { useIsScreenActive } from '@/hooks/useIsScreenActive'
+import { openMoment } from '@/lib/ui/navigation'
+import { deviceChanged } from '@/state/device/slice'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 import { Celebration } from './Celebration'
 import { REPORT_MS } from './Clip'
 import { Playback } from './Playback'
-import { Standstill } from './Standstill'
+import { ReplayOverlay } from './ReplayOverlay'
 import { Timeline } from './Timeline'
 
 /** Coming back to a peek starts this far before where it was left, so there is a frame to show. */
 const RUN_UP_SEC = 0.3
 
-type Props = Previewed & { mediaKey: string; fit: 'cover' | 'contain'; inFeed: boolean }
+type Props = GiftPreview & { mediaKey: string; fit: 'cover' | 'contain'; inFeed: boolean }
 
-export function Peek({ mediaKey, fit, inFeed, ...previewed }: Props): ReactNode {
-  const { moment, giftMinutes } = previewed
+export function Peek({ mediaKey, fit, inFeed, ...preview }: Props): ReactNode {
+  const { moment, giftMinutes } = preview
   const { id, fullyUnlocked } = moment
   const dispatch = useAppDispatch()
   const isMine = useIsMe(moment.ownerId)
   const muted = useAppSelector((state) => state.device.muted)
   const chosen = useAppSelector((state) => !inFeed || state.device.peekInView === id)
-  const active = useInFront() && chosen
+  const active = useIsScreenActive() && chosen
 
-  const [take, setTake] = useState(0)
+  const [replays, setReplays] = useState(0)
   const [stopped, setStopped] = useState(false)
   const [failed, setFailed] = useState(false)
   const [arrivedLocked] = useState(!fullyUnlocked)
@@ -51,7 +51,7 @@ export function Peek({ mediaKey, fit, inFeed, ...previewed }: Props): ReactNode 
     leftAt.current = 0
     position.set(0)
     setFailed(false)
-    setTake(take + 1)
+    setReplays(replays + 1)
     dispatch(deviceChanged(choose))
   }
 
@@ -63,7 +63,7 @@ export function Peek({ mediaKey, fit, inFeed, ...previewed }: Props): ReactNode 
 
   return (
     <>
-      <Fade {...previewed}>
+      <Fade {...preview}>
         <Picture
           mediaKey={moment.thumbKey}
           blurhash={moment.placeholder}
@@ -72,7 +72,7 @@ export function Peek({ mediaKey, fit, inFeed, ...previewed }: Props): ReactNode 
         />
         {active && (
           <Playback
-            key={take}
+            key={replays}
             mediaKey={mediaKey}
             startSec={Math.max(0, leftAt.current - RUN_UP_SEC)}
             endSec={moment.unlockedSec}
@@ -90,9 +90,9 @@ export function Peek({ mediaKey, fit, inFeed, ...previewed }: Props): ReactNode 
         onPress={toggleSound}
       />
       {(stopped || failed) && (
-        <Standstill frozen={freezes && !failed} failed={failed} onReplay={replay} />
+        <ReplayOverlay frozen={freezes && !failed} failed={failed} onReplay={replay} />
       )}
-      <Timeline {...previewed} position={position} isMine={isMine} />
+      <Timeline {...preview} position={position} isMine={isMine} />
       {arrivedLocked && fullyUnlocked && <Celebration />}
       <Row position="absolute" t={4} r={4}>
         <IconButton

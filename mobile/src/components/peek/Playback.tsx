@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect, useState } from 'react'
-import { mediaSource } from '@/lib/mediaSource'
+import { mediaSource } from '@/lib/server/mediaSource'
 import { useAppSelector } from '@/state/store'
-import { Clip, type Cue } from './Clip'
+import { Clip, type SeekTarget } from './Clip'
 
-type Part = { key: string; cue: Cue; end: Cue }
+type Part = { key: string; seekTo: SeekTarget; end: SeekTarget }
 
 type Props = {
   mediaKey: string
@@ -32,7 +32,7 @@ export function Playback({
   const muted = useAppSelector((state) => state.device.muted)
   const [shown, setShown] = useState<Part>({
     key: mediaKey,
-    cue: { sec: startSec },
+    seekTo: { sec: startSec },
     end: { sec: endSec },
   })
   const [endedKeys, setEndedKeys] = useState<string[]>([])
@@ -40,7 +40,7 @@ export function Playback({
   const longer: Part[] =
     mediaKey === shown.key
       ? []
-      : [{ key: mediaKey, cue: shown.end, end: { sec: endSec } }]
+      : [{ key: mediaKey, seekTo: shown.end, end: { sec: endSec } }]
 
   const stopped = ended && longer.length === 0
   useEffect(() => onStopped(stopped), [onStopped, stopped])
@@ -49,14 +49,14 @@ export function Playback({
     <Clip
       key={part.key}
       source={mediaSource(part.key)}
-      cue={part.cue}
+      seekTo={part.seekTo}
       playing={part === shown ? !ended : ended}
       muted={muted}
       fit={fit}
       onError={onError}
       onEnd={() => setEndedKeys((keys) => [...keys, part.key])}
       onTime={(sec) => {
-        if (sec <= part.cue.sec) return
+        if (sec <= part.seekTo.sec) return
         setShown(part)
         onTime(sec)
       }}

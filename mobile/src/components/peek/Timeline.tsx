@@ -9,12 +9,12 @@ import { LinearGradient } from 'expo-linear-gradient'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
-import type { Previewed } from '@/components/moment/Fade'
+import type { GiftPreview } from '@/components/media/Fade'
 import { Icon } from '@/components/ui/Icon'
 import { Box, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
-import { useEased } from '@/hooks/useEased'
-import { usePalette } from '@/lib/theme'
+import { useAnimatedTarget } from '@/hooks/useAnimatedTarget'
+import { usePalette } from '@/lib/ui/theme'
 
 function whatIsLeft(
   { unlockedSec, fullyUnlocked, totalTicMinutes }: Moment,
@@ -54,7 +54,7 @@ function Span({
   )
 }
 
-type Props = Previewed & { position: SharedValue<number>; isMine: boolean }
+type Props = GiftPreview & { position: SharedValue<number>; isMine: boolean }
 
 /** The whole peek as a line: played, unlocked, about to be unlocked by this hold, and locked. */
 export function Timeline({ moment, giftMinutes, position, isMine }: Props): ReactNode {
@@ -76,8 +76,8 @@ export function Timeline({ moment, giftMinutes, position, isMine }: Props): Reac
       </Row>
       <Box>
         <Box h={6} rounded={3} overflow="hidden" backgroundColor="rgba(255,255,255,0.25)">
-          <Span to={useEased(opensTo, id)} of={duration} color={amber} />
-          <Span to={useEased(unlockedSec, id)} of={duration} color="#B4B4B4" />
+          <Span to={useAnimatedTarget(opensTo, id)} of={duration} color={amber} />
+          <Span to={useAnimatedTarget(unlockedSec, id)} of={duration} color="#B4B4B4" />
           <Span to={position} of={duration} color={snow} />
         </Box>
         {!fullyUnlocked && (

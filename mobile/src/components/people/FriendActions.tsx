@@ -4,12 +4,14 @@ import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
-import { changePeople } from '@/state/changes'
-import { useAppDispatch } from '@/state/store'
+import { peopleApi } from '@/state/people/api'
 
 /** How someone stands with the user, and the next step from there. */
 export function FriendActions({ person }: { person: Acquaintance }): ReactNode {
-  const dispatch = useAppDispatch()
+  const [send] = peopleApi.useSendRequestMutation()
+  const [cancel] = peopleApi.useCancelRequestMutation()
+  const [accept] = peopleApi.useAcceptRequestMutation()
+  const [decline] = peopleApi.useDeclineRequestMutation()
   const request = { id: person.requestId ?? '' }
   switch (person.relation) {
     case 'none':
@@ -17,11 +19,7 @@ export function FriendActions({ person }: { person: Acquaintance }): ReactNode {
         <Button
           small
           label="Add friend"
-          onPress={() =>
-            dispatch(
-              changePeople('POST /friend-requests', { body: { userId: person.id } })
-            )
-          }
+          onPress={() => send({ body: { userId: person.id } }).unwrap()}
         />
       )
     case 'outgoing':
@@ -30,26 +28,18 @@ export function FriendActions({ person }: { person: Acquaintance }): ReactNode {
           small
           look="quiet"
           label="Cancel request"
-          onPress={() => dispatch(changePeople('DELETE /friend-requests/:id', request))}
+          onPress={() => cancel(request).unwrap()}
         />
       )
     case 'incoming':
       return (
         <Row gap={8}>
-          <Button
-            small
-            label="Accept"
-            onPress={() =>
-              dispatch(changePeople('POST /friend-requests/:id/accept', request))
-            }
-          />
+          <Button small label="Accept" onPress={() => accept(request).unwrap()} />
           <Button
             small
             look="quiet"
             label="Decline"
-            onPress={() =>
-              dispatch(changePeople('POST /friend-requests/:id/decline', request))
-            }
+            onPress={() => decline(request).unwrap()}
           />
         </Row>
       )

@@ -4,7 +4,7 @@ import { openSheet } from '@/components/sheets/sheet'
 import { Button } from '@/components/ui/Button'
 import { Box, Group, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
-import { copyLink } from '@/lib/sharing'
+import { copyLink } from '@/lib/sharing/sharing'
 import { InviteButton } from './InviteButton'
 
 export function InviteCard({ link }: { link: string }): ReactNode {

@@ -4,21 +4,18 @@ import { confirm } from '@/components/sheets/confirm'
 import { SheetRow } from '@/components/sheets/SheetRow'
 import { openSheet } from '@/components/sheets/sheet'
 import { IconButton } from '@/components/ui/IconButton'
-import { changePeople } from '@/state/changes'
-import { useAppDispatch } from '@/state/store'
+import { peopleApi } from '@/state/people/api'
 import { SafetyRows } from './SafetyRows'
 
-export function PersonMenuButton({
-  person,
-}: {
-  person: Person & Partial<Acquaintance>
-}): ReactNode {
-  const dispatch = useAppDispatch()
+type Props = { person: Person & Partial<Acquaintance> }
+
+export function PersonMenuButton({ person }: Props): ReactNode {
+  const [removeFriend] = peopleApi.useRemoveFriendMutation()
   if (person.relation === 'self') return null
   const name = `@${person.handle}`
   const unfriend = (): void =>
     confirm(`Remove ${name}?`, 'You can ask to be friends again later.', 'Remove', () =>
-      dispatch(changePeople('DELETE /friends/:id', { id: person.id }))
+      removeFriend({ id: person.id }).unwrap()
     )
   const menu = (
     <>

@@ -1,10 +1,12 @@
 import type { Person } from '@moments/core'
 import type { ReactNode } from 'react'
+import { shallowEqual } from 'react-redux'
 import { MomentGrid } from '@/components/memories/MomentGrid'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Box, Centre, Row } from '@/components/ui/layout'
 import { Heading, SectionTitle, Text } from '@/components/ui/Text'
-import { useMomentPages } from '@/hooks/useMomentPages'
+import { momentsApi, selectListedMoments } from '@/state/moments/api'
+import { useAppSelector } from '@/state/store'
 import { Avatar } from './Avatar'
 
 function Count({ value, label }: { value: string | number; label: string }): ReactNode {
@@ -24,10 +26,15 @@ type Props = { person: Person; friendsCount?: number; children: ReactNode }
 
 /** Who someone is, then `children`, then their live moments. */
 export function PersonPage({ person, friendsCount, children }: Props): ReactNode {
-  const live = useMomentPages('GET /users/:id/moments', 'live', person.id)
+  const query = momentsApi.useLiveMomentsInfiniteQuery({ id: person.id })
+  const live = useAppSelector(
+    (state) => selectListedMoments(state, query.currentData, 'live'),
+    shallowEqual
+  )
   return (
     <MomentGrid
-      list={live}
+      query={query}
+      items={live}
       empty={<EmptyState icon="camera" title="Nothing live right now" />}
       header={
         <>
@@ -35,7 +42,7 @@ export function PersonPage({ person, friendsCount, children }: Props): ReactNode
             <Row gap={16}>
               <Avatar person={person} size={92} />
               <Count
-                value={`${live.items.length}${live.hasMore ? '+' : ''}`}
+                value={`${live.length}${query.hasNextPage ? '+' : ''}`}
                 label="Live"
               />
               {friendsCount !== undefined && (

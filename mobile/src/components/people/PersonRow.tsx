@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { Box, Row } from '@/components/ui/layout'
 import { Tap } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
-import { openPerson } from '@/lib/navigation'
+import { openPerson } from '@/lib/ui/navigation'
 import { Avatar } from './Avatar'
 
 /** `person` is null for someone who is blocked or gone. */

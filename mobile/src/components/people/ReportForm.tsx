@@ -10,8 +10,8 @@ import { Icon } from '@/components/ui/Icon'
 import { Box } from '@/components/ui/layout'
 import { Tap } from '@/components/ui/Tap'
 import { ErrorText, Text } from '@/components/ui/Text'
-import { call } from '@/lib/http'
-import { say } from '@/lib/toast'
+import { showToast } from '@/lib/ui/toast'
+import { peopleApi } from '@/state/people/api'
 
 export function ReportForm(
   subject: Pick<ReportBody, 'targetUserId' | 'momentId'>
@@ -21,10 +21,11 @@ export function ReportForm(
     defaultValues: { ...subject, note: '' },
   })
   const { field, fieldState } = useController({ control, name: 'reason' })
+  const [sendReport] = peopleApi.useSendReportMutation()
   const send = handleSubmit(async (body) => {
-    await call('POST /reports', { body })
+    await sendReport({ body }).unwrap()
     closeSheet()
-    say('Report sent. A moderator will look at it.')
+    showToast('Report sent. A moderator will look at it.')
   })
   return (
     <Box px={16} gap={12}>

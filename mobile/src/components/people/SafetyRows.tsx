@@ -3,18 +3,14 @@ import type { ReactNode } from 'react'
 import { confirm } from '@/components/sheets/confirm'
 import { SheetRow } from '@/components/sheets/SheetRow'
 import { openSheet } from '@/components/sheets/sheet'
-import { say } from '@/lib/toast'
-import { blockPerson } from '@/state/changes'
+import { showToast } from '@/lib/ui/toast'
+import { blockPerson } from '@/state/people/api'
 import { useAppDispatch } from '@/state/store'
 import { ReportForm } from './ReportForm'
 
-export function SafetyRows({
-  person,
-  momentId,
-}: {
-  person: Person
-  momentId?: string
-}): ReactNode {
+type Props = { person: Person; momentId?: string }
+
+export function SafetyRows({ person, momentId }: Props): ReactNode {
   const dispatch = useAppDispatch()
   const name = `@${person.handle}`
   const report = (): void =>
@@ -27,7 +23,7 @@ export function SafetyRows({
       `Block ${name}?`,
       "You won't see each other's moments, and you won't be friends. They are not told.",
       'Block',
-      () => dispatch(blockPerson(person.id)).then(() => say(`Blocked ${name}`))
+      () => dispatch(blockPerson(person.id)).then(() => showToast(`Blocked ${name}`))
     )
   return (
     <>

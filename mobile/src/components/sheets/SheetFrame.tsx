@@ -2,14 +2,10 @@ import { type ReactNode, useEffect } from 'react'
 import { AccessibilityInfo, BackHandler, Keyboard, StyleSheet, View } from 'react-native'
 import { closeSheet } from './sheet'
 
+type Props = { title: string; children: ReactNode }
+
 /** Not a Modal: iOS cannot present its share sheet while one is closing. */
-export function SheetFrame({
-  title,
-  children,
-}: {
-  title: string
-  children: ReactNode
-}): ReactNode {
+export function SheetFrame({ title, children }: Props): ReactNode {
   useEffect(() => {
     Keyboard.dismiss()
     AccessibilityInfo.announceForAccessibility(title)

@@ -1,17 +1,13 @@
 import type { ReactNode } from 'react'
 import { Modal } from 'react-native'
 import { Box } from '@/components/ui/layout'
-import { COLUMN_WIDTH } from '@/lib/theme'
+import { COLUMN_WIDTH } from '@/lib/ui/theme'
 import { closeSheet } from './sheet'
 
+type Props = { title: string; children: ReactNode }
+
 /** A Modal keeps the keyboard's focus inside the sheet, and closes on Escape. */
-export function SheetFrame({
-  title,
-  children,
-}: {
-  title: string
-  children: ReactNode
-}): ReactNode {
+export function SheetFrame({ title, children }: Props): ReactNode {
   return (
     <Modal transparent aria-label={title} onRequestClose={closeSheet}>
       <Box

@@ -6,7 +6,7 @@ import { Provider } from 'react-redux'
 import { PersistGate } from 'redux-persist/integration/react'
 import { SheetHost } from '@/components/sheets/SheetHost'
 import { Box } from '@/components/ui/layout'
-import { COLUMN_WIDTH, tamagui, useScheme } from '@/lib/theme'
+import { COLUMN_WIDTH, tamagui, useScheme } from '@/lib/ui/theme'
 import { persistor, store } from '@/state/store'
 import { Toasts } from './Toasts'
 

@@ -12,14 +12,10 @@ const CANCELLING = { slidOff: 'Release to cancel', cancelled: 'Cancelled' }
 
 type Face = TicLevel | keyof typeof CANCELLING
 
+type Props = { name: Face; shown: DerivedValue<Face> }
+
 /** Every face is already drawn, so a change of level needs no render. */
-export function BubbleFace({
-  name,
-  shown,
-}: {
-  name: Face
-  shown: DerivedValue<Face>
-}): ReactNode {
+export function BubbleFace({ name, shown }: Props): ReactNode {
   const visible = useAnimatedStyle(() => ({ opacity: shown.get() === name ? 1 : 0 }))
   const isLevel = typeof name === 'number'
   return (

@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 import { Ring } from '@/components/ui/Ring'
-import { usePalette } from '@/lib/theme'
+import { usePalette } from '@/lib/ui/theme'
 import { BUBBLE_SIZE, BubbleFace } from './BubbleFace'
 import { FULL_HOLD_MS, type Hold, SMILEY_SIZE } from './useHold'
 

@@ -6,12 +6,10 @@ import { Text } from '@/components/ui/Text'
 import { describeTic } from './describeTic'
 import { Emoji } from './Emoji'
 
+type Props = { onChoose: (level: TicLevel) => void }
+
 /** Every level without timing a hold, for screen readers and keyboards. */
-export function LevelChooser({
-  onChoose,
-}: {
-  onChoose: (level: TicLevel) => void
-}): ReactNode {
+export function LevelChooser({ onChoose }: Props): ReactNode {
   return TIC_LEVELS.map((level) => (
     <Tap
       key={level}

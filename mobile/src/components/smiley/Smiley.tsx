@@ -4,10 +4,10 @@ import { memo, type ReactNode, useCallback, useEffect } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { openSheet } from '@/components/sheets/sheet'
-import { useInFront } from '@/hooks/useInFront'
-import { usePalette } from '@/lib/theme'
-import { giveTic } from '@/state/giving'
+import { useIsScreenActive } from '@/hooks/useIsScreenActive'
+import { usePalette } from '@/lib/ui/theme'
 import { useAppDispatch, useAppSelector } from '@/state/store'
+import { giveTic } from '@/state/tics/giveTic'
 import { assistiveActivation } from './assistiveActivation'
 import { describeTic } from './describeTic'
 import { Emoji } from './Emoji'
@@ -33,7 +33,7 @@ export const Smiley = memo(function Smiley({
   const dispatch = useAppDispatch()
   const palette = usePalette()
   const online = useAppSelector((state) => state.device.online)
-  const inFront = useInFront()
+  const screenActive = useIsScreenActive()
   const enabled = online && !given
 
   const onLevel = useCallback(
@@ -51,7 +51,7 @@ export const Smiley = memo(function Smiley({
     [dispatch]
   )
   const { gesture, ...hold } = useHold({
-    momentId: enabled && inFront ? momentId : null,
+    momentId: enabled && screenActive ? momentId : null,
     onLevel,
     onGive,
   })

@@ -11,7 +11,7 @@ import {
   withTiming,
 } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
-import { createSignal } from '@/lib/signal'
+import { createSignal } from '@/lib/util/signal'
 
 export const SMILEY_SIZE = 56
 export const FULL_HOLD_MS: number = 3 * HOLD_STEP_MS

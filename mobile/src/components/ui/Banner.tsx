@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import type { Tone } from '@/lib/theme'
+import type { Tone } from '@/lib/ui/theme'
 import { Icon, type IconName } from './Icon'
 import { Box, Row } from './layout'
 import { Text } from './Text'

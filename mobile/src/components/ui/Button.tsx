@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { type Action, useAction } from '@/hooks/useAction'
-import { usePalette } from '@/lib/theme'
+import { usePalette } from '@/lib/ui/theme'
 import { Icon, type IconName } from './Icon'
 import { Spinner } from './Spinner'
 import { Tap } from './Tap'

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode, Ref } from 'react'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
 import { TextInput, type TextInputProps } from 'react-native'
-import { FONTS, usePalette } from '@/lib/theme'
+import { FONTS, usePalette } from '@/lib/ui/theme'
 import { Box } from './layout'
 import { ErrorText, Text } from './Text'
 
@@ -55,7 +55,7 @@ export function Field({
 }
 
 /** For handles, sign-in names and passwords, which a keyboard must not improve. */
-export const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const
+export const NO_AUTOCORRECT = { autoCapitalize: 'none', autoCorrect: false } as const
 
 type BoundProps<Values extends FieldValues> = Props & {
   control: Control<Values>

@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather'
 import type { ReactNode } from 'react'
-import { type Tone, usePalette } from '@/lib/theme'
+import { type Tone, usePalette } from '@/lib/ui/theme'
 
 export type IconName = keyof typeof Feather.glyphMap
 type Props = { name: IconName; size?: number; tone?: Tone }

@@ -1,37 +1,34 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement, ReactNode } from 'react'
-import type { Paged } from '@/hooks/useServerData'
 import { ListCell } from './ListCell'
-import { LoadState } from './LoadState'
+import { LoadState, type QueryState } from './LoadState'
 
-type Props<Item> = {
-  list: Paged<Item>
+export type PagedListProps<Item> = {
+  query: QueryState & { hasNextPage: boolean; fetchNextPage: () => unknown }
+  items: Item[]
   row: (item: Item) => ReactElement
   empty: ReactNode
   header?: ReactElement
   columns?: number
 }
 
-export function PagedList<Item extends { id: string }>({
-  list,
-  row,
-  empty,
-  header,
-  columns,
-}: Props<Item>): ReactNode {
+export function PagedList<Item extends { id: string }>(
+  props: PagedListProps<Item>
+): ReactNode {
+  const { query, items, row, empty, header, columns } = props
   return (
     <FlashList
-      data={list.items}
+      data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => row(item)}
       CellRendererComponent={ListCell}
       numColumns={columns}
-      onEndReached={list.loadMore}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <LoadState {...list}>{list.items.length === 0 && empty}</LoadState>
+        <LoadState query={query}>{items.length === 0 && empty}</LoadState>
       }
     />
   )

@@ -1,8 +1,8 @@
 import { Image, type ImageProps } from 'expo-image'
 import { memo, type ReactNode, useEffect, useMemo, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import { mediaSource } from '@/lib/mediaSource'
-import { serverEvents } from '@/lib/socket'
+import { mediaSource } from '@/lib/server/mediaSource'
+import { serverEvents } from '@/lib/server/socket'
 
 type Props = {
   mediaKey: string | null

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { Switch } from 'react-native'
-import { usePalette } from '@/lib/theme'
+import { usePalette } from '@/lib/ui/theme'
 import { Box, Row } from './layout'
 import { Text } from './Text'
 

@@ -1,6 +1,6 @@
 import { Text as BaseText, type TextProps } from '@tamagui/core'
 import type { ReactNode } from 'react'
-import type { Tone } from '@/lib/theme'
+import type { Tone } from '@/lib/ui/theme'
 
 type Props = TextProps & { size?: number; bold?: boolean; tone?: Tone; oneLine?: boolean }
 

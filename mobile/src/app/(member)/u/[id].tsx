@@ -3,15 +3,17 @@ import type { ReactNode } from 'react'
 import { FriendActions } from '@/components/people/FriendActions'
 import { PersonMenuButton } from '@/components/people/PersonMenuButton'
 import { PersonPage } from '@/components/people/PersonPage'
-import { Arriving } from '@/components/shell/Arriving'
+import { LoadingScreen } from '@/components/shell/LoadingScreen'
 import { Screen } from '@/components/ui/Screen'
-import { useReply } from '@/hooks/useServerData'
+import { toAppError } from '@/lib/server/http'
+import { peopleApi } from '@/state/people/api'
 
 export default function OnePerson(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const { reply: person, ...loading } = useReply('GET /users/:id', { id })
-  if (!person || loading.failure?.status === 404)
-    return <Arriving title="Profile" {...loading} />
+  const query = peopleApi.usePersonQuery({ id })
+  const person = query.currentData
+  if (!person || toAppError(query.error).status === 404)
+    return <LoadingScreen title="Profile" query={query} />
   return (
     <Screen title="Profile" action={<PersonMenuButton person={person} />}>
       <PersonPage person={person}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
 import { Compose } from '@/components/compose/Compose'
-import { DeadEnd } from '@/components/shell/DeadEnd'
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen'
 import { useDraft } from '@/hooks/useDraft'
 
 export default function ComposeDraft(): ReactNode {
   const draft = useDraft()
-  return draft ? <Compose draft={draft} /> : <DeadEnd />
+  return draft ? <Compose draft={draft} /> : <NotFoundScreen />
 }

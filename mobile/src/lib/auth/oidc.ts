@@ -1,0 +1,49 @@
+import type { SessionBody } from '@moments/core'
+import {
+  CryptoDigestAlgorithm,
+  CryptoEncoding,
+  digestStringAsync,
+  randomUUID,
+} from 'expo-crypto'
+import { Platform } from 'react-native'
+import { AppError, callApi } from '@/lib/server/http'
+import { storage } from '@/lib/storage/storage'
+import { visitIssuer } from './visitIssuer'
+
+type Flow = { issuerId: string; state: string; codeVerifier: string; birthDate?: string }
+
+/** Starts the code flow with PKCE. With a birth date, it may create an account. */
+export async function beginOidc(issuerId: string, birthDate?: string): Promise<void> {
+  const state = `${Platform.OS === 'web' ? 'web' : 'app'}.${randomUUID()}`
+  const codeVerifier = randomUUID() + randomUUID()
+  const digest = await digestStringAsync(CryptoDigestAlgorithm.SHA256, codeVerifier, {
+    encoding: CryptoEncoding.BASE64,
+  })
+  const codeChallenge = digest
+    .replaceAll('+', '-')
+    .replaceAll('/', '_')
+    .replaceAll('=', '')
+  const { url } = await callApi('POST /auth/oidc/start', {
+    body: { issuerId, state, codeChallenge },
+  })
+  // Stored, since the page or the app may be gone by the time the issuer answers.
+  storage.set(
+    'oidc',
+    JSON.stringify({ issuerId, state, codeVerifier, birthDate } satisfies Flow)
+  )
+  await visitIssuer(url)
+}
+
+/** The sign-in that the issuer's answer completes. Each flow can be finished once. */
+export function finishOidc(callbackQuery: string): SessionBody {
+  const stored = storage.getString('oidc')
+  if (!stored) throw new AppError('That sign-in did not finish. Try again.')
+  storage.remove('oidc')
+  const { birthDate, ...flow }: Flow = JSON.parse(stored)
+  return {
+    provider: 'oidc',
+    credential: { ...flow, callbackQuery },
+    create: Boolean(birthDate),
+    birthDate,
+  }
+}

@@ -1,6 +1,0 @@
-import type { Moment } from '@moments/core'
-
-/** Whether anyone but its owner can see a moment. */
-export function isShown({ status, underReview }: Moment): boolean {
-  return status === 'live' && !underReview
-}

@@ -1,0 +1,18 @@
+import type { User } from '@moments/core'
+import { upload } from '@/lib/posting/upload'
+import { api, mutation, query, toQueryResult } from '@/state/base/api'
+
+export const accountApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    serverInfo: query(build, 'GET /server'),
+    me: query(build, 'GET /me'),
+    todaysTheme: query(build, 'GET /theme/today'),
+    noticePrefs: query(build, 'GET /me/notifications'),
+    saveNoticePrefs: mutation(build, 'PATCH /me/notifications'),
+    saveProfile: mutation(build, 'PATCH /me'),
+    removeAvatar: mutation(build, 'DELETE /me/avatar'),
+    uploadAvatar: build.mutation<User, string>({
+      queryFn: (uri) => toQueryResult(upload('PUT /me/avatar', uri)),
+    }),
+  }),
+})

@@ -1,0 +1,78 @@
+import type { Moment, MomentPage, ReplyOf } from '@moments/core'
+import type { Dispatch } from '@reduxjs/toolkit'
+import type { InfiniteData } from '@reduxjs/toolkit/query'
+import { callApi, type RequestArgs } from '@/lib/server/http'
+import {
+  api,
+  type Builder,
+  BY_CURSOR,
+  type EndpointArgs,
+  mutation,
+  toQueryResult,
+} from '@/state/base/api'
+import type { AppState, Thunk } from '@/state/base/types'
+import { momentsGone, momentsReceived } from './slice'
+
+type MomentListRoute = 'GET /feed' | 'GET /memories' | 'GET /users/:id/moments'
+
+/** What the cache keeps of a reply. The moments themselves are in `moments.byId`. */
+export type MomentRefs = { momentIds: string[] }
+export type MomentIdPage<Name extends MomentListRoute> = MomentRefs &
+  Omit<ReplyOf<Name>, 'items'>
+
+export async function fetchMomentPage<Name extends MomentListRoute>(
+  dispatch: Dispatch,
+  route: Name,
+  args?: RequestArgs<Name>
+): Promise<MomentIdPage<Name>> {
+  const { items, ...page } = (await callApi(route, args)) as ReplyOf<Name> & MomentPage
+  dispatch(momentsReceived(items))
+  return { ...page, momentIds: items.map(({ id }) => id) }
+}
+
+export const momentListQuery = <Name extends MomentListRoute>(
+  build: Builder,
+  route: Name
+) =>
+  build.infiniteQuery<MomentIdPage<Name>, EndpointArgs<Name>, string>({
+    infiniteQueryOptions: BY_CURSOR,
+    queryFn: ({ queryArg, pageParam: cursor }, { dispatch }) =>
+      toQueryResult(fetchMomentPage(dispatch, route, { ...queryArg, cursor })),
+    providesTags: [route],
+  })
+
+export const momentsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    moment: build.query<MomentRefs, { id: string }>({
+      async queryFn({ id }, { dispatch }) {
+        const result = await toQueryResult(callApi('GET /moments/:id', { id }))
+        if ('data' in result) dispatch(momentsReceived([result.data]))
+        else if (result.error.status === 404) dispatch(momentsGone([id]))
+        return 'data' in result ? { data: { momentIds: [id] } } : result
+      },
+      providesTags: ['GET /moments/:id'],
+    }),
+    liveMoments: momentListQuery(build, 'GET /users/:id/moments'),
+    exportPeek: mutation(build, 'GET /moments/:id/export'),
+    deleteMoment: build.mutation<unknown, string>({
+      queryFn: (id, { dispatch }) =>
+        toQueryResult(
+          callApi('DELETE /moments/:id', { id }).then(() => dispatch(momentsGone([id])))
+        ),
+    }),
+  }),
+})
+
+/** With no answer the moment stays as it is, until the next connection tells. */
+export const refetchMoment = (id: string): Thunk<Promise<unknown>> =>
+  momentsApi.endpoints.moment.initiate({ id }, { forceRefetch: true, subscribe: false })
+
+/** A list's moments as they are now: one that ends, returns or is deleted leaves it at once. */
+export const selectListedMoments = (
+  { moments }: AppState,
+  list: InfiniteData<MomentRefs, string> | undefined,
+  status: Moment['status']
+): Moment[] =>
+  (list?.pages ?? [])
+    .flatMap(({ momentIds }) => momentIds.flatMap((id) => moments.byId[id] ?? []))
+    .filter((moment) => moment.status === status)

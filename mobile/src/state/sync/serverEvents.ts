@@ -1,0 +1,44 @@
+import type { ServerEvent } from '@moments/core'
+import { invalidate } from '@/state/base/api'
+import type { Thunk } from '@/state/base/types'
+import { OWN_LISTS } from '@/state/moments/expiry'
+import {
+  expiryExtended,
+  momentsGone,
+  momentsReceived,
+  peekUnlocked,
+} from '@/state/moments/slice'
+import { PEOPLE_ROUTES } from '@/state/people/api'
+import { catchUp } from './catchUp'
+
+/** The one place where the socket's events reach the store. Notices go to the push channel. */
+export function applyServerEvent(event: ServerEvent): Thunk<unknown> {
+  return (dispatch) => {
+    switch (event.type) {
+      case 'ready':
+        return dispatch(catchUp(event.serverTime))
+      case 'watching':
+        dispatch(momentsReceived(event.moments))
+        return dispatch(momentsGone(event.goneIds))
+      case 'moment.approved':
+      case 'moment.changed':
+        dispatch(momentsReceived([event.moment]))
+        return dispatch(invalidate(OWN_LISTS))
+      case 'moment.rejected':
+        return dispatch(momentsReceived([event.moment]))
+      case 'moment.expiresAt':
+        dispatch(expiryExtended(event))
+        return dispatch(invalidate(['GET /moments/:id/tics']))
+      case 'peek.unlocked':
+        return dispatch(peekUnlocked(event))
+      case 'moment.gone':
+        return dispatch(momentsGone([event.momentId]))
+      case 'people.changed':
+        return dispatch(invalidate([...PEOPLE_ROUTES, 'GET /feed']))
+      case 'me.changed':
+        return dispatch(invalidate(['GET /me']))
+      case 'theme.revealed':
+        return dispatch(invalidate(['GET /theme/today']))
+    }
+  }
+}

@@ -1,0 +1,3 @@
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
+  findNodeHandle: () => 1,
+}))

@@ -1,0 +1,3 @@
+import { Image } from 'expo-image'
+
+Object.assign(Image, { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() })

@@ -1,0 +1,5 @@
+jest.mock('expo-secure-store', () => ({
+  getItem: () => null,
+  setItemAsync: jest.fn(),
+  deleteItemAsync: jest.fn(),
+}))

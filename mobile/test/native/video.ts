@@ -1,0 +1,3 @@
+jest.mock('expo-video/build/NativeVideoModule', () => ({
+  VideoPlayer: require('../support/video').VideoPlayer,
+}))

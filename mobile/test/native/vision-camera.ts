@@ -1,0 +1,1 @@
+jest.mock('react-native-vision-camera', () => require('../support/camera'))
