@@ -83,7 +83,7 @@ test('scrolling through 50 peeks plays one at a time, with at most 3 players', a
   const uploads = await Promise.all(
     Array.from({ length: 50 }, () => a.upload(clip, PEEK))
   )
-  for (const upload of uploads) await a.settled(upload)
+  for (const upload of uploads) await a.verdictOn(upload)
   const page = await open(b)
   const played = new Set()
   for (let step = 0; step < 50; step++) {

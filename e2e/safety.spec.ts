@@ -1,4 +1,4 @@
-import { setModerator } from '../server/src/accounts/operator'
+import { setModerator } from '../server/src/features/accounts/operator'
 import { button, card, expect, photo, test, text, toast, typeCredential } from './support'
 
 async function backOffice(world, open) {

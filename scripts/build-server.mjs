@@ -12,7 +12,7 @@ export default async function buildServer() {
     entryPoints: ['server/src/cli.ts', 'server/src/**/*-worker.ts'],
     entryNames: '[name]',
     splitting: true,
-    outdir: 'dist/server',
+    outdir: 'dist/server/src',
     bundle: true,
     platform: 'node',
     format: 'esm',

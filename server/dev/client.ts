@@ -99,7 +99,7 @@ export class Client {
   }
 
   /** Waits for a pending moment's verdict. */
-  async settled(pending: { id: string }): Promise<Moment> {
+  async verdictOn(pending: { id: string }): Promise<Moment> {
     for (const start = Date.now(); Date.now() - start < 300_000; await sleep(25)) {
       const moment = await this.moment(pending)
       if (moment.status !== 'pending') return moment
@@ -111,7 +111,7 @@ export class Client {
     file: Uint8Array | Blob,
     fields?: Record<string, unknown>
   ): Promise<Moment> {
-    return this.settled(await this.upload(file, fields))
+    return this.verdictOn(await this.upload(file, fields))
   }
 
   tic({ id }: { id: string }, level: TicLevel): Promise<Moment> {

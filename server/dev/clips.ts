@@ -3,7 +3,7 @@ import { mkdtemp, readFile, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
-import { words } from '../src/media/ffmpeg'
+import { splitArgs } from '../src/media/ffmpeg'
 import { scenePhoto } from './scenes'
 
 /** What ffmpeg writes with these options, to a file with this extension. */
@@ -18,7 +18,7 @@ export async function ffmpegOutput(
     const running = promisify(execFile)('ffmpeg', [
       '-v',
       'error',
-      ...words(options),
+      ...splitArgs(options),
       file,
     ])
     running.child.stdin?.end(input)

@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { packagePath } from '../src/paths'
+import { packagePath } from '../src/base/paths'
 
 export const BUILT_SERVER: string = packagePath('bin/moments')
 

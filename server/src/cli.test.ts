@@ -30,7 +30,7 @@ test('a backup of a running server restores whole, with its media and unfinished
     await friend.download((await friend.moment(moments[1])).mediaKey)
   )
   expect(frames).toHaveLength(8 * 30)
-  expect(await owner.settled(unfinished)).toMatchObject({
+  expect(await owner.verdictOn(unfinished)).toMatchObject({
     status: 'live',
     durationSec: 20,
   })

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs'
 import { setFlagsFromString } from 'node:v8'
-import { resetPassword, setModerator } from './accounts/operator'
-import { Db, databaseFile } from './db/db'
+import { Db, databaseFile } from './base/db'
+import { readSettings, type Settings } from './base/settings'
+import { resetPassword, setModerator } from './features/accounts/operator'
+import { backUp } from './features/upkeep/backup'
 import { startServer } from './server'
-import { readSettings, type Settings } from './settings'
-import { backUp } from './upkeep/backup'
 
 const USAGE = `Usage: moments [command]
 

@@ -1,32 +1,18 @@
-import { DateTime } from 'luxon'
 import type { Logger } from 'pino'
-import type { Checker } from './check/checker'
-import type { Db } from './db/db'
-import type { Limits } from './http/limits'
-import type { Hub } from './live/hub'
-import type { MediaStore } from './media/store'
-import type { Cards } from './moments/cards'
-import type { Settings } from './settings'
-import type { UploadQueue } from './uploads/queue'
+import type { Hub } from './base/hub'
+import type { Limits } from './base/limits'
+import type { Settings } from './base/settings'
+import type { MediaTools } from './media/peek'
+import type { Records } from './records/events'
+import type { MomentCache } from './records/moments/cache'
 
-/** Milliseconds since 1970: the server's only source of time. */
-export type Clock = () => number
-
-export type Context = {
-  settings: Settings
-  publicUrl: string
-  clock: Clock
-  log: Logger
-  db: Db
-  cards: Cards
-  store: MediaStore
-  checker: Checker
-  queue: UploadQueue
-  hub: Hub
-  limits: Limits
-}
-
-/** Now, in the server's zone, which the settings have validated. */
-export function localNow({ clock, settings }: Context): DateTime<true> {
-  return DateTime.fromMillis(clock(), { zone: settings.TIME_ZONE }) as DateTime<true>
-}
+/** Every part of a running server. Only the top knows it: a module below names what it needs. */
+export type Context = Records &
+  MediaTools & {
+    settings: Settings
+    publicUrl: string
+    log: Logger
+    momentCache: MomentCache
+    hub: Hub
+    limits: Limits
+  }

@@ -3,21 +3,27 @@ import { mkdirSync } from 'node:fs'
 import { type AddressInfo, isIPv6 } from 'node:net'
 import { MINUTE, SECOND } from '@moments/core'
 import { type Logger, pino } from 'pino'
-import { type Checker, createChecker } from './check/checker'
-import type { Clock, Context } from './context'
-import { Db, databaseFile } from './db/db'
-import { lockDataDir } from './db/lock'
-import { mountApp } from './http/app'
-import { Limits } from './http/limits'
-import { createListener } from './http/listener'
-import { Hub } from './live/hub'
-import { serveSockets } from './live/socket'
+import { mountApp } from './app'
+import type { Clock } from './base/clock'
+import { lockDataDir } from './base/data-lock'
+import { Db, databaseFile } from './base/db'
+import { Hub } from './base/hub'
+import { Limits } from './base/limits'
+import { createListener } from './base/listener'
+import type { Settings } from './base/settings'
+import type { Context } from './context'
+import { prepareCuts } from './features/files/cuts'
+import { announceChanges } from './features/live/announce'
+import { serveSockets } from './features/live/socket'
+import { sendNotices } from './features/notices/notify'
+import { processUpload } from './features/uploads/process'
+import { UploadQueue } from './features/uploads/queue'
+import { type Checker, createChecker } from './media/check/checker'
 import { MediaStore } from './media/store'
-import { Cards } from './moments/cards'
-import type { Settings } from './settings'
-import { runMinuteJob } from './upkeep/minute-job'
-import { processUpload } from './uploads/process'
-import { UploadQueue } from './uploads/queue'
+import { runMinuteJob } from './minute-job'
+import { Events } from './records/events'
+import { removeUnownedMedia } from './records/media-folders'
+import { MomentCache } from './records/moments/cache'
 
 export type ServerParts = { clock?: Clock; checker?: Checker; db?: Db; log?: Logger }
 export type RunningServer = { url: string; ctx: Context; close: () => Promise<void> }
@@ -36,8 +42,10 @@ export async function startServer(
     log = pino({ level: settings.LOG_LEVEL, base: undefined }),
     db = new Db(databaseFile(DATA_DIR)),
   } = parts
-  const store = new MediaStore(DATA_DIR, db)
+  const store = new MediaStore(DATA_DIR)
+  const stored = { db, clock, events: new Events(db, log), store }
   await store.recover()
+  await removeUnownedMedia(stored)
 
   const { app, http } = createListener()
   await once(http.listen({ port: PORT, host: HOST, backlog: 4096 }), 'listening')
@@ -45,21 +53,18 @@ export async function startServer(
   const ctx: Context = {
     settings,
     publicUrl: settings.PUBLIC_URL ?? url,
-    clock,
+    ...stored,
     log,
-    db,
-    cards: new Cards(db),
-    store,
+    momentCache: new MomentCache(db),
     checker: parts.checker ?? createChecker(log),
-    queue: new UploadQueue({ db, clock, log }, (job, signal) =>
-      processUpload(ctx, job, signal)
-    ),
     hub: new Hub(),
     limits: new Limits(),
   }
+  for (const listen of [prepareCuts, announceChanges, sendNotices]) listen(ctx)
   mountApp(app, ctx)
+  const queue = new UploadQueue(ctx, (job, signal) => processUpload(ctx, job, signal))
   const closeSockets = serveSockets(ctx, http)
-  ctx.queue.start()
+  queue.start()
 
   const stopping = new AbortController()
   let upkeep = runMinuteJob(ctx, stopping.signal)
@@ -74,7 +79,7 @@ export async function startServer(
     const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS)
     await Promise.all([
       once(http.close(), 'close'),
-      ctx.queue.stop(),
+      queue.stop(),
       ctx.checker.close(),
       upkeep,
     ])

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { DAY, MINUTE } from '@moments/core'
 import fc from 'fast-check'
 import { expect, test, vi } from 'vitest'
-import { Db, databaseFile } from '../src/db/db'
+import { Db, databaseFile } from '../src/base/db'
 import { clockClip, everyItem, PEEK, photo } from '.'
 import { startProcess } from './real-process'
 

@@ -4,7 +4,7 @@ import { request } from 'node:http'
 import { join } from 'node:path'
 import { expect, test } from 'vitest'
 import { BUILT_SERVER } from '../dev/process'
-import { packagePath } from '../src/paths'
+import { packagePath } from '../src/base/paths'
 import { clockClip, eventually, listen, outcome, PEEK, photo, range, uploadForm } from '.'
 import { startProcess, tempFolder } from './real-process'
 
@@ -38,13 +38,13 @@ test('while the check worker keeps crashing nothing is approved, tics go on, and
   expect(await giver.tic(earlier, 2)).toMatchObject({ totalTicMinutes: 60 })
 
   rmSync(trigger)
-  expect(await poster.settled(waiting)).toMatchObject({ status: 'live' })
+  expect(await poster.verdictOn(waiting)).toMatchObject({ status: 'live' })
 })
 
 test('without ffmpeg a peek gets a clear error, and photos work', async () => {
   const server = await startProcess({
     env: { PATH: tempFolder() },
-    command: [process.execPath, packagePath('dist/server/cli.js')],
+    command: [process.execPath, packagePath('dist/server/src/cli.js')],
   })
   const form = uploadForm(await clockClip(1), PEEK)
   expect(await outcome(server.people[0], 'POST /moments', form)).toMatchObject({

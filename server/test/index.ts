@@ -5,7 +5,7 @@ import fc from 'fast-check'
 import { onTestFinished, vi } from 'vitest'
 import { WebSocket } from 'ws'
 import { scenePhoto } from '../dev/scenes'
-import { packagePath } from '../src/paths'
+import { packagePath } from '../src/base/paths'
 import { createWorld } from './world'
 
 export * from '../dev/client'

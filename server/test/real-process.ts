@@ -3,7 +3,8 @@ import { rmSync } from 'node:fs'
 import { promisify } from 'node:util'
 import { onTestFinished } from 'vitest'
 import { BUILT_SERVER, spawnServer } from '../dev/process'
-import { Db, databaseFile } from '../src/db/db'
+import { Db, databaseFile } from '../src/base/db'
+import { recordsOf } from '../src/records/events'
 import { addPerson, mediaFiles, scratchFolder } from './world'
 
 export function tempFolder() {
@@ -20,7 +21,7 @@ export async function startProcess({
 } = {}) {
   const DATA_DIR = tempFolder()
   const db = new Db(databaseFile(DATA_DIR))
-  const ctx = { db, clock: Date.now, publicUrl: '' }
+  const ctx = { ...recordsOf(db), publicUrl: '' }
   const people = db.transaction(() =>
     Array.from({ length: count }, (_, index) => addPerson(ctx, '', `person_${index}`))
   )

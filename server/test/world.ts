@@ -4,11 +4,11 @@ import { tmpdir } from 'node:os'
 import { join, relative } from 'node:path'
 import { pino } from 'pino'
 import { Client } from '../dev/client'
-import { createAccount, ownAccount } from '../src/accounts/accounts'
-import { openSession } from '../src/accounts/sessions'
+import { readSettings } from '../src/base/settings'
+import { runMinuteJob } from '../src/minute-job'
+import { openSession } from '../src/records/sessions'
+import { createAccount, ownAccount } from '../src/records/users'
 import { startServer } from '../src/server'
-import { readSettings } from '../src/settings'
-import { runMinuteJob } from '../src/upkeep/minute-job'
 
 export const MONDAY = Date.parse('2027-03-01T08:00:00Z')
 

@@ -18,7 +18,7 @@ export const acquaintance = person.extend({
 })
 export type Acquaintance = z.infer<typeof acquaintance>
 
-export const searchQuery = pageQuery.extend({
+export const handleSearch = pageQuery.extend({
   q: typedName('Type part of a handle.')
     .max(100, 'That is longer than any handle.')
     .default('')

@@ -133,7 +133,7 @@ export const routes = {
 
   'GET /users': {
     summary: 'Search by handle',
-    query: people.searchQuery,
+    query: people.handleSearch,
     reply: acquaintances,
   },
   'GET /users/:id': { summary: 'One person', reply: people.acquaintance },
@@ -144,7 +144,7 @@ export const routes = {
   },
   'GET /friends': {
     summary: 'Friends, by handle',
-    query: people.searchQuery,
+    query: people.handleSearch,
     reply: acquaintances,
   },
   'DELETE /friends/:id': { summary: 'Remove a friend, by user id' },

@@ -7,7 +7,11 @@ export const MIN_SATURATION = 0.1
 
 /** When a life ends, given its start (publication or revival) and the time given since. */
 export function expiryOf(lifeStartMs: number, ticMinutesThisLife: number): number {
-  return lifeStartMs + LIFETIME_MS + ticMinutesThisLife * MINUTE
+  return extendExpiry(lifeStartMs + LIFETIME_MS, ticMinutesThisLife)
+}
+
+export function extendExpiry(expiresAtMs: number, minutes: number): number {
+  return expiresAtMs + minutes * MINUTE
 }
 
 export function isOver(expiresAtMs: number, nowMs: number): boolean {

@@ -3,7 +3,7 @@
 import { createReadStream } from 'node:fs'
 import { buffer } from 'node:stream/consumers'
 import { MINUTE } from '@moments/core'
-import { run, words } from './ffmpeg'
+import { runTool, splitArgs } from './ffmpeg'
 import { HDR_TO_LINEAR } from './video'
 
 export type CodedColour = { primaries: number; transfer: number }
@@ -40,9 +40,9 @@ export async function toSrgb(
     `zscale=p=bt709:t=${SRGB_TRANSFER},format=gbrp`,
   ]
   const chunks: Buffer[] = []
-  await run(
+  await runTool(
     'ffmpeg',
-    words(
+    splitArgs(
       `-f png_pipe -i pipe:0 -vf ${filters} -c:v png -compression_level 0 -f image2pipe pipe:1`
     ),
     {

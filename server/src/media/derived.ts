@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import { notFound } from '../http/errors'
+import { MediaGone } from './faults'
 import { mediaKey } from './keys'
 
 type DerivedFile = {
@@ -53,7 +53,7 @@ export class DerivedFiles {
       .filter(([, file]) => unwanted(file))
       .map(async ([key, { cancel, ready }]) => {
         this.#files.delete(key)
-        cancel.abort(notFound())
+        cancel.abort(new MediaGone())
         await rm(await ready)
       })
     // A file that was still being made rejects here, and has removed itself.

@@ -1,17 +1,12 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { constants, getPriority, setPriority } from 'node:os'
-import { ApiError } from '../http/errors'
-import { FileFault } from '../moments/rejections'
+import { FileFault } from './faults'
 
 /** ffmpeg could not do its work, through no fault of the file. */
-export class VideoToolDown extends ApiError {
-  constructor(override readonly cause: unknown) {
-    super(
-      503,
-      'video_unavailable',
-      'This server cannot process video right now. Photos still work.'
-    )
+export class VideoToolDown extends Error {
+  constructor(cause: unknown) {
+    super('This server cannot process video right now. Photos still work.', { cause })
   }
 }
 
@@ -24,7 +19,7 @@ export function inputArgs(file: string): string[] {
 }
 
 /** Splits fixed options. Paths and anything else that may hold a space stay outside. */
-export function words(options: string): string[] {
+export function splitArgs(options: string): string[] {
   return options.trim().split(/\s+/)
 }
 
@@ -41,7 +36,7 @@ const MACHINE_FAULT =
   /No space left|quota exceeded|Read-only file|File too large|Permission denied|Input\/output error|Cannot allocate memory|temporarily unavailable|No such filter|Unknown encoder|shared libraries/
 
 /** Gives what the tool complained of, if it finished all the same. */
-export async function run(
+export async function runTool(
   tool: 'ffmpeg' | 'ffprobe',
   args: string[],
   options: RunOptions

@@ -2,14 +2,14 @@ import { crc32, deflateSync } from 'node:zlib'
 import { SECOND } from '@moments/core'
 import { Piscina } from 'piscina'
 import sharp, { type ResizeOptions } from 'sharp'
-import { refuseDamagedPhoto } from '../moments/rejections'
-import { packagePath } from '../paths'
+import { packagePath } from '../base/paths'
+import { refuseDamagedPhoto } from './faults'
 
 export type HeicPixels = { width: number; height: number; data: Uint8ClampedArray }
 
 /** The decoder holds hundreds of megabytes, so there is one, and it ends when idle. */
 const decoder = new Piscina<string, HeicPixels>({
-  filename: packagePath('dist/server/heic-worker.js'),
+  filename: packagePath('dist/server/src/heic-worker.js'),
   minThreads: 0,
   maxThreads: 1,
   idleTimeout: 2 * SECOND,

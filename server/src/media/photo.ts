@@ -3,9 +3,9 @@ import { join } from 'node:path'
 import { MAX_PHOTO_PIXELS } from '@moments/core'
 import { encode as blurhash } from 'blurhash'
 import sharp, { type Raw, type ResizeOptions, type Sharp } from 'sharp'
-import { FRAME_SIDE } from '../check/frame'
-import { FileFault, refuseDamagedPhoto } from '../moments/rejections'
+import { FRAME_SIDE } from './check/frame'
 import { readCodedColour, toSrgb } from './coded-colour'
+import { FileFault, refuseDamagedPhoto } from './faults'
 import { heicAsPng } from './heic'
 import { AVATAR, SOURCE, THUMB, WHOLE } from './keys'
 
@@ -19,7 +19,7 @@ const THUMB_SIDE = 480
 const AVATAR_SIDE = 320
 
 /** What a card needs in order to hold its place before the picture arrives. */
-export type Look = { width: number; height: number; placeholder: string }
+export type PictureInfo = { width: number; height: number; placeholder: string }
 
 const within = (side: number): ResizeOptions => ({
   width: side,
@@ -112,7 +112,7 @@ export async function renderPicture(
   folder: string,
   kind: keyof typeof WHOLE,
   onFrame?: (frame: Buffer) => void
-): Promise<Look> {
+): Promise<PictureInfo> {
   const source = await openSource(folder)
   const early = onFrame && source.shrinksOnLoad
   const [{ data, raw }] = await Promise.all([

@@ -1,6 +1,6 @@
 import { MAX_PEEK_SEC, MINUTE, roundDuration, type UploadFields } from '@moments/core'
-import { FileFault } from '../moments/rejections'
-import { inputArgs, run, words } from './ffmpeg'
+import { FileFault } from './faults'
+import { inputArgs, runTool, splitArgs } from './ffmpeg'
 
 type Stream = {
   index: number
@@ -48,9 +48,9 @@ const MAX_FRAME_PIXELS = 8192 * 4352
 export async function probeVideo(file: string): Promise<VideoFacts> {
   let json = ''
   const tooHeavy = new AbortController()
-  const complaints = await run(
+  const complaints = await runTool(
     'ffprobe',
-    [...words(`-of json=c=1 -show_entries ${ENTRIES}`), ...inputArgs(file)],
+    [...splitArgs(`-of json=c=1 -show_entries ${ENTRIES}`), ...inputArgs(file)],
     {
       timeout: MINUTE,
       urgent: true,

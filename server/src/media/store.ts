@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 import { renameSync } from 'node:fs'
 import { mkdir, open, readdir, rename, rm } from 'node:fs/promises'
 import { basename, dirname, join } from 'node:path'
-import type { Db } from '../db/db'
 import { DerivedFiles } from './derived'
 
 export function mediaFolder(dataDir: string, id: string): string {
@@ -26,10 +25,7 @@ export class MediaStore {
   readonly derived: DerivedFiles
   readonly #tmp: string
 
-  constructor(
-    private readonly dataDir: string,
-    private readonly db: Db
-  ) {
+  constructor(private readonly dataDir: string) {
     this.#tmp = join(dataDir, 'tmp')
     this.derived = new DerivedFiles(this.#tmp)
   }
@@ -42,8 +38,6 @@ export class MediaStore {
   async recover(): Promise<void> {
     await erase(this.#tmp)
     await mkdir(this.#tmp)
-    for (const id of this.db.values<string>('SELECT media_id FROM loose_media'))
-      await this.remove(id)
   }
 
   async inWorkspace<Result>(work: (folder: string) => Promise<Result>): Promise<Result> {
@@ -52,29 +46,16 @@ export class MediaStore {
     return work(folder).finally(() => erase(folder))
   }
 
-  /**
-   * Makes a workspace the durable media of a new row, which `claim` inserts under the id it
-   * is given. If `claim` declines, fails or is never reached, the files go.
-   */
-  async adopt(workspace: string, claim: (id: string) => boolean): Promise<string> {
-    const { db } = this
-    const id = basename(workspace)
+  /** Makes a workspace a durable media folder. */
+  async moveIn(workspace: string, id: string): Promise<void> {
     const shard = dirname(this.path(id))
     const files = await readdir(workspace)
     await Promise.all([
       ...['', ...files].map((name) => flush(join(workspace, name))),
       mkdir(shard, { recursive: true }),
-      db.grouped(() => this.loosen(id)),
     ])
-    let claimed = false
-    try {
-      await rename(workspace, this.path(id))
-      await flush(shard)
-      claimed = db.transaction(() => claim(id) && this.#settle(id))
-    } finally {
-      if (!claimed) await this.remove(id)
-    }
-    return id
+    await rename(workspace, this.path(id))
+    await flush(shard)
   }
 
   /** Adds a finished file to a media folder, unless the work was called off meanwhile. */
@@ -85,24 +66,14 @@ export class MediaStore {
     await flush(this.path(id))
   }
 
-  /** Marks media for removal, inside the transaction that drops its row. */
-  loosen(id: string): void {
-    this.db.run('INSERT OR IGNORE INTO loose_media VALUES (?)', id)
-  }
-
   async remove(id: string): Promise<void> {
     await Promise.all([
       this.derived.remove((file) => file.id === id),
       erase(this.path(id)),
     ])
-    this.#settle(id)
   }
 
   close(): Promise<void> {
     return this.derived.remove(() => true)
-  }
-
-  #settle(id: string): boolean {
-    return this.db.run('DELETE FROM loose_media WHERE media_id = ?', id) > 0
   }
 }

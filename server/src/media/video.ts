@@ -1,6 +1,6 @@
 import { freezePoints, MAX_PEEK_SEC, MINUTE } from '@moments/core'
-import { FRAME_SIDE } from '../check/frame'
-import { inputArgs, run, words } from './ffmpeg'
+import { FRAME_SIDE } from './check/frame'
+import { inputArgs, runTool, splitArgs } from './ffmpeg'
 import type { EncodePlan } from './probe'
 
 const FPS = 30
@@ -8,11 +8,11 @@ const SAMPLE_RATE = 48_000
 const ENCODE_TIMEOUT = 15 * MINUTE
 
 /** No metadata, and the same bytes each time from the same input. */
-const BARE_MP4 = words(
+const BARE_MP4 = splitArgs(
   '-map_metadata -1 -map_chapters -1 -fflags +bitexact -movflags +faststart -f mp4'
 )
 /** NAL type 6 carries encoder and camera notes inside the stream. */
-const H264 = words(`
+const H264 = splitArgs(`
   -c:v libx264 -preset veryfast -crf 24 -maxrate 4M -bufsize 8M -pix_fmt yuv420p
   -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv
   -bsf:v filter_units=remove_types=6`)
@@ -34,15 +34,17 @@ export function masterArgs({ sound }: EncodePlan): string[] {
   const audio = `-map 0:${sound} -af aresample=${SAMPLE_RATE}:async=1:first_pts=0 -c:a aac -b:a 128k -ac 2`
   return [
     ...H264,
-    ...words(`-forced-idr 1 -force_key_frames ${freezePoints(MAX_PEEK_SEC).join(',')}`),
-    ...(sound === null ? [] : words(audio)),
+    ...splitArgs(
+      `-forced-idr 1 -force_key_frames ${freezePoints(MAX_PEEK_SEC).join(',')}`
+    ),
+    ...(sound === null ? [] : splitArgs(audio)),
     ...BARE_MP4,
   ]
 }
 
 type OnFrame = (pixels: Buffer) => void
 const EACH_SECOND = `select='not(mod(n,${FPS}))',scale=${FRAME_SIDE}:${FRAME_SIDE}`
-const RAW_FRAMES = words('-fps_mode passthrough -pix_fmt rgb24 -f rawvideo pipe:1')
+const RAW_FRAMES = splitArgs('-fps_mode passthrough -pix_fmt rgb24 -f rawvideo pipe:1')
 
 function splitFrames(onFrame: OnFrame): (chunk: Buffer) => void {
   const size = FRAME_SIDE * FRAME_SIDE * 3
@@ -69,7 +71,7 @@ export async function encodePeek(
   const seconds = plan.seconds.toFixed(3)
   const graph = `[0:V:0]${pictureFilter(plan)},trim=end=${seconds},split[peek][check];[check]${EACH_SECOND}[frames]`
   const args = [
-    ...words(`-ss ${plan.startSec.toFixed(3)}`),
+    ...splitArgs(`-ss ${plan.startSec.toFixed(3)}`),
     ...inputArgs(source),
     ...[
       '-filter_complex',
@@ -83,7 +85,7 @@ export async function encodePeek(
     ],
     ...['-map', '[frames]', ...RAW_FRAMES],
   ]
-  await run('ffmpeg', args, {
+  await runTool('ffmpeg', args, {
     timeout: ENCODE_TIMEOUT,
     signal,
     onOutput: splitFrames(onFrame),
@@ -97,7 +99,7 @@ export async function samplePeek(
   onFrame: OnFrame
 ): Promise<void> {
   const args = [...inputArgs(master), '-vf', EACH_SECOND, ...RAW_FRAMES]
-  await run('ffmpeg', args, {
+  await runTool('ffmpeg', args, {
     timeout: ENCODE_TIMEOUT,
     signal,
     onOutput: splitFrames(onFrame),
@@ -107,10 +109,10 @@ export async function samplePeek(
 export async function firstFrame(master: string, target: string): Promise<void> {
   const args = [
     ...inputArgs(master),
-    ...words('-frames:v 1 -c:v png -compression_level 0 -f image2pipe'),
+    ...splitArgs('-frames:v 1 -c:v png -compression_level 0 -f image2pipe'),
     target,
   ]
-  await run('ffmpeg', args, { timeout: MINUTE, urgent: true })
+  await runTool('ffmpeg', args, { timeout: MINUTE, urgent: true })
 }
 
 /**
@@ -126,11 +128,15 @@ export async function cutPeek(
 ): Promise<void> {
   const dropFrom = (time: number): string => `noise=amount=0:drop='gte(pts*tb\\,${time})'`
   const cut = `-t ${seconds} -c copy -bsf:v ${dropFrom(seconds - 0.5 / FPS)} -bsf:a ${dropFrom(seconds - 2048 / SAMPLE_RATE)}`
-  await run('ffmpeg', [...inputArgs(master), ...words(cut), ...BARE_MP4, target], {
-    timeout: MINUTE,
-    signal,
-    urgent: true,
-  })
+  await runTool(
+    'ffmpeg',
+    [...inputArgs(master), ...splitArgs(cut), ...BARE_MP4, target],
+    {
+      timeout: MINUTE,
+      signal,
+      urgent: true,
+    }
+  )
 }
 
 /** Draws a picture of the peek's own size over every frame. */
@@ -146,9 +152,9 @@ export async function overlayPeek(
     'png_pipe',
     '-i',
     overlay,
-    ...words('-filter_complex overlay -c:a copy'),
+    ...splitArgs('-filter_complex overlay -c:a copy'),
   ]
-  await run('ffmpeg', [...args, ...H264, ...BARE_MP4, target], {
+  await runTool('ffmpeg', [...args, ...H264, ...BARE_MP4, target], {
     timeout: ENCODE_TIMEOUT,
     signal,
   })

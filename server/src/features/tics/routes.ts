@@ -1,0 +1,58 @@
+import type { TicLevel } from '@moments/core'
+import { iso } from '../../base/clock'
+import { ApiError } from '../../base/errors'
+import type { Limits } from '../../base/limits'
+import { PAGE_LIMIT, pageOf, readCursor, TOP } from '../../base/paging'
+import type { Handlers } from '../../base/router'
+import type { Records } from '../../records/events'
+import { requireOwnMoment, requireVisibleMoment } from '../../records/moments/access'
+import { presentMoment } from '../../records/moments/present'
+import { ticId } from '../../records/moments/tics'
+import { ticMoment } from '../../records/moments/write'
+import { findPerson } from '../../records/people'
+import { requireProfile } from '../../records/sessions'
+
+type TicRow = {
+  giver: number
+  level: TicLevel
+  minutes: number
+  total: number
+  at: number
+}
+
+export const ticRoutes = {
+  'POST /moments/:id/tics': async (needs, { viewer, params, body }) => {
+    requireProfile(viewer)
+    await needs.limits.spend('tics', viewer.pk)
+    // Access and the tic are one transaction, so neither can race a block or another tic.
+    return needs.db.grouped(() => {
+      const moment = requireVisibleMoment(needs, viewer.pk, params.id)
+      if (moment.owner === viewer.pk)
+        throw new ApiError(403, 'own_moment', 'You cannot give time to your own moment.')
+      return presentMoment(needs, viewer.pk, ticMoment(needs, moment, viewer, body.level))
+    })
+  },
+
+  'GET /moments/:id/tics': (needs, { viewer, params, query }) => {
+    const record = requireOwnMoment(needs, viewer.pk, params.id)
+    const [below] = readCursor(query.cursor, [TOP])
+    const rows = needs.db.all<TicRow>(
+      `SELECT giver, level, minutes, running_total AS total, created_at AS at FROM tics
+       WHERE moment = ? AND running_total < ? ORDER BY running_total DESC LIMIT ${PAGE_LIMIT}`,
+      record.pk,
+      below
+    )
+    const page = pageOf(
+      rows,
+      ({ total }) => [total],
+      ({ giver, level, minutes, total, at }) => ({
+        id: ticId(record.id, total),
+        giver: findPerson(needs.db, viewer.pk, giver),
+        level,
+        minutes,
+        createdAt: iso(at),
+      })
+    )
+    return { ...page, totalMinutes: record.totalTicMinutes }
+  },
+} satisfies Handlers<Records & { limits: Limits }>

@@ -1,0 +1,31 @@
+import type { Context } from './context'
+import { dropIdleCuts } from './features/files/cuts'
+import { recordExpiries } from './features/upkeep/endings'
+import { purgeDeletedAccounts, purgeRejected } from './features/upkeep/purge'
+import { forgetEndedFriendships } from './records/friendships'
+import { markEndingSoon } from './records/moments/write'
+import { forgetExpiredSessions } from './records/sessions'
+import { markThemeRevealed } from './records/themes'
+
+const CHORES = {
+  recordExpiries,
+  markEndingSoon,
+  markThemeRevealed,
+  dropIdleCuts,
+  forgetExpiredSessions,
+  forgetEndedFriendships,
+  purgeRejected,
+  purgeDeletedAccounts,
+}
+
+/** Each chore does all that is due, so one run catches up after any downtime. */
+export async function runMinuteJob(ctx: Context, stopping?: AbortSignal): Promise<void> {
+  for (const [name, chore] of Object.entries(CHORES)) {
+    try {
+      await chore(ctx, stopping)
+    } catch (err) {
+      if (stopping?.aborted) return
+      ctx.log.error({ err, chore: name }, 'the minute job failed')
+    }
+  }
+}
