@@ -18,6 +18,11 @@ export default function OwnProfile(): ReactNode {
   if (!me?.handle) return null
   const count = itemsOf(requests.data).length
   const waiting = count ? ` · ${count}${requests.hasNextPage ? '+' : ''} waiting` : ''
+  const links = [
+    { path: '/friends', icon: 'users', label: `Friends${waiting}` },
+    { path: '/blocked', icon: 'slash', label: 'Blocked users' },
+    { path: '/settings', icon: 'settings', label: 'Settings' },
+  ] as const
   return (
     <Screen
       title="Profile"
@@ -35,24 +40,9 @@ export default function OwnProfile(): ReactNode {
       >
         <InviteCard link={me.inviteUrl} />
         <Group>
-          <MenuRow
-            chevron
-            icon="users"
-            label={`Friends${waiting}`}
-            onPress={() => router.push('/friends')}
-          />
-          <MenuRow
-            chevron
-            icon="slash"
-            label="Blocked users"
-            onPress={() => router.push('/blocked')}
-          />
-          <MenuRow
-            chevron
-            icon="settings"
-            label="Settings"
-            onPress={() => router.push('/settings')}
-          />
+          {links.map(({ path, ...row }) => (
+            <MenuRow key={path} chevron {...row} onPress={() => router.push(path)} />
+          ))}
         </Group>
       </PersonPage>
     </Screen>

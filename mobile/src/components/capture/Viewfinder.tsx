@@ -14,13 +14,8 @@ import type { CameraStatus, ViewfinderProps } from './camera'
 
 const asUri = (path: string): string => `file://${path}`
 
-export function Viewfinder({
-  ref,
-  kind,
-  facing,
-  active,
-  onState,
-}: ViewfinderProps): ReactNode {
+export function Viewfinder(props: ViewfinderProps): ReactNode {
+  const { ref, kind, facing, active, onState } = props
   const camera = useCameraPermission()
   const microphone = useMicrophonePermission()
   const device = useCameraDevice(facing)

@@ -15,13 +15,8 @@ async function openCamera(facing: string, audio: boolean): Promise<MediaStream> 
   })
 }
 
-export function Viewfinder({
-  ref,
-  kind,
-  facing,
-  active,
-  onState,
-}: ViewfinderProps): ReactNode {
+export function Viewfinder(props: ViewfinderProps): ReactNode {
+  const { ref, kind, facing, active, onState } = props
   const preview = useRef<HTMLVideoElement>(null)
   const recorder = useRef<MediaRecorder>(null)
 

@@ -22,13 +22,8 @@ type Props = {
 }
 
 /** Each handle sits outside the kept part, so the two never cover each other. */
-export function TrimHandle({
-  isStart,
-  sec,
-  length,
-  pointsPerSec,
-  onMove,
-}: Props): ReactNode {
+export function TrimHandle(props: Props): ReactNode {
+  const { isStart, sec, length, pointsPerSec, onMove } = props
   const grabbed = useRef({ sec, x: 0 })
   const drag = Gesture.Pan()
     .runOnJS(true)

@@ -7,12 +7,8 @@ import { useAppSelector } from '@/state/store'
 const PULL = 80
 
 /** React Native for Web's RefreshControl draws nothing and never fires. */
-export function PullToRefresh({
-  refreshing,
-  onRefresh,
-  style,
-  children,
-}: RefreshControlProps): ReactNode {
+export function PullToRefresh(props: RefreshControlProps): ReactNode {
+  const { refreshing, onRefresh, style, children } = props
   const atTop = useAppSelector((state) => state.feed.atTop)
   const startY = useRef(0)
   const [pulled, setPulled] = useState(0)

@@ -6,13 +6,10 @@ import { Desaturate } from './Desaturate'
 
 /** `giftMinutes` is what a hold in progress would add. */
 export type GiftPreview = { moment: Moment; giftMinutes: number }
+type Props = GiftPreview & { children: ReactNode }
 
 /** Drains a live moment's colour as its time runs out. A memory has all of it back. */
-export function Fade({
-  moment,
-  giftMinutes,
-  children,
-}: GiftPreview & { children: ReactNode }): ReactNode {
+export function Fade({ moment, giftMinutes, children }: Props): ReactNode {
   const remaining = useRemainingMs(moment) + giftMinutes * MINUTE
   const saturation = useAnimatedTarget(
     moment.status === 'live' ? saturationFor(remaining) : 1,

@@ -19,10 +19,8 @@ import { TimeLeft } from './TimeLeft'
 
 type Props = { id: string; inFeed?: boolean }
 
-export const MomentCard = memo(function MomentCard({
-  id,
-  inFeed = false,
-}: Props): ReactNode {
+export const MomentCard = memo(function MomentCard(props: Props): ReactNode {
+  const { id, inFeed = false } = props
   const moment = useAppSelector((state) => state.moments.byId[id])
   const isMine = useIsMe(moment?.ownerId)
   const [heldLevel, setHeldLevel] = useState<TicLevel | null>(null)

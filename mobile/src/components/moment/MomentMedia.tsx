@@ -13,10 +13,9 @@ import { openMoment } from '@/lib/ui/navigation'
 const TALLEST = 3 / 4
 const WIDEST = 1.91
 
-export function MomentMedia({
-  inFeed,
-  ...preview
-}: GiftPreview & { inFeed: boolean }): ReactNode {
+type Props = GiftPreview & { inFeed: boolean }
+
+export function MomentMedia({ inFeed, ...preview }: Props): ReactNode {
   const { id, kind, mediaKey, width, height, placeholder, owner, themePrompt } =
     preview.moment
   const ratio = Math.min(WIDEST, Math.max(TALLEST, width && height ? width / height : 1))

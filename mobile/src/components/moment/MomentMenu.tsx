@@ -28,6 +28,13 @@ export function MomentMenu({ moment }: { moment: Moment }): ReactNode {
     await deleteMoment(id).unwrap()
     if (isOpen) goBack()
   }
+  const askToDelete = (): void =>
+    confirm(
+      'Delete this moment?',
+      'It goes for good, with all of its tics.',
+      'Delete',
+      remove
+    )
 
   return (
     <>
@@ -38,19 +45,7 @@ export function MomentMenu({ moment }: { moment: Moment }): ReactNode {
         <SheetRow label="Save peek" icon="download" onPress={save} />
       )}
       {isMine ? (
-        <SheetRow
-          danger
-          label="Delete"
-          icon="trash-2"
-          onPress={() =>
-            confirm(
-              'Delete this moment?',
-              'It goes for good, with all of its tics.',
-              'Delete',
-              remove
-            )
-          }
-        />
+        <SheetRow danger label="Delete" icon="trash-2" onPress={askToDelete} />
       ) : (
         <SafetyRows person={moment.owner} momentId={id} />
       )}

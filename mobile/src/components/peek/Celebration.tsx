@@ -17,13 +17,9 @@ import { Text } from '@/components/ui/Text'
 const COLOURS = ['#FFB224', '#FFFFFF', '#51A2FF']
 const SPARKS = Array.from({ length: 18 }, (_, index) => index)
 
-function Spark({
-  index,
-  progress,
-}: {
-  index: number
-  progress: SharedValue<number>
-}): ReactNode {
+type SparkProps = { index: number; progress: SharedValue<number> }
+
+function Spark({ index, progress }: SparkProps): ReactNode {
   const angle = `${(index * 360) / SPARKS.length}deg`
   const flying = useAnimatedStyle(() => ({
     transform: [

@@ -21,16 +21,8 @@ type Props = {
 }
 
 /** One player, which lives as long as this component. It stays clear until it has a frame. */
-export function Clip({
-  source,
-  seekTo,
-  playing,
-  muted,
-  fit,
-  onTime,
-  onEnd,
-  onError,
-}: Props): ReactNode {
+export function Clip(props: Props): ReactNode {
+  const { source, seekTo, playing, muted, fit, onTime, onEnd, onError } = props
   const view = useRef<VideoView>(null)
   const [hasFrame, setHasFrame] = useState(false)
   const player = useVideoPlayer(source, (created) => {

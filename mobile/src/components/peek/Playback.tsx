@@ -20,15 +20,8 @@ type Props = {
  * Plays a peek across unlocks. A longer clip loads beneath the present one, waiting at its
  * last frame, and is uncovered only once it moves: no restart, and never a blank frame.
  */
-export function Playback({
-  mediaKey,
-  endSec,
-  startSec,
-  fit,
-  onTime,
-  onStopped,
-  onError,
-}: Props): ReactNode {
+export function Playback(props: Props): ReactNode {
+  const { mediaKey, endSec, startSec, fit, onTime, onStopped, onError } = props
   const muted = useAppSelector((state) => state.device.muted)
   const [shown, setShown] = useState<Part>({
     key: mediaKey,

@@ -31,15 +31,9 @@ function whatIsLeft(
     : `${duration - unlockedSec} s locked · ${needed}`
 }
 
-function Span({
-  to,
-  of,
-  color,
-}: {
-  to: SharedValue<number>
-  of: number
-  color: string
-}): ReactNode {
+type SpanProps = { to: SharedValue<number>; of: number; color: string }
+
+function Span({ to, of, color }: SpanProps): ReactNode {
   const reach = useAnimatedStyle(() => ({
     transform: [{ scaleX: Math.min(1, to.get() / of) }],
   }))

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button'
 import { Icon } from '@/components/ui/Icon'
 import { Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
+import type { Action } from '@/hooks/useAction'
 import { peopleApi } from '@/state/people/api'
 
 /** How someone stands with the user, and the next step from there. */
@@ -12,35 +13,19 @@ export function FriendActions({ person }: { person: Acquaintance }): ReactNode {
   const [cancel] = peopleApi.useCancelRequestMutation()
   const [accept] = peopleApi.useAcceptRequestMutation()
   const [decline] = peopleApi.useDeclineRequestMutation()
-  const request = { id: person.requestId ?? '' }
+  const add: Action = () => send({ body: { userId: person.id } }).unwrap()
+  const answer = (mutate: typeof cancel | typeof accept | typeof decline) => () =>
+    mutate({ id: person.requestId ?? '' }).unwrap()
   switch (person.relation) {
     case 'none':
-      return (
-        <Button
-          small
-          label="Add friend"
-          onPress={() => send({ body: { userId: person.id } }).unwrap()}
-        />
-      )
+      return <Button small label="Add friend" onPress={add} />
     case 'outgoing':
-      return (
-        <Button
-          small
-          look="quiet"
-          label="Cancel request"
-          onPress={() => cancel(request).unwrap()}
-        />
-      )
+      return <Button small look="quiet" label="Cancel request" onPress={answer(cancel)} />
     case 'incoming':
       return (
         <Row gap={8}>
-          <Button small label="Accept" onPress={() => accept(request).unwrap()} />
-          <Button
-            small
-            look="quiet"
-            label="Decline"
-            onPress={() => decline(request).unwrap()}
-          />
+          <Button small label="Accept" onPress={answer(accept)} />
+          <Button small look="quiet" label="Decline" onPress={answer(decline)} />
         </Row>
       )
     case 'friends':

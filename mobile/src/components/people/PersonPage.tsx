@@ -42,7 +42,7 @@ export function PersonPage({ person, friendsCount, children }: Props): ReactNode
             <Row gap={16}>
               <Avatar person={person} size={92} />
               <Count
-                value={`${live.length}${query.hasNextPage ? '+' : ''}`}
+                value={query.hasNextPage ? `${live.length}+` : live.length}
                 label="Live"
               />
               {friendsCount !== undefined && (

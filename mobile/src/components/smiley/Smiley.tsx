@@ -25,11 +25,8 @@ type Props = {
   onPreview: (level: TicLevel | null) => void
 }
 
-export const Smiley = memo(function Smiley({
-  momentId,
-  given,
-  onPreview,
-}: Props): ReactNode {
+export const Smiley = memo(function Smiley(props: Props): ReactNode {
+  const { momentId, given, onPreview } = props
   const dispatch = useAppDispatch()
   const palette = usePalette()
   const online = useAppSelector((state) => state.device.online)

@@ -33,11 +33,8 @@ type Options = {
 }
 
 /** The hold runs on the UI thread. One value, `heldMs`, is both what is shown and what is given. */
-export function useHold({
-  momentId,
-  onLevel,
-  onGive,
-}: Options): Hold & { gesture: TapGesture } {
+export function useHold(options: Options): Hold & { gesture: TapGesture } {
+  const { momentId, onLevel, onGive } = options
   const phase = useSharedValue<HoldPhase>('idle')
   const heldMs = useSharedValue(0)
   const start = useSharedValue({ momentId, centreX: 0, centreY: 0 })

@@ -12,13 +12,8 @@ type Props = {
   children?: ReactNode
 }
 
-export function Banner({
-  icon,
-  title,
-  detail,
-  tone = 'color',
-  children,
-}: Props): ReactNode {
+export function Banner(props: Props): ReactNode {
+  const { icon, title, detail, tone = 'color', children } = props
   return (
     <Row
       role="status"

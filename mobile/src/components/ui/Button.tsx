@@ -21,14 +21,8 @@ type Props = {
   disabled?: boolean
 }
 
-export function Button({
-  label,
-  onPress,
-  look = 'primary',
-  icon,
-  small,
-  disabled,
-}: Props): ReactNode {
+export function Button(props: Props): ReactNode {
+  const { label, onPress, look = 'primary', icon, small, disabled } = props
   const [run, busy] = useAction(onPress)
   const { fill, ink } = LOOKS[look]
   return (

@@ -13,13 +13,8 @@ type Props = TextInputProps & {
   Input?: ComponentType<TextInputProps>
 }
 
-export function Field({
-  label,
-  hint,
-  error,
-  Input = TextInput,
-  ...input
-}: Props): ReactNode {
+export function Field(props: Props): ReactNode {
+  const { label, hint, error, Input = TextInput, ...input } = props
   const palette = usePalette()
   return (
     <Box gap={6}>

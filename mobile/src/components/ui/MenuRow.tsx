@@ -14,14 +14,8 @@ export type MenuRowProps = {
   height?: number
 }
 
-export function MenuRow({
-  label,
-  icon,
-  onPress,
-  danger,
-  chevron,
-  height = 52,
-}: MenuRowProps): ReactNode {
+export function MenuRow(props: MenuRowProps): ReactNode {
+  const { label, icon, onPress, danger, chevron, height = 52 } = props
   const [run, busy] = useAction(onPress)
   const tone = danger ? 'danger' : 'color'
   return (

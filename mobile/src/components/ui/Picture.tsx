@@ -12,12 +12,8 @@ type Props = {
 }
 
 /** A picture from the server, filling its parent. */
-export const Picture = memo(function Picture({
-  mediaKey,
-  blurhash,
-  label = '',
-  fit = 'cover',
-}: Props): ReactNode {
+export const Picture = memo(function Picture(props: Props): ReactNode {
+  const { mediaKey, blurhash, label = '', fit = 'cover' } = props
   const source = useMemo(() => (mediaKey ? mediaSource(mediaKey) : null), [mediaKey])
   const [{ attempt, failed }, setLoad] = useState({ attempt: 0, failed: false })
   // A picture that failed is tried again when the server is next heard from.

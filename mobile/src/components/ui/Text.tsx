@@ -10,13 +10,8 @@ const ONE_LINE = {
   whiteSpace: 'nowrap',
 } as const
 
-export function Text({
-  size = 16,
-  bold,
-  tone = 'color',
-  oneLine,
-  ...rest
-}: Props): ReactNode {
+export function Text(props: Props): ReactNode {
+  const { size = 16, bold, tone = 'color', oneLine, ...rest } = props
   return (
     <BaseText
       fontFamily={bold ? 'heading' : 'body'}

@@ -27,10 +27,8 @@ export async function beginOidc(issuerId: string, birthDate?: string): Promise<v
     body: { issuerId, state, codeChallenge },
   })
   // Stored, since the page or the app may be gone by the time the issuer answers.
-  storage.set(
-    'oidc',
-    JSON.stringify({ issuerId, state, codeVerifier, birthDate } satisfies Flow)
-  )
+  const flow: Flow = { issuerId, state, codeVerifier, birthDate }
+  storage.set('oidc', JSON.stringify(flow))
   await visitIssuer(url)
 }
 

@@ -16,11 +16,8 @@ const STALL_MS = 2 * MINUTE
 type UploadRoute = 'POST /moments' | 'PUT /me/avatar'
 type Options = Partial<Pick<UploadRequest, 'headers' | 'fields' | 'onProgress'>>
 
-function attempt(
-  route: UploadRoute,
-  uri: string,
-  { headers, fields = {}, onProgress }: Options
-): Promise<RawReply> {
+function sendOnce(route: UploadRoute, uri: string, options: Options): Promise<RawReply> {
+  const { headers, fields = {}, onProgress } = options
   const [method, path] = route.split(' ') as [UploadRequest['method'], string]
   const stalled = new AbortController()
   let timer: ReturnType<typeof setTimeout> | undefined
@@ -49,7 +46,7 @@ export async function upload<Route extends UploadRoute>(
   const token = readToken()
   for (let retry = 0; ; retry++) {
     try {
-      return await readReply(() => attempt(route, uri, options))
+      return await readReply(() => sendOnce(route, uri, options))
     } catch (error) {
       const { status } = toAppError(error)
       if (retry === RETRIES || (status >= 400 && status < 500)) throw error

@@ -41,9 +41,9 @@ export function authHeaders(): Record<string, string> {
 
 export type RawReply = { status: number; body: string }
 
-function parseJson(
-  text: string
-): (Partial<ErrorReply> & { serverTime?: string }) | undefined {
+type Envelope = Partial<ErrorReply> & { serverTime?: string }
+
+function parseJson(text: string): Envelope | undefined {
   try {
     return JSON.parse(text || '{}')
   } catch {
@@ -63,12 +63,8 @@ export async function readReply<Reply>(send: () => Promise<RawReply>): Promise<R
   const reply = parseJson(body)
   if (status === 401 && token) tokenRefused.emit()
   if (!reply || status >= 400) {
-    throw new AppError(
-      reply?.error?.message ?? UNREACHABLE,
-      status,
-      reply?.error?.code,
-      reply?.error?.field
-    )
+    const { message = UNREACHABLE, code, field } = reply?.error ?? {}
+    throw new AppError(message, status, code, field)
   }
   if (reply.serverTime) syncClock(reply.serverTime)
   return reply as Reply

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit'
 import { shallowEqual } from 'react-redux'
 import { api, BY_CURSOR, toQueryResult } from '@/state/base/api'
 import type { AppState, Thunk } from '@/state/base/types'
-import { fetchMomentPage, type MomentIdPage } from '@/state/moments/api'
+import { fetchMomentPage, type MomentIdPage, momentIdsOf } from '@/state/moments/api'
 import { feedChanged } from './slice'
 
 type FeedPage = MomentIdPage<'GET /feed'>
@@ -34,13 +34,8 @@ export const selectFeedTop = feedTop.select()
 export const selectFeedRest = feedRest.select()
 
 export const selectLoadedIds: (state: AppState) => string[] = createSelector(
-  [
-    ({ feed }: AppState) => feed.shown.ids,
-    (state: AppState) => selectFeedRest(state).data,
-  ],
-  (ids, rest) => [
-    ...new Set(ids.concat(...(rest?.pages ?? []).map((page) => page.momentIds))),
-  ]
+  [(state: AppState) => state.feed.shown.ids, (state: AppState) => selectFeedRest(state)],
+  (ids, { data }) => [...new Set([...ids, ...momentIdsOf(data)])]
 )
 
 /** Keeps its identity while the same cards are listed, so a tic never re-renders the list. */
@@ -61,11 +56,10 @@ export function selectHasNewMoments(state: AppState): boolean {
 /** Starts the list again from the latest first page. */
 export function showFeedTop(): Thunk<void> {
   return (dispatch, getState) => {
-    const { top, shown, resetCount } = getState().feed
     dispatch(feedApi.util.removeQueryData('feedRest', undefined))
-    dispatch(
-      feedChanged({ shown: top ?? shown, atTop: true, resetCount: resetCount + 1 })
-    )
+    const { top, shown, resetCount } = getState().feed
+    const restarted = { shown: top ?? shown, atTop: true, resetCount: resetCount + 1 }
+    dispatch(feedChanged(restarted))
   }
 }
 

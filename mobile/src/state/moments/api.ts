@@ -13,14 +13,14 @@ import {
 import type { AppState, Thunk } from '@/state/base/types'
 import { momentsGone, momentsReceived } from './slice'
 
-type MomentListRoute = 'GET /feed' | 'GET /memories' | 'GET /users/:id/moments'
+type ListRoute = 'GET /feed' | 'GET /memories' | 'GET /users/:id/moments'
 
 /** What the cache keeps of a reply. The moments themselves are in `moments.byId`. */
 export type MomentRefs = { momentIds: string[] }
-export type MomentIdPage<Name extends MomentListRoute> = MomentRefs &
+export type MomentIdPage<Name extends ListRoute> = MomentRefs &
   Omit<ReplyOf<Name>, 'items'>
 
-export async function fetchMomentPage<Name extends MomentListRoute>(
+export async function fetchMomentPage<Name extends ListRoute>(
   dispatch: Dispatch,
   route: Name,
   args?: RequestArgs<Name>
@@ -30,10 +30,7 @@ export async function fetchMomentPage<Name extends MomentListRoute>(
   return { ...page, momentIds: items.map(({ id }) => id) }
 }
 
-export const momentListQuery = <Name extends MomentListRoute>(
-  build: Builder,
-  route: Name
-) =>
+export const momentListQuery = <Name extends ListRoute>(build: Builder, route: Name) =>
   build.infiniteQuery<MomentIdPage<Name>, EndpointArgs<Name>, string>({
     infiniteQueryOptions: BY_CURSOR,
     queryFn: ({ queryArg, pageParam: cursor }, { dispatch }) =>
@@ -67,12 +64,17 @@ export const momentsApi = api.injectEndpoints({
 export const refetchMoment = (id: string): Thunk<Promise<unknown>> =>
   momentsApi.endpoints.moment.initiate({ id }, { forceRefetch: true, subscribe: false })
 
+type MomentList = InfiniteData<MomentRefs, string> | undefined
+
+export const momentIdsOf = (list: MomentList): string[] =>
+  list?.pages.flatMap(({ momentIds }) => momentIds) ?? []
+
 /** A list's moments as they are now: one that ends, returns or is deleted leaves it at once. */
 export const selectListedMoments = (
   { moments }: AppState,
-  list: InfiniteData<MomentRefs, string> | undefined,
+  list: MomentList,
   status: Moment['status']
 ): Moment[] =>
-  (list?.pages ?? [])
-    .flatMap(({ momentIds }) => momentIds.flatMap((id) => moments.byId[id] ?? []))
-    .filter((moment) => moment.status === status)
+  momentIdsOf(list).flatMap((id) =>
+    moments.byId[id]?.status === status ? moments.byId[id] : []
+  )

@@ -19,10 +19,8 @@ import { noticesChanged, noticesShown } from './slice'
 const MAX_SEPARATE = 3
 
 function wasShown({ notices }: AppState, { id }: Notice): boolean {
-  return (
-    notices.shown.includes(id) ||
-    (notices.planned[id] ?? Number.POSITIVE_INFINITY) <= serverNow()
-  )
+  const plannedAt = notices.planned[id] ?? Number.POSITIVE_INFINITY
+  return notices.shown.includes(id) || plannedAt <= serverNow()
 }
 
 export function deliverNotice(notice: Notice): Thunk {
@@ -36,10 +34,8 @@ export function deliverNotice(notice: Notice): Thunk {
 }
 
 /** The notices whose time is known, each with that time. */
-function upcomingNotices({
-  account: { user, prefs, theme },
-  moments,
-}: AppState): [Notice, number][] {
+function upcomingNotices({ account, moments }: AppState): [Notice, number][] {
+  const { user, prefs, theme } = account
   const own = prefs?.endingSoon ? Object.values(moments.byId) : []
   const reveals = prefs?.theme && theme ? [theme, ...theme.upcoming] : []
   return [
@@ -87,9 +83,8 @@ export function announceMissedTics(serverTime: string): Thunk {
     const missed = all.filter((notice) => !wasShown(getState(), notice))
     const latest = missed.at(-1)
     if (latest && missed.length > MAX_SEPARATE) {
-      await dispatch(
-        deliverNotice({ ...latest, title: `${missed.length} tics while you were away` })
-      )
+      const title = `${missed.length} tics while you were away`
+      await dispatch(deliverNotice({ ...latest, title }))
       dispatch(noticesShown(missed.map(({ id }) => id)))
     } else for (const notice of missed) await dispatch(deliverNotice(notice))
     dispatch(noticesChanged({ caughtUpTo: serverTime }))

@@ -24,6 +24,7 @@ export function startDraft(
 ): Thunk<Promise<Draft>> {
   return async (dispatch, getState) => {
     const { kind, seconds } = captured
+    const isTooLong = roundDuration(seconds ?? 0) > MAX_PEEK_SEC
     const id = nanoid()
     const draft: Draft = {
       id,
@@ -31,10 +32,7 @@ export function startDraft(
       kind,
       file: await keepDraftFile(id, captured),
       seconds,
-      trim:
-        roundDuration(seconds ?? 0) > MAX_PEEK_SEC
-          ? { startSec: 0, endSec: MAX_PEEK_SEC }
-          : null,
+      trim: isTooLong ? { startSec: 0, endSec: MAX_PEEK_SEC } : null,
       overlayText: '',
       mentioned: [],
       themeId,

@@ -18,6 +18,7 @@ export type Draft = {
   failure: string | null
 }
 
+type Progress = { id: string; percent?: number }
 type DraftsState = {
   byId: Record<string, Draft>
   /** Percent sent, for the drafts that are uploading. */
@@ -45,10 +46,7 @@ export const drafts = createSlice({
     draftRemoved(state, { payload }: PayloadAction<string>) {
       delete state.byId[payload]
     },
-    uploadProgressed(
-      state,
-      { payload }: PayloadAction<{ id: string; percent?: number }>
-    ) {
+    uploadProgressed(state, { payload }: PayloadAction<Progress>) {
       state.progress[payload.id] = payload.percent
     },
   },

@@ -24,12 +24,8 @@ export function forgetSession(): Thunk {
     dispatch(signedOut())
     dispatch(api.util.resetApiState())
     clearDownloads()
-    await Promise.all([
-      erased,
-      clearNotices(),
-      Image.clearDiskCache(),
-      Image.clearMemoryCache(),
-    ])
+    const images = [Image.clearDiskCache(), Image.clearMemoryCache()]
+    await Promise.all([erased, clearNotices(), ...images])
   }
 }
 

@@ -31,6 +31,8 @@ export function giveTic(id: string, level: TicLevel): Thunk {
       dispatch(momentsReceived([await sent.unwrap()]))
       dispatch(accountChanged({ hasGivenTic: true }))
     } catch (error) {
+      // Signing out aborts the request, which is not the same as getting no answer.
+      if (!getState().account.user) return
       const failure = toAppError(error)
       showToast(describeFailure(failure))
       if (failure.status === 404) dispatch(momentsGone([id]))
