@@ -1,6 +1,7 @@
 import type { Logger } from 'pino'
 import type { Hub } from './base/hub'
 import type { Limits } from './base/limits'
+import type { SendFile } from './base/send-file'
 import type { Settings } from './base/settings'
 import type { MediaTools } from './media/peek'
 import type { Records } from './records/events'
@@ -15,4 +16,5 @@ export type Context = Records &
     momentCache: MomentCache
     hub: Hub
     limits: Limits
+    sendFile: SendFile
   }

@@ -10,6 +10,7 @@ import { Db, databaseFile } from './base/db'
 import { Hub } from './base/hub'
 import { Limits } from './base/limits'
 import { createListener } from './base/listener'
+import { fileSender } from './base/send-file'
 import type { Settings } from './base/settings'
 import type { Context } from './context'
 import { prepareCuts } from './features/files/cuts'
@@ -19,7 +20,8 @@ import { sendNotices } from './features/notices/notify'
 import { processUpload } from './features/uploads/process'
 import { UploadQueue } from './features/uploads/queue'
 import { type Checker, createChecker } from './media/check/checker'
-import { MediaStore } from './media/store'
+import { bucketOf } from './media/store/s3'
+import { MediaStore } from './media/store/store'
 import { runMinuteJob } from './minute-job'
 import { Events } from './records/events'
 import { removeUnownedMedia } from './records/media-folders'
@@ -42,7 +44,7 @@ export async function startServer(
     log = pino({ level: settings.LOG_LEVEL, base: undefined }),
     db = new Db(databaseFile(DATA_DIR)),
   } = parts
-  const store = new MediaStore(DATA_DIR)
+  const store = new MediaStore(DATA_DIR, bucketOf(settings))
   const stored = { db, clock, events: new Events(db, log), store }
   await store.recover()
   await removeUnownedMedia(stored)
@@ -59,6 +61,7 @@ export async function startServer(
     checker: parts.checker ?? createChecker(log),
     hub: new Hub(),
     limits: new Limits(),
+    sendFile: fileSender(settings),
   }
   for (const listen of [prepareCuts, announceChanges, sendNotices]) listen(ctx)
   mountApp(app, ctx)

@@ -29,7 +29,7 @@ export function invalid(field: string, message: string): ApiError {
 }
 
 const STORAGE_FAULT =
-  /^(ENOSPC|EDQUOT|EROFS|EIO|EFBIG|EACCES|SQLITE_(FULL|IOERR|READONLY|BUSY))/
+  /^(ENOSPC|EDQUOT|EROFS|EIO|EFBIG|EACCES|STORE_DOWN|SQLITE_(FULL|IOERR|READONLY|BUSY))/
 
 export function toRefusal(error: unknown, log: Logger): ApiError {
   const refusal = asApiError(error)

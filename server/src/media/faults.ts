@@ -23,7 +23,7 @@ export class FileFault extends Error {
   }
 }
 
-/** The media was removed while a file was being made from it. */
+/** A stored file is not there: it was removed meanwhile, or it is lost. */
 export class MediaGone extends Error {}
 
 export function refuseDamagedPhoto(): never {

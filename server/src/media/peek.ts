@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs'
-import { rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { roundDuration } from '@moments/core'
 import type { Checker } from './check/checker'
@@ -8,7 +6,7 @@ import { FileFault } from './faults'
 import { SOURCE, THUMB, WHOLE } from './keys'
 import { type PictureInfo, renderPicture } from './photo'
 import { type EncodePlan, probeVideo } from './probe'
-import type { MediaStore } from './store'
+import type { MediaStore } from './store/store'
 import { encodePeek, firstFrame, samplePeek } from './video'
 
 export type PeekInfo = PictureInfo & { durationSec: number }
@@ -22,16 +20,17 @@ async function encodeOnce(
   signal: AbortSignal,
   onFrame: (frame: Buffer) => void
 ): Promise<void> {
-  const source = store.path(id, SOURCE)
-  const master = store.path(id, WHOLE.peek)
-  if (existsSync(master)) await samplePeek(master, signal, onFrame)
+  if (await store.has(id, WHOLE.peek))
+    await store.withFile(id, WHOLE.peek, (master) => samplePeek(master, signal, onFrame))
   else
     await store.inWorkspace(async (folder) => {
       const encoded = join(folder, WHOLE.peek)
-      await encodePeek(source, encoded, plan, signal, onFrame)
+      await store.withFile(id, SOURCE, (source) =>
+        encodePeek(source, encoded, plan, signal, onFrame)
+      )
       await store.keep(encoded, id, signal)
     })
-  await rm(source, { force: true })
+  await store.remove(id, SOURCE)
 }
 
 /** Measures the encoded peek, and makes its thumbnail from the first frame, which is never locked. */
@@ -40,12 +39,15 @@ function describePeek(
   id: string,
   signal: AbortSignal
 ): Promise<PeekInfo> {
-  const master = store.path(id, WHOLE.peek)
   return store.inWorkspace(async (folder) => {
-    const [{ seconds }, picture] = await Promise.all([
-      probeVideo(master),
-      firstFrame(master, join(folder, SOURCE)).then(() => renderPicture(folder, 'peek')),
-    ])
+    const [{ seconds }, picture] = await store.withFile(id, WHOLE.peek, (master) =>
+      Promise.all([
+        probeVideo(master),
+        firstFrame(master, join(folder, SOURCE)).then(() =>
+          renderPicture(folder, 'peek')
+        ),
+      ])
+    )
     await store.keep(join(folder, THUMB), id, signal)
     return { ...picture, durationSec: roundDuration(seconds) }
   })

@@ -2,7 +2,7 @@
 // as no row owns it, so after a crash the next start knows to remove it.
 import { basename } from 'node:path'
 import type { Db } from '../base/db'
-import type { MediaStore } from '../media/store'
+import type { MediaStore } from '../media/store/store'
 import type { Records } from './events'
 import { removeJob } from './upload-jobs'
 

@@ -30,7 +30,9 @@ export function captionedFile(
       const overlay = join(folder, 'caption.png')
       await limits.spend('saves', peek.owner)
       await drawCaption(captionOf(db, peek), peek.width ?? 0, peek.height ?? 0, overlay)
-      await overlayPeek(store.path(peek.id, WHOLE.peek), overlay, target, signal)
+      await store.withFile(peek.id, WHOLE.peek, (master) =>
+        overlayPeek(master, overlay, target, signal)
+      )
     })
   )
 }

@@ -19,7 +19,7 @@ export function cutFile(
   seconds: number
 ): Promise<string> {
   return store.derived.get(id, cutName(seconds), clock(), (target, signal) =>
-    cutPeek(store.path(id, WHOLE.peek), target, seconds, signal)
+    store.withFile(id, WHOLE.peek, (master) => cutPeek(master, target, seconds, signal))
   )
 }
 

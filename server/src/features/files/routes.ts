@@ -1,7 +1,9 @@
 import { HOUR, SECOND } from '@moments/core'
 import { notFound } from '../../base/errors'
 import type { Limits } from '../../base/limits'
+import type { FileLocation } from '../../base/locations'
 import type { Handlers } from '../../base/router'
+import type { SendFile } from '../../base/send-file'
 import { AVATAR, cutName, mediaKey, splitKey, THUMB, WHOLE } from '../../media/keys'
 import type { RecordsAndMedia } from '../../records/media-folders'
 import {
@@ -14,26 +16,26 @@ import { PERSON_VISIBLE } from '../../records/people'
 import { captionedFile, captionedName } from './captioned'
 import { cutFile, openCuts } from './cuts'
 
-type Needs = RecordsAndMedia & { limits: Limits }
+type Needs = RecordsAndMedia & { limits: Limits; sendFile: SendFile }
 
 const MAX_CACHE_MS = HOUR
 
-/** The path of a file of this moment, if this viewer may have it. Names are matched, never joined. */
+/** A file of this moment, if this viewer may have it. Names are matched, never joined. */
 async function momentFile(
   needs: Needs,
   viewer: number,
   record: MomentRecord,
   name: string
-): Promise<string> {
+): Promise<FileLocation> {
   const { id, kind } = record
   if (record.width === null) throw notFound()
-  if (name === THUMB) return needs.store.path(id, THUMB)
+  if (name === THUMB) return needs.store.locate(id, THUMB)
   if (name === WHOLE[kind] && accessTo(viewer, record, needs.clock()) === 'all')
-    return needs.store.path(id, WHOLE[kind])
+    return needs.store.locate(id, WHOLE[kind])
   const seconds = openCuts(record).find((point) => cutName(point) === name)
-  if (seconds) return cutFile(needs, id, seconds)
+  if (seconds) return { path: await cutFile(needs, id, seconds) }
   if (record.owner === viewer && name === captionedName(needs.db, record))
-    return captionedFile(needs, record)
+    return { path: await captionedFile(needs, record) }
   throw notFound()
 }
 
@@ -41,13 +43,13 @@ async function locate(
   needs: Needs,
   viewer: number,
   key: string
-): Promise<{ path: string; cacheMs: number }> {
+): Promise<{ file: FileLocation; cacheMs: number }> {
   const { id, name } = splitKey(key)
   if (name !== AVATAR) {
     const record = requireVisibleMoment(needs, viewer, id)
-    const path = await momentFile(needs, viewer, record, name)
+    const file = await momentFile(needs, viewer, record, name)
     return {
-      path,
+      file,
       cacheMs: Math.min(
         MAX_CACHE_MS,
         Math.max(0, (record.expiresAt ?? 0) - needs.clock())
@@ -60,17 +62,17 @@ async function locate(
     { id, viewer }
   )
   if (!shown) throw notFound()
-  return { path: needs.store.path(id, AVATAR), cacheMs: MAX_CACHE_MS }
+  return { file: await needs.store.locate(id, AVATAR), cacheMs: MAX_CACHE_MS }
 }
 
 export const mediaRoutes = {
-  'GET /media/:key': async (needs, { viewer, params, res }) => {
-    const { path, cacheMs } = await locate(needs, viewer.pk, params.key)
+  'GET /media/:key': async (needs, { viewer, params, req, res }) => {
+    const { file, cacheMs } = await locate(needs, viewer.pk, params.key)
     const headers = {
       'Cache-Control': `private, max-age=${Math.floor(cacheMs / SECOND)}`,
       Vary: 'Authorization, Cookie',
     }
-    res.sendFile(path, { headers, dotfiles: 'allow' })
+    await needs.sendFile(req, res, file, headers)
   },
 
   'GET /moments/:id/export': async (needs, { viewer, params }) => {

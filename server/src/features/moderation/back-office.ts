@@ -6,6 +6,7 @@ import { ApiError, notFound, signedOut, toRefusal } from '../../base/errors'
 import type { Limits } from '../../base/limits'
 import { readCursor, TOP } from '../../base/paging'
 import type { Viewer } from '../../base/router'
+import type { SendFile } from '../../base/send-file'
 import { AVATAR, splitKey, WHOLE } from '../../media/keys'
 import { verifyPassword } from '../../records/credentials'
 import type { RecordsAndMedia } from '../../records/media-folders'
@@ -30,7 +31,8 @@ const mediaFile = z.object({ id, name: z.enum([WHOLE.photo, WHOLE.peek, AVATAR])
 
 /** The moderators' pages. They have their own session, which opens nothing in the API. */
 export function backOffice(
-  needs: RecordsAndMedia & SessionNeeds & { limits: Limits; publicUrl: string }
+  needs: RecordsAndMedia &
+    SessionNeeds & { limits: Limits; publicUrl: string; sendFile: SendFile }
 ): Router {
   const router = Router()
   const signedIn = (req: Request): Viewer | undefined =>
@@ -96,7 +98,7 @@ export function backOffice(
     res.redirect(303, `${HOME}?queue=${queue}`)
   })
 
-  router.get('/media/:key', (req, res) => {
+  router.get('/media/:key', async (req, res) => {
     moderator(req)
     const file = mediaFile.parse(splitKey(req.params.key))
     // Only what a queue shows: other people's memories are private from moderators too.
@@ -107,7 +109,7 @@ export function backOffice(
       file
     )
     if (!inQueue) throw notFound()
-    res.sendFile(needs.store.path(file.id, file.name), { dotfiles: 'allow' })
+    await needs.sendFile(req, res, await needs.store.locate(file.id, file.name))
   })
 
   const showRefusal: ErrorRequestHandler = (error, _req, res, _next) => {

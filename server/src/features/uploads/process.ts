@@ -42,7 +42,7 @@ export async function processUpload(
   const { db, store, checker } = needs
   const { mediaId: id, kind } = job
   const judge = async (name: string): Promise<Verdict> =>
-    checker.judge(await frameOf(sharp(store.path(id, name))))
+    checker.judge(await store.withFile(id, name, (file) => frameOf(sharp(file))))
   // A crash can fall between a verdict and the end of its job.
   const table = kind === 'avatar' ? 'avatars' : 'moments'
   if (!db.value(`SELECT 1 FROM ${table} WHERE id = ? AND status = 'pending'`, id)) return

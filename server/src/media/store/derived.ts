@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto'
-import { rm } from 'node:fs/promises'
+import { existsSync } from 'node:fs'
+import { mkdir, rm } from 'node:fs/promises'
 import { join } from 'node:path'
-import { MediaGone } from './faults'
-import { mediaKey } from './keys'
+import { MediaGone } from '../faults'
+import { mediaKey } from '../keys'
 
 type DerivedFile = {
   id: string
   usedAt: number
+  /** Set once the file is whole. */
+  path?: string
   ready: Promise<string>
   cancel: AbortController
 }
@@ -21,7 +24,9 @@ export class DerivedFiles {
   /** Gives the file's path. */
   get(id: string, name: string, now: number, make: Maker): Promise<string> {
     const key = mediaKey(id, name)
-    const file = this.#files.get(key) ?? this.#start(id, key, make)
+    const known = this.#files.get(key)
+    const isLost = known?.path !== undefined && !existsSync(known.path)
+    const file = known && !isLost ? known : this.#start(id, key, make)
     file.usedAt = now
     return file.ready
   }
@@ -29,15 +34,21 @@ export class DerivedFiles {
   #start(id: string, key: string, make: Maker): DerivedFile {
     const path = join(this.folder, `${randomUUID()}_${key}`)
     const cancel = new AbortController()
-    const ready = make(path, cancel.signal).then(
-      () => path,
+    const made = mkdir(this.folder, { recursive: true }).then(() =>
+      make(path, cancel.signal)
+    )
+    const ready = made.then(
+      () => {
+        file.path = path
+        return path
+      },
       async (error) => {
         if (!cancel.signal.aborted) this.#files.delete(key)
         await rm(path, { force: true })
         throw error
       }
     )
-    const file = { id, usedAt: 0, ready, cancel }
+    const file: DerivedFile = { id, usedAt: 0, ready, cancel }
     this.#files.set(key, file)
     return file
   }
@@ -54,7 +65,7 @@ export class DerivedFiles {
       .map(async ([key, { cancel, ready }]) => {
         this.#files.delete(key)
         cancel.abort(new MediaGone())
-        await rm(await ready)
+        await rm(await ready, { force: true })
       })
     // A file that was still being made rejects here, and has removed itself.
     await Promise.allSettled(removals)
