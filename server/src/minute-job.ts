@@ -1,15 +1,14 @@
 import type { Context } from './context'
 import { dropIdleCuts } from './features/files/cuts'
-import { recordExpiries } from './features/upkeep/endings'
+import { recordExpiries, warnOfEndings } from './features/upkeep/endings'
 import { purgeDeletedAccounts, purgeRejected } from './features/upkeep/purge'
 import { forgetEndedFriendships } from './records/friendships'
-import { markEndingSoon } from './records/moments/write'
 import { forgetExpiredSessions } from './records/sessions'
 import { markThemeRevealed } from './records/themes'
 
 const CHORES = {
   recordExpiries,
-  markEndingSoon,
+  warnOfEndings,
   markThemeRevealed,
   dropIdleCuts,
   forgetExpiredSessions,

@@ -15,6 +15,7 @@ import type { Settings } from './base/settings'
 import type { Context } from './context'
 import { prepareCuts } from './features/files/cuts'
 import { announceChanges } from './features/live/announce'
+import { sendCues } from './features/live/cues'
 import { serveSockets } from './features/live/socket'
 import { sendNotices } from './features/notices/notify'
 import { processUpload } from './features/uploads/process'
@@ -63,7 +64,7 @@ export async function startServer(
     limits: new Limits(),
     sendFile: fileSender(settings),
   }
-  for (const listen of [prepareCuts, announceChanges, sendNotices]) listen(ctx)
+  for (const listen of [prepareCuts, announceChanges, sendCues, sendNotices]) listen(ctx)
   mountApp(app, ctx)
   const queue = new UploadQueue(ctx, (job, signal) => processUpload(ctx, job, signal))
   const closeSockets = serveSockets(ctx, http)

@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { MAX_DISPLAY_NAME_LENGTH } from '../rules/limits'
 import { visibleLength } from '../rules/text'
 import { freeText, id, timestamp, typedName } from './fields'
+import type { RouteTable } from './route-spec'
 
 export const handle = typedName('Choose a handle.').regex(
   /^[a-z0-9_]{3,20}$/,
@@ -102,3 +103,39 @@ export const serverInfo = z.object({
   today: z.iso.date().describe("In the server's zone."),
   serverTime: timestamp,
 })
+
+export const accountApi = {
+  'GET /server': {
+    summary: 'Public address, sign-in providers and time',
+    public: true,
+    reply: serverInfo,
+  },
+  'POST /auth/session': {
+    summary: 'Sign in, or create an account',
+    public: true,
+    body: sessionBody,
+    reply: session,
+  },
+  'DELETE /auth/session': { summary: 'Sign out: revoke this token and its media cookie' },
+  'POST /auth/oidc/start': {
+    summary: "The issuer's sign-in address",
+    public: true,
+    body: oidcStartBody,
+    reply: z.object({ url: z.string() }),
+  },
+  'GET /auth/oidc/callback': {
+    summary: "Hand the issuer's query to /oidc on the web or moments://oidc in the app",
+    public: true,
+    raw: 'redirect',
+  },
+  'GET /me': {
+    summary: 'The signed-in account. Renews the media cookie',
+    reply: user,
+  },
+  'PATCH /me': {
+    summary: 'Set the handle or name',
+    body: profileFields.partial(),
+    reply: user,
+  },
+  'DELETE /me': { summary: 'Delete the account', reply: user },
+} as const satisfies RouteTable

@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import { id, listOf, pageQuery, timestamp } from './fields'
+import type { RouteTable } from './route-spec'
 
 export const notice = z.object({
   id: z.string().describe('The same however the notice arrives.'),
@@ -27,3 +28,34 @@ export const deviceTokenBody = z.object({
     'The platform must be ios, android or web.'
   ),
 })
+
+export const theme = z.object({
+  id,
+  date: z.iso.date(),
+  revealAt: timestamp,
+  endsAt: timestamp.describe("Midnight in the server's zone."),
+  prompt: z.string().nullable().describe('Null before the reveal.'),
+  upcoming: z
+    .array(z.object({ id, revealAt: timestamp }))
+    .describe("The next seven days' reveals, for a closed app to announce."),
+})
+export type Theme = z.infer<typeof theme>
+
+export const noticeApi = {
+  'GET /theme/today': { summary: "Today's theme", reply: theme },
+  'GET /me/notifications': {
+    summary: 'Notification choices, all on at first',
+    reply: notificationPrefs,
+  },
+  'PATCH /me/notifications': {
+    summary: 'Change notification choices',
+    body: notificationPrefs.partial(),
+    reply: notificationPrefs,
+  },
+  'PUT /device-token': { summary: 'Register this device', body: deviceTokenBody },
+  'GET /notices': {
+    summary: 'Tics received since a time, oldest first',
+    query: missedQuery,
+    reply: noticePage,
+  },
+} as const satisfies RouteTable

@@ -1,6 +1,6 @@
 import * as z from 'zod'
-import { MAX_NOTE_LENGTH } from '../rules/limits'
-import { freeText, id, pageQuery, typedName } from './fields'
+import { id, listOf, pageQuery, typedName } from './fields'
+import type { RouteTable } from './route-spec'
 
 /** All that one user ever learns of another. */
 export const person = z.object({
@@ -37,18 +37,49 @@ export const friendRequest = z.object({
 })
 export type FriendRequest = z.infer<typeof friendRequest>
 
-export const REPORT_REASONS = [
-  'nudity',
-  'violence',
-  'harassment',
-  'spam',
-  'other',
-] as const
+const acquaintances = listOf(acquaintance)
 
-export const reportBody = z.object({
-  targetUserId: id,
-  momentId: id.nullish(),
-  reason: z.enum(REPORT_REASONS, 'Choose a reason.'),
-  note: freeText('The note', MAX_NOTE_LENGTH).nullish(),
-})
-export type ReportBody = z.infer<typeof reportBody>
+export const peopleApi = {
+  'GET /users': {
+    summary: 'Search by handle',
+    query: handleSearch,
+    reply: acquaintances,
+  },
+  'GET /users/:id': { summary: 'One person', reply: acquaintance },
+  'GET /friends': {
+    summary: 'Friends, by handle',
+    query: handleSearch,
+    reply: acquaintances,
+  },
+  'DELETE /friends/:id': { summary: 'Remove a friend, by user id' },
+  'GET /friend-requests': {
+    summary: 'Open requests',
+    query: requestsQuery,
+    reply: acquaintances,
+  },
+  'POST /friend-requests': {
+    summary: 'Ask to be friends. Crossed requests make a friendship',
+    body: userIdBody,
+    reply: friendRequest,
+  },
+  'POST /friend-requests/:id/accept': {
+    summary: 'Accept a request',
+    reply: friendRequest,
+  },
+  'POST /friend-requests/:id/decline': {
+    summary: 'Decline a request',
+    reply: friendRequest,
+  },
+  'DELETE /friend-requests/:id': { summary: 'Cancel a request that you sent' },
+  'POST /invites/:code': {
+    summary: 'Follow an invite link: sends its owner a request',
+    reply: acquaintance,
+  },
+  'GET /blocks': {
+    summary: 'People you have blocked',
+    query: pageQuery,
+    reply: listOf(person),
+  },
+  'POST /blocks': { summary: 'Block someone', body: userIdBody },
+  'DELETE /blocks/:id': { summary: 'Unblock someone, by user id' },
+} as const satisfies RouteTable

@@ -1,7 +1,7 @@
 import * as z from 'zod'
 import { MAX_WATCHED } from '../rules/limits'
 import { id } from './fields'
-import type { Moment } from './moments'
+import type { GivenTic, Moment } from './moments'
 import type { Notice } from './notices'
 
 /** The close code for a missing, expired or revoked token. */
@@ -25,7 +25,11 @@ export type ServerEvent =
       momentId: string
       moment: Moment
     }
-  // To the owner, and to watchers who may see it.
+  // To the owner, whichever notifications they have chosen.
+  | { type: 'tic.received'; momentId: string; tic: GivenTic; giverCount: number }
+  // To the owner's friends, when it is published, revived or restored.
+  | { type: 'moment.posted'; momentId: string; moment: Moment }
+  // To the owner, and to watchers who may see it. Many watchers get one for a burst of tics.
   | {
       type: 'moment.expiresAt'
       momentId: string

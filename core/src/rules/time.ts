@@ -3,10 +3,12 @@ export const MINUTE = 60 * SECOND
 export const HOUR = 60 * MINUTE
 export const DAY = 24 * HOUR
 
-/** Hours and minutes left, rounded up so that a live moment never reads "0:00". */
+/** "26:00", then "17 min", then "40 s". Rounded up, so that a live moment never reads zero. */
 export function formatCountdown(remainingMs: number): string {
-  const minutes = Math.max(0, Math.ceil(remainingMs / MINUTE))
-  return formatSixties(minutes)
+  const seconds = Math.max(0, Math.ceil(remainingMs / SECOND))
+  const minutes = Math.ceil(seconds / 60)
+  if (seconds < 60) return `${seconds} s`
+  return minutes < 60 ? `${minutes} min` : formatSixties(minutes)
 }
 
 /** A position in a clip: "0:07". */

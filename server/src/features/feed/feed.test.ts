@@ -17,7 +17,7 @@ function plant(
   // No life is shorter than a day.
   const listedAt = MONDAY - age - (DAY - left)
   ctx.db.run(
-    `INSERT INTO moments (id, owner, kind, status, hidden, duration_sec, fully_unlocked, created_at, listed_at, expires_at)
+    `INSERT INTO moments (id, owner, kind, status, hidden, duration_sec, listed_for_all, created_at, listed_at, expires_at)
      VALUES (?, ?, 'peek', ?, ?, ?, ?, ?, ?, ?)`,
     id,
     owner.pk,

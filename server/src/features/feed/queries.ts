@@ -1,4 +1,4 @@
-import { LIFETIME_MS } from '@moments/core'
+import { FADING_MS, LIFETIME_MS, PAGE_SIZE } from '@moments/core'
 import type { Db } from '../../base/db'
 import { PAGE_LIMIT } from '../../base/paging'
 import { isBlocked, isFriend } from '../../records/relations'
@@ -16,8 +16,8 @@ const BELOW = '(m.listed_at, m.pk) < (:at, :pk)'
 const SHOWN = "m.status = 'live' AND m.hidden = 0 AND m.owner_active = 1"
 /** Most moments are under a day old, which an index can tell without reading their rows. */
 const RUNNING = `(m.listed_at > :now - ${LIFETIME_MS} OR (SELECT expires_at FROM moments WHERE pk = m.pk) > :now)`
-/** A locked peek is listed for friends only. */
-const LISTED = `(m.fully_unlocked OR ${isFriend('m.owner')}) AND NOT ${isBlocked('m.owner')}`
+/** A locked peek or a Friends moment is listed for friends only. */
+const LISTED = `(m.listed_for_all OR ${isFriend('m.owner')}) AND NOT ${isBlocked('m.owner')}`
 /** The + keeps `since` out of the index seek, which is quicker with a shorter key. */
 const SPAN =
   's.user = :viewer AND +s.since <= :graph AND (s.until IS NULL OR s.until > :graph)'
@@ -63,6 +63,21 @@ const ONE_PERSON = slots(`
   WHERE m.owner = :owner AND ${SHOWN} AND ${RUNNING} AND ${BELOW}
     AND (m.owner = :viewer OR ${LISTED})`)
 
+/** Here `at` is when a moment ends, and the list runs upwards from the last slot. */
+const FADING = `
+  SELECT m.expires_at AS at, m.pk FROM friends f CROSS JOIN moments m INDEXED BY moments_shown_by_owner
+  WHERE f.user = :viewer AND m.owner = f.friend AND ${SHOWN}
+    AND m.listed_at <= :now + ${FADING_MS} - ${LIFETIME_MS}
+    AND m.expires_at > :now AND m.expires_at <= :now + ${FADING_MS} AND (m.expires_at, m.pk) > (:at, :pk)
+    AND NOT EXISTS (SELECT 1 FROM tics WHERE moment = m.pk AND giver = :viewer)
+  ORDER BY 1, 2 LIMIT ${PAGE_LIMIT}`
+
+const OTHERS_SINCE = `
+  SELECT m.id FROM moments m INDEXED BY moments_shown_by_time
+  WHERE ${SHOWN} AND m.listed_at > :since AND m.owner != :viewer
+    AND NOT ${isFriend('m.owner')} AND ${LISTED} AND ${RUNNING}
+  ORDER BY m.listed_at DESC LIMIT ${PAGE_SIZE}`
+
 function find(db: Db, sql: string, params: object): Slot[] {
   return db.json<[number, number][]>(sql, params).map(([at, pk]) => ({ at, pk }))
 }
@@ -98,4 +113,15 @@ export function personSlots(
   owner: number
 ): Slot[] {
   return find(db, ONE_PERSON, { ...list, owner })
+}
+
+export function fadingSlots(db: Db, list: Omit<ListQuery, 'graph'>): Slot[] {
+  return db.all(FADING, list)
+}
+
+export function idsFromOthersSince(
+  db: Db,
+  list: { viewer: number; now: number; since: number }
+): string[] {
+  return db.values(OTHERS_SINCE, list)
 }

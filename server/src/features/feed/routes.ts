@@ -1,14 +1,22 @@
-import type { MomentPage } from '@moments/core'
+import { type FeedPage, PAGE_SIZE, type Page } from '@moments/core'
+import { iso } from '../../base/clock'
 import { PAGE_LIMIT, pageOf, readCursor, TOP } from '../../base/paging'
 import type { Handlers, Json, Viewer } from '../../base/router'
 import { type PageNeeds, presentPage } from '../../records/moments/pages'
 import { requireAcquaintance, userPk } from '../../records/people'
-import { circleSlots, everyoneElseSlots, personSlots } from './queries'
+import {
+  circleSlots,
+  everyoneElseSlots,
+  fadingSlots,
+  idsFromOthersSince,
+  personSlots,
+  type Slot,
+} from './queries'
 
 const CIRCLE = 0
 const EVERYONE_ELSE = 1
 
-function feedPage(needs: PageNeeds, viewer: Viewer, cursor?: string): Json<MomentPage> {
+function feedPage(needs: PageNeeds, viewer: Viewer, cursor?: string): Json<FeedPage> {
   const { db } = needs
   const now = needs.clock()
   const latestGraph = db.value('SELECT version FROM friend_graph') as number
@@ -29,12 +37,32 @@ function feedPage(needs: PageNeeds, viewer: Viewer, cursor?: string): Json<Momen
     (slot) => [circle.includes(slot) ? CIRCLE : EVERYONE_ELSE, slot.at, slot.pk, graph],
     (slot) => slot.pk
   )
-  return presentPage(needs, viewer.pk, page, now)
+  const circleCount = Math.min(circle.length, PAGE_SIZE)
+  return presentPage(needs, viewer.pk, { ...page, circleCount }, now)
 }
+
+const pageOfSlots = (slots: Slot[]): Page<number> =>
+  pageOf(
+    slots,
+    (slot) => [slot.at, slot.pk],
+    (slot) => slot.pk
+  )
 
 export const feedRoutes = {
   'GET /feed': (needs, { viewer, query }) =>
     needs.db.snapshot(() => feedPage(needs, viewer, query.cursor)),
+
+  'GET /feed/fading': (needs, { viewer, query }) => {
+    const now = needs.clock()
+    const [at, pk] = readCursor<[number, number]>(query.cursor, [0, 0])
+    const slots = fadingSlots(needs.db, { viewer: viewer.pk, now, at, pk })
+    return presentPage(needs, viewer.pk, pageOfSlots(slots), now)
+  },
+
+  'GET /feed/new': ({ db, clock }, { viewer, query }) => {
+    const list = { viewer: viewer.pk, now: clock(), since: Date.parse(query.since) }
+    return { ids: idsFromOthersSince(db, list), serverTime: iso(list.now) }
+  },
 
   'GET /users/:id/moments': (needs, { viewer, params, query }) => {
     const { db } = needs
@@ -43,11 +71,6 @@ export const feedRoutes = {
     requireAcquaintance(db, viewer.pk, owner)
     const [at, pk] = readCursor(query.cursor, [TOP, TOP])
     const slots = personSlots(db, { viewer: viewer.pk, now, at, pk }, owner)
-    const page = pageOf(
-      slots,
-      (slot) => [slot.at, slot.pk],
-      (slot) => slot.pk
-    )
-    return presentPage(needs, viewer.pk, page, now)
+    return presentPage(needs, viewer.pk, pageOfSlots(slots), now)
   },
 } satisfies Handlers<PageNeeds>

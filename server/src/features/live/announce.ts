@@ -5,9 +5,9 @@ import type { Records } from '../../records/events'
 import { type Access, accessTo, unlockOf } from '../../records/moments/access'
 import { keysFor, presentMoment } from '../../records/moments/present'
 import { findMoment, type MomentRecord, NO_VIEWER } from '../../records/moments/read'
-import type { TicGiven } from '../../records/moments/tics'
+import { presentTic } from '../../records/moments/tics'
 import type { MomentChange } from '../../records/moments/write'
-import { blockedWith } from '../../records/relations'
+import { blockedWith, friendsOf } from '../../records/relations'
 
 export type LiveNeeds = Records & { hub: Hub }
 
@@ -40,27 +40,83 @@ function reviewAudience(needs: LiveNeeds, record: MomentRecord): Map<Connection,
   return audience
 }
 
-function announceTic(needs: LiveNeeds, { moment: record, wasLocked }: TicGiven): void {
-  const audience = reviewAudience(needs, record)
-  if (audience.size === 0) return
+function announceTime(needs: LiveNeeds, record: MomentRecord, wasLocked: boolean): void {
   const { id: momentId, totalTicMinutes } = record
+  const expiresAt = iso(record.expiresAt as number)
   const extended = encode({
     type: 'moment.expiresAt',
     momentId,
-    expiresAt: iso(record.expiresAt),
+    expiresAt,
     totalTicMinutes,
   })
-  for (const [connection, access] of audience) {
+  const unlocked = (access: Access): string =>
+    encode({
+      type: 'peek.unlocked',
+      momentId,
+      ...unlockOf(record),
+      ...keysFor(record, access),
+    })
+  const unlocks = wasLocked && { all: unlocked('all'), start: unlocked('start') }
+  for (const [connection, access] of reviewAudience(needs, record)) {
     connection.send(extended)
-    if (!wasLocked) continue
-    connection.send(
-      encode({
-        type: 'peek.unlocked',
-        momentId,
-        ...unlockOf(record),
-        ...keysFor(record, access),
-      })
-    )
+    if (unlocks) connection.send(access === 'all' ? unlocks.all : unlocks.start)
+  }
+}
+
+/** The pause after telling a moment's watchers, for each of them. */
+const PAUSE_MS_PER_WATCHER = 0.2
+/** With fewer watchers than this, every tic is told at once. */
+const CROWD = 50
+
+/**
+ * Tells watchers of each tic, and then pauses for longer the more of them there are. Tics that
+ * come in a pause are told as one, so a crowd cannot take up the event loop.
+ */
+function announceTics(needs: LiveNeeds): void {
+  const { db, events, hub } = needs
+  const paused = new Map<string, { missed: boolean; wasLocked: boolean }>()
+
+  function announce(record: MomentRecord, wasLocked: boolean): void {
+    announceTime(needs, record, wasLocked)
+    const watchers = hub.watchersOf(record.id).length
+    if (watchers < CROWD) return
+    const pause = { missed: false, wasLocked: false }
+    paused.set(record.id, pause)
+    setTimeout(() => {
+      paused.delete(record.id)
+      const latest =
+        pause.missed && db.sqlite.open && findMoment(db, NO_VIEWER, record.id)
+      if (latest) announce(latest, pause.wasLocked)
+    }, watchers * PAUSE_MS_PER_WATCHER).unref()
+  }
+
+  events.on('tic.given', ({ moment, tic, wasLocked }) => {
+    const pause = paused.get(moment.id)
+    if (pause)
+      Object.assign(pause, { missed: true, wasLocked: pause.wasLocked || wasLocked })
+    else announce(moment, wasLocked)
+    if (!hub.isOnline(moment.owner)) return
+    const { id: momentId, giverCount } = moment
+    hub.send(moment.owner, {
+      type: 'tic.received',
+      momentId,
+      giverCount,
+      tic: presentTic(db, moment, tic),
+    })
+  })
+}
+
+/** Friends with the app open get a new moment as each of them may see it. */
+function announcePost(needs: LiveNeeds, { id: momentId, owner }: MomentRecord): void {
+  const { db, hub } = needs
+  for (const friend of friendsOf(db, owner)) {
+    const record = hub.isOnline(friend) && findMoment(db, friend, momentId)
+    if (!record || accessTo(friend, record, needs.clock()) === 'none') continue
+    hub.send(friend, {
+      type: 'moment.posted',
+      momentId,
+      moment: presentMoment(needs, friend, record),
+    })
   }
 }
 
@@ -70,6 +126,7 @@ function announceChange(needs: LiveNeeds, momentId: string, change: MomentChange
     `moment.${change === 'approved' || change === 'rejected' ? change : 'changed'}` as const
   const record = findMoment(needs.db, NO_VIEWER, momentId)
   if (!record) return
+  if (['approved', 'revived', 'restored'].includes(change)) announcePost(needs, record)
   for (const connection of reviewAudience(needs, record).keys()) {
     if (connection.viewer.pk !== record.owner) continue
     connection.send(
@@ -88,20 +145,12 @@ function announceOwnerChange(needs: LiveNeeds, owner: number): void {
 
 /** Passes each change on to the sockets that may hear of it. */
 export function announceChanges(needs: LiveNeeds): void {
-  const { events, hub } = needs
-  events.on('tic.given', (tic) => announceTic(needs, tic))
+  const { events } = needs
+  announceTics(needs)
   events.on('moment.changed', ({ id, change }) => announceChange(needs, id, change))
-  events.on('sessions.ended', ({ user, tokenHash }) => hub.signOut(user, tokenHash))
-  events.on('account.changed', ({ user }) => hub.send(user, { type: 'me.changed' }))
   events.on('account.closed', ({ user }) => announceOwnerChange(needs, user))
   events.on('block.added', ({ users }) => {
     for (const user of users) announceOwnerChange(needs, user)
-  })
-  events.on('friendship.changed', ({ users }) => {
-    for (const user of users) hub.send(user, { type: 'people.changed' })
-  })
-  events.on('theme.revealed', () => {
-    for (const user of hub.onlineUsers()) hub.send(user, { type: 'theme.revealed' })
   })
 }
 

@@ -1,5 +1,3 @@
-import type { TicLevel } from '@moments/core'
-import { iso } from '../../base/clock'
 import { ApiError } from '../../base/errors'
 import type { Limits } from '../../base/limits'
 import { PAGE_LIMIT, pageOf, readCursor, TOP } from '../../base/paging'
@@ -7,18 +5,9 @@ import type { Handlers } from '../../base/router'
 import type { Records } from '../../records/events'
 import { requireOwnMoment, requireVisibleMoment } from '../../records/moments/access'
 import { presentMoment } from '../../records/moments/present'
-import { ticId } from '../../records/moments/tics'
+import { presentTic, type StoredTic } from '../../records/moments/tics'
 import { ticMoment } from '../../records/moments/write'
-import { findPerson } from '../../records/people'
 import { requireProfile } from '../../records/sessions'
-
-type TicRow = {
-  giver: number
-  level: TicLevel
-  minutes: number
-  total: number
-  at: number
-}
 
 export const ticRoutes = {
   'POST /moments/:id/tics': async (needs, { viewer, params, body }) => {
@@ -36,8 +25,8 @@ export const ticRoutes = {
   'GET /moments/:id/tics': (needs, { viewer, params, query }) => {
     const record = requireOwnMoment(needs, viewer.pk, params.id)
     const [below] = readCursor(query.cursor, [TOP])
-    const rows = needs.db.all<TicRow>(
-      `SELECT giver, level, minutes, running_total AS total, created_at AS at FROM tics
+    const rows = needs.db.all<StoredTic>(
+      `SELECT giver, level, left_sec AS leftSec, running_total AS total, created_at AS at FROM tics
        WHERE moment = ? AND running_total < ? ORDER BY running_total DESC LIMIT ${PAGE_LIMIT}`,
       record.pk,
       below
@@ -45,13 +34,7 @@ export const ticRoutes = {
     const page = pageOf(
       rows,
       ({ total }) => [total],
-      ({ giver, level, minutes, total, at }) => ({
-        id: ticId(record.id, total),
-        giver: findPerson(needs.db, viewer.pk, giver),
-        level,
-        minutes,
-        createdAt: iso(at),
-      })
+      (tic) => presentTic(needs.db, record, tic)
     )
     return { ...page, totalMinutes: record.totalTicMinutes }
   },

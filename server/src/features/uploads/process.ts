@@ -10,7 +10,7 @@ import { applyAvatarVerdict } from '../../records/avatars'
 import type { RecordsAndMedia } from '../../records/media-folders'
 import {
   applyMomentVerdict,
-  recordEncodedPeek,
+  describeMoment,
   rejectFile,
 } from '../../records/moments/write'
 import type { Job } from '../../records/upload-jobs'
@@ -24,7 +24,7 @@ async function processPeek(needs: Needs, job: Job, signal: AbortSignal): Promise
   const id = job.mediaId
   try {
     const { info, verdict } = await convertPeek(needs, id, job.plan as EncodePlan, signal)
-    recordEncodedPeek(needs, id, info)
+    describeMoment(needs, id, info)
     applyMomentVerdict(needs, id, await verdict)
   } catch (error) {
     const hopeless = error instanceof VideoToolStopped && job.attempts + 1 >= LAST_ATTEMPT

@@ -1,5 +1,5 @@
 import { join } from 'node:path'
-import { type UploadFields, uploadFields } from '@moments/core'
+import { defaultAudience, type UploadFields, uploadFields } from '@moments/core'
 import type { Request } from 'express'
 import type { Calendar } from '../../base/clock'
 import type { Db } from '../../base/db'
@@ -11,6 +11,7 @@ import { SOURCE } from '../../media/keys'
 import type { MediaTools } from '../../media/peek'
 import { renderPicture } from '../../media/photo'
 import { planEncode, probeVideo } from '../../media/probe'
+import { isAdultToday } from '../../records/ages'
 import { adoptMedia, type RecordsAndMedia } from '../../records/media-folders'
 import { presentMoment } from '../../records/moments/present'
 import { findMoment, type MomentRecord } from '../../records/moments/read'
@@ -67,6 +68,7 @@ function receiveMoment(
       owner,
       key,
       kind,
+      audience: fields.audience ?? defaultAudience(isAdultToday(needs, owner)),
       overlayText: fields.overlayText || null,
       mentions: mentionedFriends(db, owner, fields.mentions),
       themeId: themeId && isOpenTheme(needs, themeId) ? themeId : null,

@@ -35,6 +35,13 @@ const WAYS = [
     id: (m) => m.ownerId,
     who: ({ shown, feed }) => (shown ? feed : []),
   },
+  { route: 'GET /feed/fading', list: true, who: () => [] },
+  {
+    route: 'GET /feed/new',
+    query: '?since=2020-01-01T00:00:00Z',
+    list: true,
+    who: ({ feed }) => feed.slice(2),
+  },
   { route: 'GET /memories', list: true, who: ownerWhen('expired') },
   {
     route: 'GET /notices',

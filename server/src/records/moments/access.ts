@@ -57,3 +57,10 @@ export function requireOwnMoment(
   if (record.owner !== viewer) throw notFound()
   return record
 }
+
+/** Whether lists give it to people who are not the owner's friends. Its link opens it either way. */
+export function isListedForAll(
+  moment: PeekState & Pick<MomentRecord, 'audience'>
+): boolean {
+  return moment.audience === 'everyone' && unlockOf(moment).fullyUnlocked
+}

@@ -50,8 +50,9 @@ test('two moments that are far apart in the table are both listed', async () => 
     MAX_CACHED,
     newer.id
   )
+  const expected = [await friend.moment(newer), await friend.moment(older)]
   for (const _read of ['fresh', 'kept'])
-    expect((await friend.ok('GET /feed')).items).toEqual([newer, older])
+    expect((await friend.ok('GET /feed')).items).toEqual(expected)
 })
 
 test("another process's write shows in the next page", async () => {

@@ -1,4 +1,4 @@
-import type { Moment, Person } from '@moments/core'
+import { lifeMinutesOf, type Moment, type Person } from '@moments/core'
 import { iso } from '../../base/clock'
 import type { Db } from '../../base/db'
 import { cutName, mediaKey, THUMB, WHOLE } from '../../media/keys'
@@ -58,6 +58,7 @@ export function presentMoment(
       avatarKey: record.avatarKey,
     },
     kind: record.kind,
+    audience: record.audience,
     status: statusAt(record, now),
     mediaKey: keys?.mediaKey ?? null,
     thumbKey: keys && mediaKey(id, THUMB),
@@ -79,6 +80,11 @@ export function presentMoment(
     unlockedSec,
     fullyUnlocked,
     myTicLevel: record.myTicLevel,
+    ...(record.owner === viewer && {
+      giverCount: record.giverCount,
+      lifeMinutes: lifeMinutesOf(record.lives, record.totalTicMinutes),
+      held: record.status === 'pending' && record.held === 1,
+    }),
     underReview: record.hidden === 1,
     rejection: rejection && { code: rejection, message: REJECTIONS[rejection] },
   }

@@ -1,4 +1,4 @@
-import type { Moment, MomentKind, TicLevel } from '@moments/core'
+import type { Audience, Moment, MomentKind, TicLevel } from '@moments/core'
 import type { Db } from '../../base/db'
 import { isBlocked } from '../relations'
 import type { Rejection } from './rejections'
@@ -15,6 +15,8 @@ export type MomentRecord = {
   ownerActive: 0 | 1
   kind: MomentKind
   status: Moment['status']
+  audience: Audience
+  held: 0 | 1
   hidden: 0 | 1
   width: number | null
   height: number | null
@@ -29,6 +31,8 @@ export type MomentRecord = {
   revivedAt: number | null
   expiresAt: number | null
   totalTicMinutes: number
+  giverCount: number
+  lives: number
   rejection: Rejection | null
   blocked: 0 | 1
   myTicLevel: TicLevel | null
@@ -45,6 +49,8 @@ const COLUMNS: Record<keyof MomentRecord, string> = {
   ownerActive: 'm.owner_active',
   kind: 'm.kind',
   status: 'm.status',
+  audience: 'm.audience',
+  held: 'm.held',
   hidden: 'm.hidden',
   width: 'm.width',
   height: 'm.height',
@@ -59,6 +65,8 @@ const COLUMNS: Record<keyof MomentRecord, string> = {
   revivedAt: 'm.revived_at',
   expiresAt: 'm.expires_at',
   totalTicMinutes: 'm.total_tic_minutes',
+  giverCount: 'm.tic_count',
+  lives: 'm.lives',
   rejection: 'm.rejection',
   blocked: isBlocked('m.owner'),
   myTicLevel: 't.level',

@@ -4,6 +4,8 @@ import { FILE_FAULTS } from '../../media/faults'
 export const REJECTIONS = {
   guidelines: 'Not published: against guidelines',
   removed: 'Removed: against guidelines',
+  our_fault:
+    'Not published: something failed on our side, not in your file. We keep it for 7 days and may still publish it.',
   ...FILE_FAULTS,
 } as const
 export type Rejection = keyof typeof REJECTIONS

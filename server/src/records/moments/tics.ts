@@ -1,13 +1,25 @@
-import { TICS, type TicLevel } from '@moments/core'
+import { type GivenTic, TICS, type TicLevel } from '@moments/core'
+import { iso } from '../../base/clock'
 import type { Db } from '../../base/db'
 import { ApiError } from '../../base/errors'
 import type { Viewer } from '../../base/router'
+import { findPerson } from '../people'
 import type { MomentRecord } from './read'
 
+export type StoredTic = {
+  giver: number
+  level: TicLevel
+  total: number
+  leftSec: number | null
+  at: number
+}
+
 export type TicGiven = {
+  /** With this tic counted. */
   moment: MomentRecord & { expiresAt: number }
   giver: Viewer
   level: TicLevel
+  tic: StoredTic
   wasLocked: boolean
 }
 
@@ -20,17 +32,24 @@ declare module '../events' {
 export const ticId = (momentId: string, runningTotal: number): string =>
   `${momentId}:${runningTotal}`
 
-/** `moment` already counts this tic. */
-export function insertTic(
-  db: Db,
-  moment: MomentRecord,
-  giver: number,
-  level: TicLevel,
-  now: number
-): void {
+/** A tic as the moment's owner sees it. */
+export function presentTic(db: Db, moment: MomentRecord, tic: StoredTic): GivenTic {
+  const { level, leftSec } = tic
+  return {
+    id: ticId(moment.id, tic.total),
+    giver: findPerson(db, moment.owner, tic.giver),
+    level,
+    minutes: TICS[level].minutes,
+    leftSec,
+    createdAt: iso(tic.at),
+  }
+}
+
+export function insertTic(db: Db, moment: number, tic: StoredTic): void {
   const added = db.run(
-    'INSERT INTO tics VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT DO NOTHING',
-    ...[moment.pk, giver, level, TICS[level].minutes, moment.totalTicMinutes, now]
+    `INSERT INTO tics (moment, giver, level, minutes, running_total, created_at, left_sec)
+     VALUES (:moment, :giver, :level, :minutes, :total, :at, :leftSec) ON CONFLICT DO NOTHING`,
+    { ...tic, moment, minutes: TICS[tic.level].minutes }
   )
   if (!added)
     throw new ApiError(409, 'already_given', 'You already gave this moment a tic.')

@@ -1,0 +1,26 @@
+import * as z from 'zod'
+import { id, pageQuery } from './fields'
+import { moment, momentPage } from './moments'
+import type { RouteTable } from './route-spec'
+
+export const memoriesPage = momentPage.extend({
+  revival: z
+    .enum(['available', 'used', 'notThursday'])
+    .describe('Whether a memory can be brought back now.'),
+})
+export type MemoriesPage = z.infer<typeof memoriesPage>
+
+export const revivalBody = z.object({ momentId: id })
+
+export const memoryApi = {
+  'GET /memories': {
+    summary: 'Own expired moments',
+    query: pageQuery,
+    reply: memoriesPage,
+  },
+  'POST /revivals': {
+    summary: 'On a Thursday, bring one memory back for a day',
+    body: revivalBody,
+    reply: moment,
+  },
+} as const satisfies RouteTable
