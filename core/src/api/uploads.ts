@@ -29,6 +29,9 @@ export const uploadFields = z
       .number('The trim must end at a number of seconds.')
       .positive()
       .optional(),
+    uploadId: id
+      .optional()
+      .describe('A finished tus upload from /api/uploads, in place of the file.'),
   })
   .refine(
     ({ trimStartSec = 0, trimEndSec }) =>
@@ -42,12 +45,48 @@ export const uploadFields = z
   )
 export type UploadFields = z.infer<typeof uploadFields>
 
+/** Where tus 1.0 is served. The last part of a new upload's `Location` is its `uploadId`. */
+export const TUS_PATH = '/api/uploads'
+
+/** What became of the draft that was sent under an Idempotency-Key. */
+export const draftOutcome = z.object({
+  state: z
+    .enum(['unknown', 'posted', 'discarded'])
+    .describe('While it is unknown, a request that is under way may still post it.'),
+  moment: moment.nullable().describe('The moment that it made, in any status.'),
+})
+export type DraftOutcome = z.infer<typeof draftOutcome>
+
+export const uploadProgress = z.object({
+  momentId: id,
+  state: z
+    .enum(['waiting', 'working', 'retrying'])
+    .describe('Waiting its turn, being converted and checked, or to be tried again.'),
+  percent: z.int().nullable().describe('While a peek is being worked on.'),
+})
+export type UploadProgress = z.infer<typeof uploadProgress>
+
+/** To the owner of a pending moment. */
+export type UploadProgressEvent = { type: 'upload.progress' } & UploadProgress
+
 export const uploadApi = {
   'POST /moments': {
     summary:
-      'Upload a photo or peek. Repeating an Idempotency-Key header gives the same moment',
+      'Upload a photo or peek. Repeating an Idempotency-Key header gives the same moment, or 409 if the fields differ',
     form: uploadFields,
     reply: moment,
+  },
+  'GET /drafts/:key': {
+    summary: 'What became of an Idempotency-Key',
+    reply: draftOutcome,
+  },
+  'DELETE /drafts/:key': {
+    summary: 'Delete the moment that an Idempotency-Key made, and let it make none later',
+    reply: draftOutcome,
+  },
+  'GET /upload-progress': {
+    summary: 'How far your pending moments are, but for those that wait for a moderator',
+    reply: z.object({ items: z.array(uploadProgress) }),
   },
   'PUT /me/avatar': {
     summary: 'Upload an avatar, shown once it is checked',

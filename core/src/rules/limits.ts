@@ -3,6 +3,10 @@ export const MAX_FILE = {
   photo: { bytes: 50 * 1024 * 1024, refusal: 'That photo is over 50 MB.' },
   peek: { bytes: 1024 * 1024 * 1024, refusal: 'That video is over 1 GB.' },
 } as const
+/** What one account may send in any 24 hours. */
+export const DAILY_UPLOAD_BYTES = 2 * 1024 * 1024 * 1024
+/** One request of a resumable upload: it passes a proxy that caps bodies at 100 MB. */
+export const UPLOAD_CHUNK_BYTES = 16 * 1024 * 1024
 export const MAX_PHOTO_PIXELS = 210_000_000
 export const MAX_OVERLAY_LENGTH = 120
 export const MAX_MENTIONS = 10

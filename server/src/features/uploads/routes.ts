@@ -1,5 +1,10 @@
 import { join } from 'node:path'
-import { defaultAudience, type UploadFields, uploadFields } from '@moments/core'
+import {
+  defaultAudience,
+  type UploadFields,
+  type UploadProgress,
+  uploadFields,
+} from '@moments/core'
 import type { Request } from 'express'
 import type { Calendar } from '../../base/clock'
 import type { Db } from '../../base/db'
@@ -20,6 +25,8 @@ import { isFriend } from '../../records/relations'
 import { requireProfile } from '../../records/sessions'
 import { isOpenTheme } from '../../records/themes'
 import { addJob } from '../../records/upload-jobs'
+import { recordKey } from '../../records/upload-keys'
+import { checkedKey, digestOf, draftRoutes, earlierMoment } from './drafts'
 import { receiveUpload } from './receive'
 
 type Needs = RecordsAndMedia & MediaTools & Calendar & { limits: Limits }
@@ -47,7 +54,6 @@ function mentionedFriends(db: Db, viewer: number, ids: string[] = []): string | 
   return pks.length > 0 ? JSON.stringify(pks) : null
 }
 
-/** Gives the new moment as it was stored, or nothing if the same upload got there first. */
 function receiveMoment(
   needs: Needs,
   req: Request,
@@ -57,6 +63,8 @@ function receiveMoment(
   const { db, store } = needs
   return store.inWorkspace(async (folder) => {
     const fields = parseFields(await receiveUpload(req, folder))
+    const earlier = earlierMoment(db, owner, key, fields)
+    if (earlier) return earlier
     const { kind, themeId } = fields
     let verdict: Promise<Verdict> | undefined
     const beginCheck = (frame: Buffer): void => {
@@ -82,7 +90,9 @@ function receiveMoment(
         : undefined
     let created: MomentRecord | undefined
     await adoptMedia(needs, folder, (id) => {
-      if (!createMoment(needs, id, row)) return false
+      created = earlierMoment(db, owner, key, fields)
+      if (created || !createMoment(needs, id, row)) return false
+      if (key) recordKey(needs, owner, key, digestOf(fields))
       addJob(needs, { mediaId: id, kind, plan, verdict })
       created = findMoment(db, owner, id)
       return true
@@ -92,25 +102,19 @@ function receiveMoment(
 }
 
 export const uploadRoutes = {
+  ...draftRoutes,
   'POST /moments': async (needs, { viewer, req }) => {
     requireProfile(viewer)
-    const key = req.get('Idempotency-Key') || null
-    if (key && key.length > 200)
-      throw invalid('', 'An Idempotency-Key has at most 200 characters.')
-    const earlier = (): MomentRecord | undefined => {
-      const id = needs.db.value<string>(
-        'SELECT id FROM moments WHERE owner = ? AND idempotency_key = ?',
-        viewer.pk,
-        key
-      )
-      return id ? findMoment(needs.db, viewer.pk, id) : undefined
-    }
-
-    let record = earlier()
-    if (!record) {
-      await needs.limits.spend('uploads', viewer.pk)
-      record = (await receiveMoment(needs, req, viewer.pk, key)) ?? earlier()
-    }
+    const key = checkedKey(req.get('Idempotency-Key') ?? '') || null
+    await needs.limits.spend('uploads', viewer.pk)
+    const record = await receiveMoment(needs, req, viewer.pk, key)
     return presentMoment(needs, viewer.pk, record as MomentRecord)
   },
+  'GET /upload-progress': ({ db }, { viewer }) => ({
+    items: db.all<UploadProgress>(
+      `SELECT id AS momentId, iif(attempts, 'retrying', 'waiting') AS state, NULL AS percent
+       FROM upload_jobs JOIN moments ON id = media_id WHERE moments.owner = ?`,
+      viewer.pk
+    ),
+  }),
 } satisfies Handlers<Needs>
