@@ -12,7 +12,8 @@ const light = {
   line: '#E0E0E0',
   accent: '#2B7FFF',
   link: '#155DD6',
-  gift: '#A84B06',
+  gift: '#BE1287',
+  giftSoft: '#FFEDF7',
   danger: '#C62828',
 }
 const dark: typeof light = {
@@ -24,11 +25,17 @@ const dark: typeof light = {
   line: '#333333',
   accent: '#51A2FF',
   link: '#51A2FF',
-  gift: '#FFB224',
+  gift: '#FF7AC8',
+  giftSoft: '#361028',
   danger: '#FF6B6B',
 }
 /** What lies over media looks the same in both schemes. */
-const overMedia = { scrim: 'rgba(0,0,0,0.62)', snow: '#FFFFFF', amber: '#FFB224' }
+const overMedia = {
+  scrim: 'rgba(0,0,0,0.62)',
+  snow: '#FFFFFF',
+  amber: '#FFB224',
+  glow: '#FF3DA6',
+}
 
 const themes = { light: { ...light, ...overMedia }, dark: { ...dark, ...overMedia } }
 export type Palette = typeof themes.light

@@ -1,8 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import type { AppState } from '@/state/base/types'
 
 /** What is true of this device right now. None of it is stored. */
 type DeviceState = {
   online: boolean
+  /** Whether the server answers. Null until the first try is over. */
+  reachable: boolean | null
   foreground: boolean
   /** Null until the system has been asked. */
   mayNotify: boolean | null
@@ -19,6 +22,7 @@ declare module '@/state/base/types' {
 
 const initialState: DeviceState = {
   online: true,
+  reachable: null,
   foreground: true,
   mayNotify: null,
   muted: true,
@@ -35,3 +39,9 @@ export const device = createSlice({
 })
 
 export const { deviceChanged } = device.actions
+
+/** Why the server cannot be used right now, if it cannot. */
+export function selectOutage({ device }: AppState): 'offline' | 'unreachable' | null {
+  if (!device.online) return 'offline'
+  return device.reachable === false ? 'unreachable' : null
+}
