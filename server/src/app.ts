@@ -15,6 +15,7 @@ import { noticeRoutes } from './features/notices/routes'
 import { blockRoutes } from './features/people/block-routes'
 import { peopleRoutes } from './features/people/people-routes'
 import { requestRoutes } from './features/people/request-routes'
+import { healthRoutes } from './features/service/health'
 import { themeRoutes } from './features/themes/routes'
 import { ticRoutes } from './features/tics/routes'
 import { avatarRoutes } from './features/uploads/avatar-routes'
@@ -25,7 +26,7 @@ import { VideoToolDown } from './media/ffmpeg'
 import { authenticate } from './records/sessions'
 
 const handlers: AllHandlers<Context> = {
-  'GET /health': () => ({ status: 'ok' }),
+  ...healthRoutes,
   ...signInRoutes,
   ...profileRoutes,
   ...peopleRoutes,

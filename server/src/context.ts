@@ -3,6 +3,7 @@ import type { Hub } from './base/hub'
 import type { Limits } from './base/limits'
 import type { SendFile } from './base/send-file'
 import type { Settings } from './base/settings'
+import type { Health } from './features/service/health'
 import type { MediaTools } from './media/peek'
 import type { Records } from './records/events'
 import type { MomentCache } from './records/moments/cache'
@@ -15,6 +16,7 @@ export type Context = Records &
     log: Logger
     momentCache: MomentCache
     hub: Hub
+    health: Health
     limits: Limits
     sendFile: SendFile
   }

@@ -2,14 +2,15 @@ import { once } from 'node:events'
 import { mkdirSync } from 'node:fs'
 import { type AddressInfo, isIPv6 } from 'node:net'
 import { MINUTE, SECOND } from '@moments/core'
-import { type Logger, pino } from 'pino'
+import type { Logger } from 'pino'
 import { mountApp } from './app'
 import type { Clock } from './base/clock'
-import { lockDataDir } from './base/data-lock'
+import { lockDataDir, noteBucket, requireWholeFolder } from './base/data-folder'
 import { Db, databaseFile } from './base/db'
 import { Hub } from './base/hub'
 import { Limits } from './base/limits'
-import { createListener } from './base/listener'
+import { closeListener, createListener } from './base/listener'
+import { createLog } from './base/log'
 import { fileSender } from './base/send-file'
 import type { Settings } from './base/settings'
 import type { Context } from './context'
@@ -18,6 +19,8 @@ import { announceChanges } from './features/live/announce'
 import { sendCues } from './features/live/cues'
 import { serveSockets } from './features/live/socket'
 import { sendNotices } from './features/notices/notify'
+import { Health } from './features/service/health'
+import { serveMetrics, timeRequests } from './features/service/metrics'
 import { processUpload } from './features/uploads/process'
 import { UploadQueue } from './features/uploads/queue'
 import { type Checker, createChecker } from './media/check/checker'
@@ -39,10 +42,12 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { DATA_DIR, HOST, PORT } = settings
   mkdirSync(DATA_DIR, { recursive: true, mode: 0o700 })
+  requireWholeFolder(DATA_DIR)
   const unlock = lockDataDir(DATA_DIR)
+  noteBucket(settings)
   const {
     clock = () => Date.now(),
-    log = pino({ level: settings.LOG_LEVEL, base: undefined }),
+    log = createLog(settings),
     db = new Db(databaseFile(DATA_DIR)),
   } = parts
   const store = new MediaStore(DATA_DIR, bucketOf(settings))
@@ -50,7 +55,8 @@ export async function startServer(
   await store.recover()
   await removeUnownedMedia(stored)
 
-  const { app, http } = createListener()
+  const { app, http } = createListener(settings.IDLE_TIMEOUT_SEC * SECOND)
+  const metrics = settings.METRICS_PORT !== undefined && timeRequests(app)
   await once(http.listen({ port: PORT, host: HOST, backlog: 4096 }), 'listening')
   const url = `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${(http.address() as AddressInfo).port}`
   const ctx: Context = {
@@ -61,6 +67,9 @@ export async function startServer(
     momentCache: new MomentCache(db),
     checker: parts.checker ?? createChecker(log),
     hub: new Hub(),
+    health: new Health(settings, {
+      store_down: async () => void (await store.s3?.list('health')),
+    }),
     limits: new Limits(),
     sendFile: fileSender(settings),
   }
@@ -69,6 +78,10 @@ export async function startServer(
   const queue = new UploadQueue(ctx, (job, signal) => processUpload(ctx, job, signal))
   const closeSockets = serveSockets(ctx, http)
   queue.start()
+  const metricsServer = metrics && (await serveMetrics(metrics, ctx))
+  void ctx.health.problems().then((problems) => {
+    for (const { code, message } of problems) log.warn({ code }, message)
+  })
 
   const stopping = new AbortController()
   let upkeep = runMinuteJob(ctx, stopping.signal)
@@ -80,14 +93,13 @@ export async function startServer(
     stopping.abort()
     clearInterval(timer)
     closeSockets()
-    const deadline = setTimeout(() => http.closeAllConnections(), SHUTDOWN_GRACE_MS)
     await Promise.all([
-      once(http.close(), 'close'),
+      closeListener(http, SHUTDOWN_GRACE_MS),
+      metricsServer && closeListener(metricsServer, 0),
       queue.stop(),
       ctx.checker.close(),
       upkeep,
     ])
-    clearTimeout(deadline)
     await store.close()
     db.close()
     unlock()

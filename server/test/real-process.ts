@@ -32,11 +32,12 @@ export async function startProcess({
     DATA_DIR,
     files: () => mediaFiles(DATA_DIR),
     async start(moreEnv, program) {
+      server.env = moreEnv
       Object.assign(server, await spawnServer({ DATA_DIR, ...moreEnv }, program))
       for (const person of people) person.url = server.url
     },
     async command(...args) {
-      const options = { env: { ...process.env, DATA_DIR } }
+      const options = { env: { ...process.env, DATA_DIR, ...server.env } }
       return (await promisify(execFile)(BUILT_SERVER, args, options)).stdout
     },
   }

@@ -33,7 +33,8 @@ const STORAGE_FAULT =
 
 export function toRefusal(error: unknown, log: Logger): ApiError {
   const refusal = asApiError(error)
-  if (refusal.status >= 500) log.error({ err: error }, 'request failed')
+  if (refusal.status >= 500 && refusal.code !== 'disk_full')
+    log.error({ err: error }, 'request failed')
   return refusal
 }
 

@@ -58,6 +58,10 @@ export class Hub {
     return this.#byUser.has(user)
   }
 
+  connectionCount(): number {
+    return [...this.#byUser.values()].reduce((sum, own) => sum + own.size, 0)
+  }
+
   onlineUsers(): number[] {
     return [...this.#byUser.keys()]
   }

@@ -19,6 +19,8 @@ export function migrate(
           'This database was written by a newer release. Upgrade to open it.'
         )
       }
+      // An up-to-date database is not written to, so that it opens on a full disk.
+      if (applied === files.length) return
       for (const file of files.slice(applied))
         sqlite.exec(readFileSync(join(folder, file), 'utf8'))
       sqlite.pragma(`user_version = ${files.length}`)

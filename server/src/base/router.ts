@@ -8,6 +8,7 @@ import {
 } from '@moments/core'
 import { type Express, json, type Request, type Response } from 'express'
 import { notFound } from './errors'
+import { sendJson } from './send-json'
 
 /** The signed-in person behind a request or a socket. */
 export type Viewer = {
@@ -68,9 +69,7 @@ export function mountApi<Needs>(
           res,
         })
         if (spec.reply)
-          res
-            .setHeader('Content-Type', 'application/json; charset=utf-8')
-            .end(typeof reply === 'string' ? reply : JSON.stringify(reply))
+          sendJson(req, res, typeof reply === 'string' ? reply : JSON.stringify(reply))
         else if (!spec.raw) res.status(204).end()
       }
     )

@@ -51,7 +51,8 @@ const schema = z
     OPERATOR_CONTACT: z.string().max(300).optional(),
     /** A text file of the operator's own terms. */
     TERMS_FILE: z.string().optional(),
-    DISK_RESERVE_MB: z.coerce.number().min(0).default(1024),
+    DISK_RESERVE_MB: z.coerce.number().min(0).optional(),
+    IDLE_TIMEOUT_SEC: z.coerce.number().positive().default(60),
     S3_URL: webUrl.transform((url) => url.replace(/\/$/, '')).optional(),
     S3_REGION: z.string().default('us-east-1'),
     S3_ACCESS_KEY_ID: z.string().optional(),

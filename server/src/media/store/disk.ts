@@ -23,7 +23,11 @@ export const isMissing = (error: unknown): boolean =>
 
 /** A folder under `media/` for each moment and avatar. */
 export class DiskStorage implements MediaStorage {
-  constructor(private readonly dataDir: string) {}
+  readonly root: string
+
+  constructor(private readonly dataDir: string) {
+    this.root = join(dataDir, 'media')
+  }
 
   path(id: string, name = ''): string {
     return join(mediaFolder(this.dataDir, id), name)
@@ -41,8 +45,7 @@ export class DiskStorage implements MediaStorage {
     await Promise.all(files.map((file) => rename(file, join(folder, basename(file)))))
     // A name lasts only once its parent is flushed. Every parent is, since another upload may
     // have made one a moment ago and not flushed it yet.
-    const shard = dirname(folder)
-    await Promise.all([folder, shard, dirname(shard), this.dataDir].map(flush))
+    await Promise.all([folder, dirname(folder), this.root, this.dataDir].map(flush))
   }
 
   async read(id: string, name: string): Promise<Readable> {

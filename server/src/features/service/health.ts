@@ -1,0 +1,48 @@
+import { type ReplyOf, SECOND } from '@moments/core'
+import { LRUCache } from 'lru-cache'
+import { hasRoomFor } from '../../base/disk-space'
+import type { Handlers } from '../../base/router'
+import type { Settings } from '../../base/settings'
+
+type Problem = ReplyOf<'GET /health'>['problems'][number]
+/** Gives what is wrong, in words for the operator, or nothing. */
+export type Probe = () => Promise<string | undefined>
+
+/** The route is public, so a probe that costs something is not run for every request. */
+const KEEP_ANSWER_MS = 10 * SECOND
+
+export class Health {
+  readonly #answers: LRUCache<string, { message: string | undefined }>
+
+  constructor(
+    private readonly settings: Settings,
+    private readonly probes: Record<string, Probe>
+  ) {
+    this.#answers = new LRUCache({
+      max: 20,
+      ttl: KEEP_ANSWER_MS,
+      allowStale: true,
+      fetchMethod: async (code) => ({
+        message: await probes[code]?.().catch((error: Error) => error.message),
+      }),
+    })
+  }
+
+  async problems(): Promise<Problem[]> {
+    const full = 'The disk is nearly full, so uploads are refused. Free some space.'
+    const found = hasRoomFor(this.settings) ? [] : [{ code: 'disk_full', message: full }]
+    for (const code of Object.keys(this.probes)) {
+      const { message } = await this.#answers.forceFetch(code)
+      if (message) found.push({ code, message })
+    }
+    return found
+  }
+}
+
+export const healthRoutes = {
+  // Still 200: reads and tics go on, so a proxy should keep sending them here.
+  'GET /health': async ({ health }) => {
+    const problems = await health.problems()
+    return { status: problems.length > 0 ? 'degraded' : 'ok', problems }
+  },
+} satisfies Handlers<{ health: Health }>
