@@ -41,6 +41,10 @@ export const errorReply = z.object({
     code: z.string(),
     message: z.string().describe('Written for the user.'),
     field: z.string().optional().describe('The input at fault, as a dotted path.'),
+    userId: z
+      .string()
+      .optional()
+      .describe('The person at fault, such as a refused mention.'),
   }),
 })
 export type ErrorReply = z.infer<typeof errorReply>
