@@ -10,7 +10,7 @@ const CAMERA = 'Moments uses the camera for the photos and peeks that you choose
 const MICROPHONE = 'Moments uses the microphone to record sound with your peeks.'
 const LIBRARY =
   'Moments opens your library so that you can pick a photo or video to share.'
-const SAVING = 'Moments adds a peek to your library when you save it.'
+const SAVING = 'Moments adds your photo or peek to your library when you save it.'
 
 const config: ExpoConfig = {
   name: 'Moments',
@@ -30,7 +30,7 @@ const config: ExpoConfig = {
     package: appId,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: '#FFFFFF' },
-    permissions: ['CAMERA', 'RECORD_AUDIO', 'POST_NOTIFICATIONS'],
+    permissions: ['CAMERA', 'RECORD_AUDIO', 'POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM'],
     blockedPermissions: ['SYSTEM_ALERT_WINDOW', 'READ_MEDIA_VISUAL_USER_SELECTED'].map(
       (name) => `android.permission.${name}`
     ),
@@ -43,10 +43,12 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/icon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-font',
     'expo-video',
-    'expo-notifications',
+    'expo-background-task',
+    ['expo-notifications', { icon: './assets/notification.png', color: '#2B7FFF' }],
     ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native'] : []),
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -10,12 +10,19 @@ export const memoriesPage = momentPage.extend({
 })
 export type MemoriesPage = z.infer<typeof memoriesPage>
 
+export const memoriesQuery = pageQuery.extend({
+  order: z
+    .enum(['ended', 'posted'], 'The order must be "ended" or "posted".')
+    .optional()
+    .describe('Latest first, by when each ended (the default) or was posted.'),
+})
+
 export const revivalBody = z.object({ momentId: id })
 
 export const memoryApi = {
   'GET /memories': {
     summary: 'Own expired moments',
-    query: pageQuery,
+    query: memoriesQuery,
     reply: memoriesPage,
   },
   'POST /revivals': {

@@ -8,10 +8,12 @@ export const notice = z.object({
   momentId: id.nullable(),
   title: z.string(),
   body: z.string(),
+  at: timestamp.optional().describe('For a tic: when it was given.'),
 })
 export type Notice = z.infer<typeof notice>
 
-export const missedQuery = pageQuery.extend({ since: z.iso.datetime({ offset: true }) })
+const instant = z.iso.datetime({ offset: true })
+export const missedQuery = pageQuery.extend({ since: instant })
 export const noticePage = listOf(notice).extend({ serverTime: timestamp })
 
 export const notificationPrefs = z.object({
@@ -56,6 +58,12 @@ export const noticeApi = {
   'GET /notices': {
     summary: 'Tics received since a time, oldest first',
     query: missedQuery,
+    reply: noticePage,
+  },
+  'GET /notices/missed': {
+    summary:
+      "What to announce after an absence: one summary of its tics, today's theme if it came then, and own moments in their last hour",
+    query: z.object({ since: instant, until: instant.optional() }),
     reply: noticePage,
   },
 } as const satisfies RouteTable

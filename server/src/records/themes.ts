@@ -11,7 +11,13 @@ declare module './events' {
   }
 }
 
-type ThemeRow = { id: string; date: string; prompt: string; revealAt: number }
+type ThemeRow = {
+  id: string
+  date: string
+  prompt: string
+  revealAt: number
+  announced?: 0 | 1
+}
 
 const DAYS_BEFORE_A_REPEAT = 100
 
@@ -19,7 +25,7 @@ const DAYS_BEFORE_A_REPEAT = 100
 export function themeOn(db: Db, day: DateTime<true>): ThemeRow {
   const date = day.toISODate()
   const stored = db.get<ThemeRow>(
-    'SELECT id, date, prompt, reveal_at AS revealAt FROM themes WHERE date = ?',
+    'SELECT id, date, prompt, reveal_at AS revealAt, announced FROM themes WHERE date = ?',
     date
   )
   if (stored) return stored
@@ -42,7 +48,7 @@ export function themeOn(db: Db, day: DateTime<true>): ThemeRow {
   return theme
 }
 
-function revealedTheme(needs: Records & Calendar): ThemeRow | undefined {
+export function revealedTheme(needs: Records & Calendar): ThemeRow | undefined {
   const now = localNow(needs)
   const theme = themeOn(needs.db, now)
   return theme.revealAt <= now.toMillis() ? theme : undefined
@@ -54,6 +60,7 @@ export function isOpenTheme(needs: Records & Calendar, id: string): boolean {
 
 export function markThemeRevealed(needs: Records & Calendar): void {
   const theme = revealedTheme(needs)
-  const sql = 'UPDATE themes SET announced = 1 WHERE id = ? AND NOT announced'
-  if (theme && needs.db.run(sql, theme.id)) needs.events.raise('theme.revealed', theme)
+  if (!theme || theme.announced) return
+  needs.db.run('UPDATE themes SET announced = 1 WHERE id = ?', theme.id)
+  needs.events.raise('theme.revealed', theme)
 }

@@ -46,3 +46,14 @@ test('one revival a week, though requests race or the moment is deleted', async 
   world.advance(7 * DAY)
   expect(await revive(owner, other)).toEqual({ status: 200 })
 })
+
+test('memories can be listed by when they were posted', async () => {
+  const { world, owner, friend } = await startCast()
+  const older = await owner.publish(photo)
+  world.advance(HOUR)
+  const newer = await owner.publish(photo)
+  await friend.tic(older, 4)
+  world.advance(2 * DAY)
+  expect(await idsIn(owner, '/memories')).toEqual([older.id, newer.id])
+  expect(await idsIn(owner, '/memories?order=posted')).toEqual([newer.id, older.id])
+})

@@ -27,11 +27,12 @@ export const memoryRoutes = {
     const today = localNow(needs)
     const now = today.toMillis()
     const [at, pk] = readCursor(query.cursor, [TOP, TOP])
+    const time = query.order === 'posted' ? 'created_at' : 'expires_at'
     const rows = needs.db.all<{ pk: number; at: number }>(
-      `SELECT pk, expires_at AS at FROM moments
+      `SELECT pk, ${time} AS at FROM moments
        WHERE owner = ? AND status IN ('expired', 'live') AND expires_at <= ?
-         AND (expires_at, pk) < (?, ?)
-       ORDER BY expires_at DESC, pk DESC LIMIT ${PAGE_LIMIT}`,
+         AND (${time}, pk) < (?, ?)
+       ORDER BY ${time} DESC, pk DESC LIMIT ${PAGE_LIMIT}`,
       viewer.pk,
       now,
       at,

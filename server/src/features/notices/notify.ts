@@ -1,8 +1,8 @@
 import { endingSoonNotice, type Notice, themeNotice, ticNotice } from '@moments/core'
 import type { Hub } from '../../base/hub'
 import type { Records } from '../../records/events'
-import { ticId } from '../../records/moments/tics'
 import { prefsOf } from '../../records/users'
+import { noticedTic } from './tics'
 
 /** Turns what happens into notices for the user's open apps, if they want that kind. */
 export function sendNotices({ db, events, hub }: Records & { hub: Hub }): void {
@@ -12,12 +12,8 @@ export function sendNotices({ db, events, hub }: Records & { hub: Hub }): void {
       hub.send(user, { type: 'notice', notice })
   }
 
-  events.on(
-    'tic.given',
-    ({ moment: { id: momentId, owner, totalTicMinutes }, giver, level }) => {
-      const id = ticId(momentId, totalTicMinutes)
-      notify(owner, ticNotice({ id, momentId, level, giverHandle: giver.handle }))
-    }
+  events.on('tic.given', ({ moment, giver, tic }) =>
+    notify(moment.owner, ticNotice(noticedTic(moment.id, tic, giver.handle)))
   )
   events.on('moment.endingSoon', ({ id, owner, lifeStart }) =>
     notify(owner, endingSoonNotice(id, lifeStart))

@@ -1,59 +1,61 @@
-import { type TicLevel, ticNotice } from '@moments/core'
-import { iso } from '../../base/clock'
-import { PAGE_LIMIT, pageOf, readCursor } from '../../base/paging'
+import { ENDING_SOON_MS, endingSoonNotice, type Notice, themeNotice } from '@moments/core'
+import { type Calendar, iso } from '../../base/clock'
 import type { Handlers } from '../../base/router'
 import type { Records } from '../../records/events'
-import { ticId } from '../../records/moments/tics'
-import { findPerson } from '../../records/people'
+import { changePrefs, wantedSince } from '../../records/notifications'
 import { saveDeviceToken } from '../../records/sessions'
-import { prefsOf, savePrefs } from '../../records/users'
+import { revealedTheme } from '../../records/themes'
+import { prefsOf } from '../../records/users'
+import { missedTics, ticPage } from './tics'
 
-type Missed = {
-  momentId: string
-  pk: number
-  giver: number
-  level: TicLevel
-  total: number
-  at: number
+/** Own moments in their last hour that a tic could still save, soonest end first. */
+function endings({ db, clock }: Records, viewer: number): Notice[] {
+  if (!prefsOf(db, viewer).endingSoon) return []
+  const rows = db.all<{ id: string; lifeStart: number; left: number }>(
+    `SELECT id, listed_at AS lifeStart, expires_at - :now AS "left" FROM moments
+     WHERE owner = :viewer AND status = 'live' AND NOT hidden
+       AND "left" BETWEEN 1 AND ${ENDING_SOON_MS} ORDER BY expires_at`,
+    { viewer, now: clock() }
+  )
+  return rows.map(({ id, lifeStart, left }) => endingSoonNotice(id, lifeStart, left))
+}
+
+/** Today's theme, if it came since then and has not been answered. */
+function missedTheme(needs: Records & Calendar, viewer: number, since: number): Notice[] {
+  const { db } = needs
+  const theme = revealedTheme(needs)
+  if (!theme || theme.revealAt < Math.max(since, wantedSince(db, viewer, 'theme')))
+    return []
+  const answered = db.value(
+    "SELECT 1 FROM moments WHERE owner = ? AND status IN ('pending', 'live') AND theme_id = ?",
+    viewer,
+    theme.id
+  )
+  return answered ? [] : [themeNotice(theme.id)]
 }
 
 export const noticeRoutes = {
   'GET /me/notifications': ({ db }, { viewer }) => prefsOf(db, viewer.pk),
 
-  'PATCH /me/notifications': ({ db }, { viewer, body }) => {
-    const prefs = { ...prefsOf(db, viewer.pk), ...body }
-    savePrefs(db, viewer.pk, prefs)
-    return prefs
-  },
+  'PATCH /me/notifications': (records, { viewer, body }) =>
+    changePrefs(records, viewer.pk, body),
 
   'PUT /device-token': (records, { viewer, body }) =>
     saveDeviceToken(records, viewer, body),
 
-  'GET /notices': ({ db, clock }, { viewer, query }) => {
-    const [at, pk, total] = readCursor<[number, number, number]>(query.cursor, [
-      Date.parse(query.since),
-      0,
-      0,
-    ])
-    const rows = db.all<Missed>(
-      `SELECT m.id AS momentId, m.pk, t.giver, t.level, t.running_total AS total, t.created_at AS at
-       FROM users u CROSS JOIN moments m ON m.owner = u.pk CROSS JOIN tics t ON t.moment = m.pk
-       WHERE u.pk = :viewer AND u.notify_tics
-         AND m.status IN ('live', 'expired') AND m.expires_at > :at
-         AND (t.created_at, m.pk, t.running_total) > (:at, :pk, :total)
-       ORDER BY t.created_at, m.pk, t.running_total LIMIT ${PAGE_LIMIT}`,
-      { viewer: viewer.pk, at, pk, total }
-    )
-    const page = pageOf(
-      rows,
-      (row) => [row.at, row.pk, row.total],
-      (row) =>
-        ticNotice({
-          ...row,
-          id: ticId(row.momentId, row.total),
-          giverHandle: findPerson(db, viewer.pk, row.giver)?.handle ?? null,
-        })
-    )
-    return { ...page, serverTime: iso(clock()) }
+  'GET /notices': ({ db, clock }, { viewer, query }) => ({
+    ...ticPage(db, viewer.pk, Date.parse(query.since), query.cursor),
+    serverTime: iso(clock()),
+  }),
+
+  'GET /notices/missed': (needs, { viewer, query }) => {
+    const serverTime = iso(needs.clock())
+    const since = Date.parse(query.since)
+    const items = [
+      ...missedTheme(needs, viewer.pk, since),
+      ...endings(needs, viewer.pk),
+      ...missedTics(needs.db, viewer.pk, since, Date.parse(query.until ?? serverTime)),
+    ]
+    return { items, nextCursor: null, serverTime }
   },
-} satisfies Handlers<Records>
+} satisfies Handlers<Records & Calendar>

@@ -1,12 +1,14 @@
 import { type Calendar, iso, localNow } from '../../base/clock'
 import type { Handlers } from '../../base/router'
 import type { Records } from '../../records/events'
-import { themeOn } from '../../records/themes'
+import { markThemeRevealed, themeOn } from '../../records/themes'
 
 const DAYS_AHEAD = [1, 2, 3, 4, 5, 6, 7]
 
 export const themeRoutes = {
   'GET /theme/today': (needs) => {
+    // Open apps ask at the reveal, so the notice goes out with the banner.
+    markThemeRevealed(needs)
     const now = localNow(needs)
     const { id, date, prompt, revealAt } = themeOn(needs.db, now)
     return {
