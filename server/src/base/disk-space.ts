@@ -17,7 +17,8 @@ export function freeBytes({ DATA_DIR }: Pick<Disk, 'DATA_DIR'>): number {
 /** Media stops at the reserve, which keeps room for tics, deletes and sign-ins. */
 export function hasRoomFor({ DATA_DIR, DISK_RESERVE_MB }: Disk, bytes = 0): boolean {
   const { bavail, blocks, bsize } = statfsSync(DATA_DIR)
-  const reserveMb = DISK_RESERVE_MB ?? Math.min(1024, (blocks * bsize) / MB / 10)
+  const reserveMb =
+    DISK_RESERVE_MB ?? Math.max(16, Math.min(1024, (blocks * bsize) / MB / 10))
   return bavail * bsize - bytes >= reserveMb * MB
 }
 

@@ -47,6 +47,7 @@ function delegate(res: Response, file: FileLocation, dataDir: string): void {
       .set('X-Accel-Redirect', `/disk/${relative(dataDir, file.path)}`)
   else {
     res
+      .set('X-Store-Host', new URL(file.url).host)
       .type(extname(file.url))
       .set('X-Accel-Redirect', `/s3${new URL(file.url).pathname}`)
     for (const [name, value] of Object.entries(file.headers))

@@ -1,0 +1,3 @@
+import { storeSuite } from '../../../test/store-suite'
+
+storeSuite(() => ({}))
