@@ -46,6 +46,26 @@ describe('a life', () => {
     expect(core.saturationFor(12 * HOUR)).toBe(0.5)
   })
 
+  test('time spent hidden comes back whole, but only to a moment that was still alive', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: -HOUR, max: HOUR }), fc.nat(), (left, away) => {
+        const restored = core.expiryAfterHiding(1e12 + left, 1e12, 1e12 + away)
+        expect(restored).toBe(left > 0 ? 1e12 + away + left : 1e12 + left)
+      }),
+      { seed: 24 }
+    )
+  })
+
+  test('fading is the last three hours, and a rescue the last one', () => {
+    expect([0, 1, 3 * HOUR, 3 * HOUR + 1].map(core.isFading)).toEqual([
+      false,
+      true,
+      true,
+      false,
+    ])
+    expect([1, HOUR, HOUR + 1].map(core.isRescue)).toEqual([true, true, false])
+  })
+
   test.each([
     [26 * HOUR, '26:00'],
     [24 * HOUR - 900, '24:00'],

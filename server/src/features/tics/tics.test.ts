@@ -1,6 +1,5 @@
-import { DAY, HOUR, MINUTE, TICS } from '@moments/core'
-import { expect, test } from 'vitest'
 import {
+  eventually,
   everyItem,
   idsIn,
   listen,
@@ -9,7 +8,12 @@ import {
   range,
   startCast,
   statusOf,
-} from '../../../test'
+} from '.../../test'
+import { findMoment } from '.../records/moments/read'
+import { ticMoment } from '.../records/moments/write'
+import { DAY, HOUR, MINUTE, TICS } from '@moments/core'
+import { expect, test } from 'vitest'
+import { warnOfEndings } from '../upkeep/endings'
 
 const lifeOf = (moment) => Date.parse(moment.expiresAt) - MONDAY
 const tryTic = (giver, moment, level = 1) =>
@@ -145,4 +149,56 @@ test('a kind of notice that is switched off is neither sent nor caught up on', a
   await friend.tic(moment, 1)
   expect(await heard('notice')).toEqual([])
   expect(await idsIn(owner, `/notices?since=${moment.createdAt}`)).toEqual([])
+})
+
+test('a rescue records the time that was left, and its owner hears who gave it', async () => {
+  const { world, owner, friend, moment } = await posted()
+  await owner.ok('PATCH /me/notifications', { tics: false })
+  world.advance(DAY - 17 * MINUTE)
+  const { heard } = await listen(owner)
+  expect(await friend.tic(moment, 4)).not.toHaveProperty('giverCount')
+  const tic = { giver: { handle: 'friend' }, level: 4, minutes: 180, leftSec: 17 * 60 }
+  expect(await heard('tic.received')).toMatchObject([
+    { momentId: moment.id, giverCount: 1, tic },
+  ])
+  expect((await owner.ok(`GET /moments/${moment.id}/tics`)).items).toMatchObject([tic])
+  expect(await owner.moment(moment)).toMatchObject({
+    giverCount: 1,
+    lifeMinutes: 27 * 60,
+  })
+})
+
+test('a crowd of watchers hears a burst of tics merged, and ends on the true total', async () => {
+  const { world, moment } = await posted()
+  const crowd = world.crowd(60)
+  const watchers = await Promise.all(crowd.map((watcher) => listen(watcher, moment)))
+  const give = (giver) =>
+    ticMoment(world.ctx, findMoment(world.ctx.db, giver.pk, moment.id), giver, 1)
+  world.ctx.db.transaction(() => crowd.map(give))
+  for (const { heard } of watchers)
+    await eventually(async () =>
+      expect(
+        (await heard('moment.expiresAt')).map((event) => event.totalTicMinutes)
+      ).toEqual([30, 1800])
+    )
+})
+
+test('the passes over a large backlog let requests through, and miss nothing', async () => {
+  const { world, owner } = await startCast()
+  const { db } = world.ctx
+  db.run(
+    `WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < 1000)
+     INSERT INTO moments (id, owner, kind, status, listed_for_all, created_at, listed_at, expires_at)
+     SELECT i, ?, 'photo', 'live', 1, 0, ? + i / 300, ? + i % 2 * ${DAY} FROM n`,
+    ...[owner.pk, MONDAY, MONDAY + DAY + 4].map(BigInt)
+  )
+  const count = (where) => db.value(`SELECT count(*) FROM moments WHERE ${where}`)
+  world.advance(DAY - MINUTE)
+  const warning = warnOfEndings(world.ctx)
+  expect(count('ending_soon_sent')).toBe(100)
+  await warning
+  expect(count('ending_soon_sent')).toBe(500)
+  world.advance(HOUR)
+  await world.minuteJob()
+  expect(count("status = 'expired'")).toBe(500)
 })

@@ -30,6 +30,18 @@ async function moveFile(
   return true
 }
 
+/** Gives how many files it moved. */
+export async function moveFolder(
+  disk: DiskStorage,
+  s3: S3Storage,
+  id: string
+): Promise<number> {
+  let moved = 0
+  for (const name of await disk.list(id)) if (await moveFile(disk, s3, id, name)) moved++
+  await rmdir(disk.path(id)).catch((error) => isMissing(error) || Promise.reject(error))
+  return moved
+}
+
 /**
  * Moves every file from the disk to the bucket. Each leaves the disk only after it has been read
  * back whole, so this can be stopped and run again, beside a server that has the same bucket.
@@ -41,14 +53,11 @@ export async function moveMediaToBucket(
   const queue = new PQueue({ concurrency: 8 })
   let moved = 0
   for (const shard of existsSync(disk.root) ? await readdir(disk.root) : []) {
-    const moves = (await readdir(join(disk.root, shard))).map((id) => async () => {
-      for (const name of await disk.list(id))
-        if (await moveFile(disk, s3, id, name)) moved++
-      await rmdir(disk.path(id)).catch(
-        (error) => isMissing(error) || Promise.reject(error)
-      )
-    })
-    await queue.addAll(moves)
+    const ids = await readdir(join(disk.root, shard))
+    for (const count of await queue.addAll(
+      ids.map((id) => () => moveFolder(disk, s3, id))
+    ))
+      moved += count
   }
   return `Moved and verified ${moved} files. None is left on the disk.`
 }

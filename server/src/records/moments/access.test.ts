@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto'
-import { DAY, routes } from '@moments/core'
+import { DAY, HOUR, routes } from '@moments/core'
 import { expect, test } from 'vitest'
 import { clockClip, listen, MONDAY, outcome, PEEK, photo, startCast } from '../../../test'
 import { ACTIONS } from '../../features/moderation/actions'
 
 const EVERYONE = ['owner', 'friend', 'stranger']
+const FRIENDS = ['owner', 'friend']
 const OWNER = ['owner']
 
 /** For each state: who may open the moment, and whose feed lists it. */
@@ -12,7 +13,12 @@ const STATES = {
   pending: { opens: OWNER, feed: OWNER, verdict: 'hold' },
   rejected: { opens: OWNER, feed: OWNER, verdict: 'reject' },
   live: { opens: EVERYONE, feed: EVERYONE, shown: true },
-  locked: { opens: EVERYONE, feed: ['owner', 'friend'], shown: true },
+  locked: { opens: EVERYONE, feed: FRIENDS, shown: true },
+  friendsOnly: { opens: EVERYONE, feed: FRIENDS, shown: true, audience: 'friends' },
+  friendsUnlocked: { opens: EVERYONE, feed: FRIENDS, shown: true, audience: 'friends' },
+  friendsRevived: { opens: EVERYONE, feed: FRIENDS, shown: true, audience: 'friends' },
+  byMinor: { opens: EVERYONE, feed: FRIENDS, shown: true },
+  fading: { opens: EVERYONE, feed: EVERYONE, shown: true },
   hidden: { opens: OWNER, feed: OWNER },
   removed: { opens: OWNER, feed: OWNER },
   expired: { opens: OWNER, feed: [] },
@@ -35,7 +41,11 @@ const WAYS = [
     id: (m) => m.ownerId,
     who: ({ shown, feed }) => (shown ? feed : []),
   },
-  { route: 'GET /feed/fading', list: true, who: () => [] },
+  {
+    route: 'GET /feed/fading',
+    list: true,
+    who: ({ state }) => (state === 'fading' ? ['friend'] : []),
+  },
   {
     route: 'GET /feed/new',
     query: '?since=2020-01-01T00:00:00Z',
@@ -47,7 +57,8 @@ const WAYS = [
     route: 'GET /notices',
     query: '?since=2020-01-01T00:00:00Z',
     list: true,
-    who: ownerWhen('live', 'locked', 'hidden', 'expired', 'revived'),
+    who: ({ state, shown }) =>
+      shown || ['hidden', 'expired'].includes(state) ? OWNER : [],
   },
   { route: 'GET /moments/:id', who: ({ opens }) => opens },
   { route: 'GET /media/:key', id: (m) => m.thumbKey, who: ({ opens }) => opens },
@@ -94,15 +105,20 @@ test('every route is in this table, or named as no way to a moment', () => {
 })
 
 async function momentIn(state, { world, owner }) {
-  const { verdict = 'approve' } = STATES[state]
+  const { verdict = 'approve', audience } = STATES[state]
+  const fields = audience && { audience }
+  if (state === 'byMinor')
+    world.ctx.db.run("UPDATE users SET birth_date = '2009-03-05' WHERE pk = ?", owner.pk)
   world.judge = async () => verdict
   if (state === 'pending') return owner.upload(photo)
-  const moment = await (state === 'locked'
-    ? owner.publish(await clockClip(30), PEEK)
-    : owner.publish(photo))
+  const seconds = { locked: 30, friendsUnlocked: 6 }[state]
+  const moment = await (seconds
+    ? owner.publish(await clockClip(seconds), { ...PEEK, ...fields })
+    : owner.publish(photo, fields))
   if (verdict === 'approve') await world.person('giver').tic(moment, 1)
-  if (state === 'expired' || state === 'revived') world.advance(7 * DAY)
-  if (state === 'revived') await owner.ok('POST /revivals', { momentId: moment.id })
+  if (/expired|revived/i.test(state)) world.advance(7 * DAY)
+  if (state === 'fading') world.advance(22 * HOUR)
+  if (/revived/i.test(state)) await owner.ok('POST /revivals', { momentId: moment.id })
   if (state === 'deleted') await owner.ok(`DELETE /moments/${moment.id}`)
   if (state === 'removed') ACTIONS.remove(world.ctx, moment.id)
   for (const reporter of world.crowd(state === 'hidden' ? 3 : 2)) {
@@ -120,7 +136,19 @@ test.each(Object.keys(STATES))('who can reach a moment that is %s', async (state
   const { world, owner, friend, stranger } = cast
   const [blocked, blocker, suspended, deleted] = world.crowd(4, 'former')
   for (const other of [blocked, blocker, suspended, deleted]) await owner.befriend(other)
+  const waiting = await Promise.all(
+    [owner, friend, stranger].map((viewer) => listen(viewer))
+  )
   const moment = await momentIn(state, cast)
+  for (const [index, name] of EVERYONE.entries()) {
+    const posts = (await waiting[index].heard('moment.posted')).length
+    const wasPublished = !STATES[state].verdict
+    expect(posts, `posted, ${name}`).toBe(
+      name === 'friend' && wasPublished ? 1 + /revived/i.test(state) : 0
+    )
+    const tics = (await waiting[index].heard('tic.received')).length
+    expect(tics, `received, ${name}`).toBe(+(name === 'owner' && wasPublished))
+  }
   const viewers = Object.entries({
     signedOut: world.visitor,
     suspended,
