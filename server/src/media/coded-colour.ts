@@ -2,9 +2,8 @@
 // those pixels for sRGB, which dulls a Display P3 photo and turns an HDR one grey.
 import { createReadStream } from 'node:fs'
 import { buffer } from 'node:stream/consumers'
-import { MINUTE } from '@moments/core'
 import { runTool, splitArgs } from './ffmpeg'
-import { HDR_TO_LINEAR } from './video'
+import { HDR_TO_LINEAR } from './video-colour'
 
 export type CodedColour = { primaries: number; transfer: number }
 
@@ -46,9 +45,7 @@ export async function toSrgb(
       `-f png_pipe -i pipe:0 -vf ${filters} -c:v png -compression_level 0 -f image2pipe pipe:1`
     ),
     {
-      timeout: MINUTE,
-      urgent: true,
-      input: png,
+      input: [png],
       onOutput: (chunk) => chunks.push(chunk),
     }
   )

@@ -1,21 +1,38 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { constants, getPriority, setPriority } from 'node:os'
-import { FileFault } from './faults'
+import { createInterface } from 'node:readline'
+import { pipeline, type Readable } from 'node:stream'
+import { SECOND } from '@moments/core'
 
-/** ffmpeg could not do its work, through no fault of the file. */
+/** ffmpeg could not do its work. Unless the caller knows better, the file is not to blame. */
 export class VideoToolDown extends Error {
   constructor(cause: unknown) {
     super('This server cannot process video right now. Photos still work.', { cause })
   }
 }
 
-/** ffmpeg was killed, by its time limit or by the system. */
+/** ffmpeg is missing, lacks a part, or has no room to work. */
+export class VideoToolUnusable extends VideoToolDown {}
+
+/** ffmpeg was killed, for making no progress or by the system. */
 export class VideoToolStopped extends VideoToolDown {}
+
+/** ffmpeg gave up by itself, and said this. */
+export class VideoToolRefused extends VideoToolDown {
+  constructor(readonly complaints: string) {
+    super(new Error(complaints))
+  }
+}
+
+/** More threads gain little, and each holds frames of its own. */
+export const THREADS = '4'
+export const STALL_MS = 45 * SECOND
 
 /** Without these two lists, a playlist renamed .mp4 makes ffmpeg read other local files. */
 export function inputArgs(file: string): string[] {
-  return ['-protocol_whitelist', 'file', '-format_whitelist', 'mov,matroska', '-i', file]
+  const options = `-threads ${THREADS} -protocol_whitelist file -format_whitelist mov,matroska`
+  return [...splitArgs(options), '-i', file]
 }
 
 /** Splits fixed options. Paths and anything else that may hold a space stay outside. */
@@ -23,13 +40,14 @@ export function splitArgs(options: string): string[] {
   return options.trim().split(/\s+/)
 }
 
-type RunOptions = {
-  timeout: number
+export type RunOptions = {
   signal?: AbortSignal
-  /** Someone is waiting on this short task, so it goes before encodes. */
-  urgent?: boolean
-  input?: Buffer
+  /** Long work that nobody may be waiting for, which gets the processor last. */
+  background?: boolean
+  input?: Iterable<Buffer> | AsyncIterable<Buffer>
   onOutput?: (chunk: Buffer) => void
+  /** Called with the count of frames written, whenever it has grown. */
+  onFrames?: (count: number) => void
 }
 
 const MACHINE_FAULT =
@@ -39,47 +57,57 @@ const MACHINE_FAULT =
 export async function runTool(
   tool: 'ffmpeg' | 'ffprobe',
   args: string[],
-  options: RunOptions
+  { signal, background, input = [], onOutput, onFrames }: RunOptions = {}
 ): Promise<string> {
-  const { timeout, signal, urgent, input, onOutput } = options
   signal?.throwIfAborted()
-  const child = spawn(tool, ['-v', 'error', ...args])
-  // A tool that stops reading says why through its exit.
-  child.stdin.on('error', () => {}).end(input)
+  const reporting = tool === 'ffmpeg' ? ['-progress', 'pipe:3'] : []
+  const child = spawn(tool, ['-v', 'error', ...reporting, ...args], {
+    stdio: ['pipe', 'pipe', 'pipe', 'pipe'],
+  })
   const { PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority
-  if (child.pid)
-    setPriority(
-      child.pid,
-      Math.max(getPriority(), urgent ? PRIORITY_BELOW_NORMAL : PRIORITY_LOW)
-    )
-  let complaints = ''
-  child.stdout.on('data', (chunk: Buffer) => onOutput?.(chunk))
+  const priority = background ? PRIORITY_LOW : PRIORITY_BELOW_NORMAL
+  if (child.pid) setPriority(child.pid, Math.max(getPriority(), priority))
+  // A tool that stops reading says why through its exit.
+  pipeline(input, child.stdin, () => {})
+
+  const kill = (): void => {
+    child.kill('SIGKILL')
+    // A wrapper script's own children would keep these open.
+    for (const stream of child.stdio) stream?.destroy()
+  }
+  const watchdog = setTimeout(kill, STALL_MS)
+  signal?.addEventListener('abort', kill)
+  let [complaints, frames] = ['', 0]
+  child.stdout.on('data', (chunk: Buffer) => {
+    watchdog.refresh()
+    onOutput?.(chunk)
+  })
   child.stderr.on('data', (chunk: Buffer) => {
     complaints = (complaints + chunk).slice(-4000)
   })
+  // A stuck ffmpeg may go on reporting, so only a higher count is progress.
+  createInterface(child.stdio[3] as Readable).on('line', (line) => {
+    const count = Number(/^frame=(\d+)/.exec(line)?.[1] ?? 0)
+    if (count <= frames) return
+    frames = count
+    watchdog.refresh()
+    onFrames?.(count)
+  })
 
-  const kill = (): boolean => child.kill('SIGKILL')
-  const timer = setTimeout(kill, timeout)
-  signal?.addEventListener('abort', kill)
   const [code] = await once(child, 'close')
     .catch((cause) => {
-      throw new VideoToolDown(cause)
+      throw new VideoToolUnusable(cause)
     })
     .finally(() => {
-      clearTimeout(timer)
+      clearTimeout(watchdog)
       signal?.removeEventListener('abort', kill)
     })
   signal?.throwIfAborted()
   // ffmpeg can exit with 0 after failing to write the end of its output.
   const machineFault = MACHINE_FAULT.exec(complaints)
-  if (machineFault) throw new VideoToolDown(new Error(machineFault[0]))
+  if (machineFault) throw new VideoToolUnusable(new Error(machineFault[0]))
   if (code === 0) return complaints
   if (code === null || code === 255)
     throw new VideoToolStopped(new Error(`${tool} was stopped`))
-  throw new FileFault(
-    /moov atom|EBML|End of file|partial|error reading header/.test(complaints) ||
-      tool === 'ffmpeg'
-      ? 'damaged_video'
-      : 'not_a_video'
-  )
+  throw new VideoToolRefused(complaints)
 }

@@ -3,15 +3,15 @@ import { SECOND } from '@moments/core'
 import { Piscina } from 'piscina'
 import sharp, { type ResizeOptions } from 'sharp'
 import { packagePath } from '../base/paths'
-import { refuseDamagedPhoto } from './faults'
+import { FileFault } from './faults'
 
 export type HeicPixels = { width: number; height: number; data: Uint8ClampedArray }
 
-/** The decoder holds hundreds of megabytes, so there is one, and it ends when idle. */
-const decoder = new Piscina<string, HeicPixels>({
+/** The decoder holds hundreds of megabytes, so it ends when idle. */
+const decoder = new Piscina<string, HeicPixels | null>({
   filename: packagePath('dist/server/src/heic-worker.js'),
   minThreads: 0,
-  maxThreads: 1,
+  maxThreads: 2,
   idleTimeout: 2 * SECOND,
 })
 
@@ -30,9 +30,12 @@ function withProfile(png: Buffer, profile: Buffer): Buffer {
 export async function heicAsPng(
   file: string,
   profile: Buffer | undefined,
-  size: ResizeOptions
+  size: ResizeOptions,
+  signal: AbortSignal
 ): Promise<Buffer> {
-  const { data, width, height } = await decoder.run(file).catch(refuseDamagedPhoto)
+  const pixels = await decoder.run(file, { signal })
+  if (!pixels) throw new FileFault('damaged_photo')
+  const { data, width, height } = pixels
   const png = await sharp(data, { raw: { width, height, channels: 4 } })
     .resize(size)
     .png({ compressionLevel: 0 })

@@ -1,77 +1,129 @@
 import { join } from 'node:path'
-import { roundDuration } from '@moments/core'
-import type { Checker } from './check/checker'
-import { strictest, type Verdict } from './check/verdict'
-import { FileFault } from './faults'
-import { SOURCE, THUMB, WHOLE } from './keys'
-import { type PictureInfo, renderPicture } from './photo'
+import { FREE_PEEK_SEC, freezePoints, roundDuration } from '@moments/core'
+import { animationAsVideo, readAnimation } from './animation'
+import { withMemory } from './budget'
+import { FrameChooser } from './check/frame-chooser'
+import { Judgement } from './check/judgement'
+import type { Verdict } from './check/verdict'
+import { OPENING, SOURCE, WHOLE } from './keys'
+import { describePicture, type PictureInfo } from './photo'
+import { decodePhoto, readPhotoHeader } from './pixels'
 import { type EncodePlan, probeVideo } from './probe'
-import type { MediaStore } from './store/store'
-import { encodePeek, firstFrame, samplePeek } from './video'
+import { type Clip, encodePeek, FPS, firstFrame, frameCount, readFrames } from './video'
+import { makeOnce, together, type Work } from './work'
 
 export type PeekInfo = PictureInfo & { durationSec: number }
-export type MediaTools = { store: MediaStore; checker: Checker }
+/** `whole` says that nothing is left to encode. */
+export type PeekOpening = { info: PeekInfo; verdict: Verdict; whole: boolean }
 
-/** Encodes the source, unless an earlier attempt did, and passes on a frame of each second. */
-async function encodeOnce(
-  store: MediaStore,
-  id: string,
-  plan: EncodePlan,
-  signal: AbortSignal,
-  onFrame: (frame: Buffer) => void
-): Promise<void> {
-  if (await store.has(id, WHOLE.peek))
-    await store.withFile(id, WHOLE.peek, (master) => samplePeek(master, signal, onFrame))
-  else
-    await store.inWorkspace(async (folder) => {
-      const encoded = join(folder, WHOLE.peek)
-      await store.withFile(id, SOURCE, (source) =>
-        encodePeek(source, encoded, plan, signal, onFrame)
-      )
-      await store.keep(encoded, id, signal)
-    })
+/** What one ffmpeg holds, for frames of this many pixels. */
+export const ffmpegMegabytes = (pixels: number): number => 130 + (pixels * 50) / 1e6
+
+/** Lends `use` the upload as a clip, once there is memory for that many ffmpegs on it. */
+function withClip<Result>(
+  { store, id, signal }: Work,
+  name: string,
+  { startSec, seconds }: EncodePlan,
+  ffmpegs: number,
+  use: (clip: Clip) => Promise<Result>
+): Promise<Result> {
+  const inTurn = (pixels: number, work: () => Promise<Result>): Promise<Result> =>
+    withMemory(ffmpegs * ffmpegMegabytes(pixels), signal, work)
+  return store.withFile(id, name, async (file) => {
+    const animation = await readAnimation(file)
+    if (!animation) {
+      const facts = await probeVideo(file)
+      return inTurn(facts.pixels, () => use({ ...facts, file, startSec, seconds }))
+    }
+    return inTurn(animation.width * animation.height, () =>
+      store.inWorkspace(async (folder) => {
+        const plan = { startSec, seconds }
+        const video = await animationAsVideo(file, animation, plan, folder, signal)
+        return use({ ...(await probeVideo(video)), file: video, startSec: 0, seconds })
+      })
+    )
+  })
+}
+
+async function checkClip(work: Work, clip: Clip, judgement: Judgement): Promise<void> {
+  const chooser = new FrameChooser(FPS, (frame) => judgement.add(frame))
+  let seen = 0
+  await readFrames(clip, work.signal, (frame) => {
+    chooser.see(frame)
+    if (++seen % FPS === 0) work.onProgress(seen / frameCount(clip))
+  })
+  chooser.end()
+}
+
+/** Stores the thumbnail, from the first frame, which is never locked. */
+function describePeek(work: Work, name: string): Promise<PictureInfo> {
+  const { store, id, signal } = work
+  return store.inWorkspace(async (folder) => {
+    const png = join(folder, 'first.png')
+    await store.withFile(id, name, (peek) => firstFrame(peek, png, signal))
+    const frame = await readPhotoHeader(png)
+    return describePicture(work, await decodePhoto(frame, frame.autoOrient, signal))
+  })
+}
+
+export async function remakePeekThumb(work: Work): Promise<void> {
+  await describePeek(
+    work,
+    (await work.store.has(work.id, OPENING)) ? OPENING : WHOLE.peek
+  )
+}
+
+/** Checks all of a peek, and encodes as much as it needs to go live. */
+export async function openPeek(work: Work, plan: EncodePlan): Promise<PeekOpening> {
+  const { store, id, signal } = work
+  const durationSec = roundDuration(plan.seconds)
+  const isEncoded = await store.has(id, WHOLE.peek)
+  const inOneGo = isEncoded || freezePoints(durationSec).length === 0
+  const [first, seconds] = inOneGo ? [WHOLE.peek, plan.seconds] : [OPENING, FREE_PEEK_SEC]
+  const [name, part] = isEncoded ? [WHOLE.peek, { ...plan, startSec: 0 }] : [SOURCE, plan]
+
+  const judgement = new Judgement(work.judge, signal)
+  const [, picture] = await withClip(work, name, part, 2, (clip) =>
+    // The check comes first: only its failure can show that the file is to blame.
+    together([
+      checkClip(work, clip, judgement),
+      makeOnce(work, first, (target) =>
+        encodePeek({ ...clip, seconds }, target, { signal })
+      ).then(() => describePeek(work, first)),
+    ])
+  )
+  const verdict = await judgement.verdict()
+  // A moderator needs all of a peek that the check did not approve.
+  const whole = inOneGo || verdict !== 'approve'
+  if (whole) await finishPeek(work, plan)
+  return { info: { ...picture, durationSec }, verdict, whole }
+}
+
+/** Encodes the whole peek, and lets its source go. */
+export async function finishPeek(work: Work, plan: EncodePlan): Promise<void> {
+  const { store, id, signal } = work
+  const onFrames = (count: number): void => work.onProgress(count / frameCount(plan))
+  await makeOnce(work, WHOLE.peek, (target) =>
+    withClip(work, SOURCE, plan, 1, (clip) =>
+      encodePeek(clip, target, { signal, background: true, onFrames })
+    )
+  )
   await store.remove(id, SOURCE)
 }
 
-/** Measures the encoded peek, and makes its thumbnail from the first frame, which is never locked. */
-function describePeek(
-  store: MediaStore,
-  id: string,
-  signal: AbortSignal
-): Promise<PeekInfo> {
-  return store.inWorkspace(async (folder) => {
-    const [{ seconds }, picture] = await store.withFile(id, WHOLE.peek, (master) =>
-      Promise.all([
-        probeVideo(master),
-        firstFrame(master, join(folder, SOURCE)).then(() =>
-          renderPicture(folder, 'peek')
-        ),
-      ])
-    )
-    await store.keep(join(folder, THUMB), id, signal)
-    return { ...picture, durationSec: roundDuration(seconds) }
-  })
+export type MediaTools = {
+  store: Work['store']
+  checker: import('./check/checker').Checker
 }
 
-/** Turns a stored source into a peek and its thumbnail. The check may still be running. */
 export async function convertPeek(
-  { store, checker }: MediaTools,
+  tools: MediaTools,
   id: string,
   plan: EncodePlan,
   signal: AbortSignal
-): Promise<{ info: PeekInfo; verdict: Promise<Verdict> }> {
-  // Frames go to the checker one at a time, so a photo's turn is never far off.
-  let verdict: Promise<Verdict> | undefined
-  await encodeOnce(store, id, plan, signal, (frame) => {
-    verdict = Promise.resolve(verdict).then(async (soFar = 'approve') => {
-      signal.throwIfAborted()
-      return soFar === 'reject' ? soFar : strictest(soFar, await checker.judge(frame))
-    })
-    // The caller meets a failure, once the encode has been kept for the next attempt.
-    verdict.catch(() => {})
-  })
-  if (!verdict) throw new FileFault('damaged_video')
-  const info = await describePeek(store, id, signal)
-  signal.throwIfAborted()
-  return { info, verdict }
+): Promise<PeekOpening> {
+  const work = { ...tools, judge: tools.checker.judge, id, signal, onProgress: () => {} }
+  const opening = await openPeek(work, plan)
+  await finishPeek(work, plan)
+  return opening
 }

@@ -1,138 +1,175 @@
 import { rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { MAX_PHOTO_PIXELS } from '@moments/core'
+import { keptPhotoSize, type PictureSize } from '@moments/core'
 import { encode as blurhash } from 'blurhash'
-import sharp, { type Raw, type ResizeOptions, type Sharp } from 'sharp'
-import { FRAME_SIDE } from './check/frame'
-import { readCodedColour, toSrgb } from './coded-colour'
-import { FileFault, refuseDamagedPhoto } from './faults'
-import { heicAsPng } from './heic'
-import { AVATAR, SOURCE, THUMB, WHOLE } from './keys'
+import type { Sharp } from 'sharp'
+import { withMemory } from './budget'
+import { FRAME_SIDE, framesOfPicture, isLong } from './check/frame'
+import { Judgement } from './check/judgement'
+import type { Verdict } from './check/verdict'
+import { AVATAR, CARD, SOURCE, THUMB, WHOLE } from './keys'
+import {
+  decodePhoto,
+  imageOf,
+  type Photo,
+  type Pixels,
+  photoMegabytes,
+  readPhotoHeader,
+} from './pixels'
+import { keepOnce, makeOnce, together, type Work } from './work'
 
-// Every upload is a new file, so libvips's cache would only hold memory and open files.
-sharp.cache(false)
-// One thread a picture leaves cores for requests and the check.
-sharp.concurrency(1)
-
-export const PHOTO_SIDE = 1440
-const THUMB_SIDE = 480
-const AVATAR_SIDE = 320
+const THUMB_SHARE = 1 / 3
+const AVATAR_SIZE = { width: 320, height: 320 }
+const CARD_WIDTH = 1080
+const CARD_AVIF = { quality: 52, effort: 2, chromaSubsampling: '4:2:0' }
 
 /** What a card needs in order to hold its place before the picture arrives. */
-export type PictureInfo = { width: number; height: number; placeholder: string }
+export type PictureInfo = PictureSize & { placeholder: string }
 
-const within = (side: number): ResizeOptions => ({
-  width: side,
-  height: side,
-  fit: 'inside',
-  withoutEnlargement: true,
-})
+export const toJpeg = (image: Sharp): Promise<Buffer> =>
+  image.jpeg({ quality: 82 }).toBuffer()
 
-type Source = { image: Sharp; shrinksOnLoad: boolean }
-
-/** A folder's source, upright and opaque, if it is a photo within the limits. */
-async function openSource(folder: string): Promise<Source> {
-  const source = join(folder, SOURCE)
-  const about = await sharp(source, { limitInputPixels: false })
-    .metadata()
-    .catch(({ message }: Error) => {
-      throw new FileFault(
-        /unsupported image format/.test(message) ? 'not_a_photo' : 'damaged_photo'
-      )
-    })
-  if (!['jpeg', 'png', 'webp', 'heif'].includes(about.format))
-    throw new FileFault('not_a_photo')
-  if (about.width * about.height > MAX_PHOTO_PIXELS)
-    throw new FileFault('too_many_pixels')
-
-  const input =
-    about.compression === 'hevc'
-      ? await heicAsPng(source, about.icc, within(PHOTO_SIDE))
-      : source
-  // Many phones write JPEGs that draw a harmless warning, which the default would refuse.
-  const image = sharp(input, {
-    autoOrient: true,
-    failOn: 'error',
-    limitInputPixels: MAX_PHOTO_PIXELS,
-  }).flatten({ background: 'white' })
-  const colour = about.format === 'heif' && !about.icc && (await readCodedColour(source))
-  if (colour) {
-    const png = image
-      .resize(within(PHOTO_SIDE))
-      .toColourspace('rgb16')
-      .png({ compressionLevel: 0 })
-    return {
-      image: sharp(await toSrgb(await png.toBuffer().catch(refuseDamagedPhoto), colour)),
-      shrinksOnLoad: false,
-    }
-  }
-  return { image, shrinksOnLoad: about.format === 'jpeg' && !about.isProgressive }
-}
-
-/** Bare sRGB pixels: nothing made from them can carry a location or an embedded video. */
-async function decode(
-  image: Sharp,
-  size: ResizeOptions
-): Promise<{ data: Buffer; raw: Raw }> {
-  const { data, info } = await image
-    .clone()
-    .resize(size)
-    .raw()
-    .toBuffer({ resolveWithObject: true })
-    .catch(refuseDamagedPhoto)
-  const { width, height, channels } = info
-  return { data, raw: { width, height, channels } }
-}
-
-/** A picture as the check sees it. */
-export async function frameOf(image: Sharp): Promise<Buffer> {
-  return (await decode(image, { width: FRAME_SIDE, height: FRAME_SIDE, fit: 'fill' }))
-    .data
-}
-
-async function saveJpeg(image: Sharp, path: string): Promise<void> {
-  await writeFile(path, await image.jpeg({ quality: 82 }).toBuffer())
-}
-
-async function placeholderOf(image: Sharp): Promise<string> {
+async function placeholderOf(pixels: Pixels): Promise<string> {
   const side = 16
-  const pixels = await image
+  const tiny = await imageOf(pixels)
     .resize(side, side, { fit: 'fill' })
     .ensureAlpha()
     .raw()
     .toBuffer()
-  return blurhash(new Uint8ClampedArray(pixels), side, side, 4, 3)
+  return blurhash(new Uint8ClampedArray(tiny), side, side, 4, 3)
 }
 
-/**
- * Replaces a folder's source picture with a thumbnail and, for a photo, its feed size.
- * `onFrame` gets the check's frame as early as it can be had.
- */
+/** Stores the thumbnail of a picture, and describes it. */
+export async function describePicture(work: Work, pixels: Pixels): Promise<PictureInfo> {
+  const { width, height } = pixels.raw
+  const thumb = imageOf(pixels).resize(keptPhotoSize(width, height, THUMB_SHARE))
+  const [placeholder] = await together([
+    placeholderOf(pixels),
+    toJpeg(thumb).then((jpeg) => keepOnce(work, THUMB, jpeg)),
+  ])
+  return { width, height, placeholder }
+}
+
+/** Lends `use` a stored photo, once there is memory to decode it at the size that `sizeOf` gives. */
+export function withPhoto<Result>(
+  { store, id, signal }: Work,
+  name: string,
+  sizeOf: (width: number, height: number) => PictureSize,
+  use: (photo: Photo, size: PictureSize) => Promise<Result>
+): Promise<Result> {
+  return store.withFile(id, name, async (file) => {
+    const photo = await readPhotoHeader(file)
+    const size = sizeOf(photo.autoOrient.width, photo.autoOrient.height)
+    return withMemory(photoMegabytes(photo, size), signal, () => use(photo, size))
+  })
+}
+
+/** The upload, or the file that an earlier run has made of it. */
+const sourceOr = async ({ store, id }: Work, made: string): Promise<string> =>
+  (await store.has(id, made)) ? made : SOURCE
+
+/** A plain JPEG decodes quickly at a fraction of its size, so the check need not wait for the rest. */
+const hasQuickPreview = (photo: Photo): boolean =>
+  photo.format === 'jpeg' && !photo.isProgressive && !isLong(photo)
+
+export async function publishPhoto(
+  work: Work
+): Promise<{ info: PictureInfo; verdict: Verdict }> {
+  const { store, id, signal } = work
+  const judgement = new Judgement(work.judge, signal)
+  const show = async ({ data, raw }: Pixels): Promise<void> =>
+    judgement.add(...(await framesOfPicture(data, raw)))
+  const name = await sourceOr(work, WHOLE.photo)
+  const info = await withPhoto(work, name, keptPhotoSize, async (photo, size) => {
+    const early = hasQuickPreview(photo)
+    const preview = keptPhotoSize(size.width, size.height, FRAME_SIDE / CARD_WIDTH)
+    const [pixels] = await together([
+      decodePhoto(photo, size, signal),
+      early && decodePhoto(photo, preview, signal).then(show),
+    ])
+    const [info, jpeg] = await together([
+      describePicture(work, pixels),
+      toJpeg(imageOf(pixels)),
+      !early && show(pixels),
+    ])
+    await keepOnce(work, WHOLE.photo, jpeg)
+    return info
+  })
+  await store.remove(id, SOURCE)
+  return { info, verdict: await judgement.verdict() }
+}
+
+export async function publishAvatar(work: Work): Promise<{ verdict: Verdict }> {
+  const { store, id, signal } = work
+  const judgement = new Judgement(work.judge, signal)
+  const name = await sourceOr(work, AVATAR)
+  await withPhoto(
+    work,
+    name,
+    () => AVATAR_SIZE,
+    async (photo, size) => {
+      const pixels = await decodePhoto(photo, size, signal)
+      judgement.add(...(await framesOfPicture(pixels.data, pixels.raw)))
+      await keepOnce(work, AVATAR, await toJpeg(imageOf(pixels)))
+    }
+  )
+  await store.remove(id, SOURCE)
+  return { verdict: await judgement.verdict() }
+}
+
+export async function remakePhotoThumb(work: Work): Promise<void> {
+  await withPhoto(work, WHOLE.photo, keptPhotoSize, async (photo, size) =>
+    describePicture(work, await decodePhoto(photo, size, work.signal))
+  )
+}
+
+function cardSize(width: number, height: number): PictureSize {
+  const scale = Math.min(1, CARD_WIDTH / width)
+  return {
+    width: Math.round(width * scale),
+    height: Math.max(1, Math.round(height * scale)),
+  }
+}
+
+export function makeCard(work: Work): Promise<void> {
+  return makeOnce(work, CARD, (target) =>
+    withPhoto(work, WHOLE.photo, cardSize, async (photo, size) =>
+      imageOf(await decodePhoto(photo, size, work.signal))
+        .avif(CARD_AVIF)
+        .toFile(target)
+    )
+  )
+}
+
+export async function frameOf(image: Sharp): Promise<Buffer> {
+  return image.resize(FRAME_SIDE, FRAME_SIDE, { fit: 'fill' }).raw().toBuffer()
+}
+
+async function takeSource(folder: string, size?: PictureSize): Promise<Pixels> {
+  const photo = await readPhotoHeader(join(folder, SOURCE))
+  const kept = size ?? keptPhotoSize(photo.autoOrient.width, photo.autoOrient.height)
+  const pixels = await decodePhoto(photo, kept, new AbortController().signal)
+  await rm(photo.file)
+  return pixels
+}
+
 export async function renderPicture(
   folder: string,
-  kind: keyof typeof WHOLE,
-  onFrame?: (frame: Buffer) => void
+  _kind: string,
+  onFrame: (frame: Buffer) => void
 ): Promise<PictureInfo> {
-  const source = await openSource(folder)
-  const early = onFrame && source.shrinksOnLoad
-  const [{ data, raw }] = await Promise.all([
-    decode(source.image, within(PHOTO_SIDE)),
-    early && frameOf(source.image).then(onFrame),
-  ])
-  const image = (): Sharp => sharp(data, { raw })
-  const [placeholder] = await Promise.all([
-    placeholderOf(image()),
-    onFrame && !early && frameOf(image()).then(onFrame),
-    saveJpeg(image().resize(within(THUMB_SIDE)), join(folder, THUMB)),
-    kind === 'photo' && saveJpeg(image(), join(folder, WHOLE.photo)),
-    rm(join(folder, SOURCE)),
-  ])
-  return { width: raw.width, height: raw.height, placeholder }
+  const pixels = await takeSource(folder)
+  const { width, height } = pixels.raw
+  onFrame(await frameOf(imageOf(pixels)))
+  const thumb = imageOf(pixels).resize(keptPhotoSize(width, height, THUMB_SHARE))
+  await writeFile(join(folder, THUMB), await toJpeg(thumb))
+  await writeFile(join(folder, WHOLE.photo), await toJpeg(imageOf(pixels)))
+  return { width, height, placeholder: await placeholderOf(pixels) }
 }
 
 export async function renderAvatar(folder: string): Promise<void> {
-  const { image } = await openSource(folder)
-  const { data, raw } = await decode(image, { width: AVATAR_SIDE, height: AVATAR_SIDE })
-  await saveJpeg(sharp(data, { raw }), join(folder, AVATAR))
-  await rm(join(folder, SOURCE))
+  await writeFile(
+    join(folder, AVATAR),
+    await toJpeg(imageOf(await takeSource(folder, AVATAR_SIZE)))
+  )
 }

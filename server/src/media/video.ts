@@ -1,118 +1,136 @@
-import { freezePoints, MAX_PEEK_SEC, MINUTE } from '@moments/core'
+import { freezePoints, MAX_PEEK_SEC } from '@moments/core'
 import { FRAME_SIDE } from './check/frame'
-import { inputArgs, runTool, splitArgs } from './ffmpeg'
-import type { EncodePlan } from './probe'
+import { FileFault } from './faults'
+import {
+  inputArgs,
+  type RunOptions,
+  runTool,
+  splitArgs,
+  THREADS,
+  VideoToolRefused,
+} from './ffmpeg'
+import type { EncodePlan, VideoFacts } from './probe'
+import { scaleToBt709, type VideoColour } from './video-colour'
 
-const FPS = 30
+export const FPS = 30
 const SAMPLE_RATE = 48_000
-const ENCODE_TIMEOUT = 15 * MINUTE
+
+/** A video file, and the part of it to keep. */
+export type Clip = VideoFacts & EncodePlan & { file: string }
 
 /** No metadata, and the same bytes each time from the same input. */
 const BARE_MP4 = splitArgs(
   '-map_metadata -1 -map_chapters -1 -fflags +bitexact -movflags +faststart -f mp4'
 )
+export const BT709_TAGS =
+  '-colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv'
 /** NAL type 6 carries encoder and camera notes inside the stream. */
 const H264 = splitArgs(`
   -c:v libx264 -preset veryfast -crf 24 -maxrate 4M -bufsize 8M -pix_fmt yuv420p
-  -colorspace bt709 -color_primaries bt709 -color_trc bt709 -color_range tv
-  -bsf:v filter_units=remove_types=6`)
+  ${BT709_TAGS} -bsf:v filter_units=remove_types=6`)
+
+/** Each freeze point gets a key frame that nothing before it refers to, so cuts need no encoder. */
+export const PEEK_ARGS = [
+  ...H264,
+  ...splitArgs(`-forced-idr 1 -force_key_frames ${freezePoints(MAX_PEEK_SEC).join(',')}`),
+  ...splitArgs('-c:a aac -b:a 128k -ac 2'),
+  ...BARE_MP4,
+]
 
 const SHRINK = 'min(1,min(720/min(iw*sar,ih),1280/max(iw*sar,ih)))'
 const even = (side: string): string => `'max(2,round(${side}*${SHRINK}/2)*2)'`
-const FIT_720P = `scale=${even('iw*sar')}:${even('ih')}`
-export const HDR_TO_LINEAR =
-  'zscale=t=linear:npl=203,format=gbrpf32le,zscale=p=bt709,tonemap=mobius:desat=0'
-const TONE_MAP = `${HDR_TO_LINEAR},zscale=t=bt709:m=bt709:r=tv`
 
-export function pictureFilter({ hdr }: EncodePlan): string {
-  const colour = hdr ? `,${TONE_MAP}` : ':out_color_matrix=bt709:out_range=tv'
-  return `fps=${FPS}:start_time=0,${FIT_720P}${colour},setsar=1,format=yuv420p`
+export function fitTo720p(colour: VideoColour): string {
+  const size = `${even('iw*sar')}:${even('ih')}`
+  return `${scaleToBt709(size, colour)},setsar=1,format=yuv420p`
 }
 
-/** Each freeze point gets a key frame that nothing before it refers to, so cuts need no encoder. */
-export function masterArgs({ sound }: EncodePlan): string[] {
-  const audio = `-map 0:${sound} -af aresample=${SAMPLE_RATE}:async=1:first_pts=0 -c:a aac -b:a 128k -ac 2`
-  return [
-    ...H264,
-    ...splitArgs(
-      `-forced-idr 1 -force_key_frames ${freezePoints(MAX_PEEK_SEC).join(',')}`
-    ),
-    ...(sound === null ? [] : splitArgs(audio)),
-    ...BARE_MP4,
-  ]
-}
+export const frameCount = ({ seconds }: { seconds: number }): number =>
+  Math.round(seconds * FPS)
 
-type OnFrame = (pixels: Buffer) => void
-const EACH_SECOND = `select='not(mod(n,${FPS}))',scale=${FRAME_SIDE}:${FRAME_SIDE}`
-const RAW_FRAMES = splitArgs('-fps_mode passthrough -pix_fmt rgb24 -f rawvideo pipe:1')
-
-function splitFrames(onFrame: OnFrame): (chunk: Buffer) => void {
-  const size = FRAME_SIDE * FRAME_SIDE * 3
-  let unread = Buffer.alloc(0)
-  return (chunk) => {
-    for (
-      unread = Buffer.concat([unread, chunk]);
-      unread.length >= size;
-      unread = unread.subarray(size)
-    ) {
-      onFrame(unread.subarray(0, size))
-    }
+/**
+ * How to read the part to keep. The check and both encodes share it, so they see the same frames.
+ * A screen recording has no frames while nothing moves, so reading starts at the frame that is
+ * on screen when the part begins, and the last frame stays to the end.
+ */
+function reading(clip: Clip): { input: string[]; picture: string; sound: string } {
+  const { file, startSec, seconds, frameTimes } = clip
+  const onScreenSince = frameTimes.reduce(
+    (latest, time) => (time <= startSec ? Math.max(latest, time) : latest),
+    0
+  )
+  const seekSec = Math.floor(onScreenSince * 1000) / 1000
+  const lead = startSec - seekSec
+  const first = frameCount({ seconds: lead })
+  const end = first + frameCount(clip)
+  return {
+    input: [
+      ...splitArgs(`-filter_threads ${THREADS} -ss ${seekSec.toFixed(3)}`),
+      ...inputArgs(file),
+      ...splitArgs('-map 0:V:0'),
+    ],
+    picture: `fps=${FPS}:start_time=0:eof_action=pass,tpad=stop_mode=clone:stop=${end},trim=start_frame=${first}:end_frame=${end},setpts=N/${FPS}/TB`,
+    sound: `aresample=${SAMPLE_RATE}:async=1:first_pts=0,atrim=start=${lead.toFixed(4)}:duration=${seconds.toFixed(4)},asetpts=PTS-STARTPTS`,
   }
 }
 
-/** Encodes a peek, handing over a frame of each second as it goes, for the check. */
 export async function encodePeek(
-  source: string,
+  clip: Clip,
   target: string,
-  plan: EncodePlan,
-  signal: AbortSignal,
-  onFrame: OnFrame
+  options: RunOptions
 ): Promise<void> {
-  const seconds = plan.seconds.toFixed(3)
-  const graph = `[0:V:0]${pictureFilter(plan)},trim=end=${seconds},split[peek][check];[check]${EACH_SECOND}[frames]`
-  const args = [
-    ...splitArgs(`-ss ${plan.startSec.toFixed(3)}`),
-    ...inputArgs(source),
-    ...[
-      '-filter_complex',
-      graph,
-      '-map',
-      '[peek]',
-      '-t',
-      seconds,
-      ...masterArgs(plan),
-      target,
-    ],
-    ...['-map', '[frames]', ...RAW_FRAMES],
-  ]
-  await runTool('ffmpeg', args, {
-    timeout: ENCODE_TIMEOUT,
-    signal,
-    onOutput: splitFrames(onFrame),
-  })
+  const { input, picture, sound } = reading(clip)
+  const output = `-vf ${picture},${fitTo720p(clip.colour)} -r ${FPS} -threads ${THREADS}
+    ${clip.sound === null ? '' : `-map 0:${clip.sound} -af ${sound}`}`
+  await runTool('ffmpeg', [...input, ...splitArgs(output), ...PEEK_ARGS, target], options)
 }
 
-/** The same frames from a peek that is already encoded. */
-export async function samplePeek(
-  master: string,
+const FRAME_BYTES = FRAME_SIDE * FRAME_SIDE * 3
+const UNDECODABLE = /Invalid data found|Decode error rate|decoding for stream \d+ failed/i
+
+/** Hands over every frame that the peek will have, as the check sees it. */
+export async function readFrames(
+  clip: Clip,
   signal: AbortSignal,
-  onFrame: OnFrame
+  onFrame: (frame: Buffer) => void
 ): Promise<void> {
-  const args = [...inputArgs(master), '-vf', EACH_SECOND, ...RAW_FRAMES]
-  await runTool('ffmpeg', args, {
-    timeout: ENCODE_TIMEOUT,
+  const { input, picture } = reading(clip)
+  const scale = scaleToBt709(`${FRAME_SIDE}:${FRAME_SIDE}:flags=area`, clip.colour)
+  const output = `-vf ${picture},${scale} -r ${FPS} -pix_fmt rgb24 -threads 1 -f rawvideo pipe:1`
+  let [frame, filled, count] = [Buffer.allocUnsafe(FRAME_BYTES), 0, 0]
+  const onOutput = (chunk: Buffer): void => {
+    for (let read = 0; read < chunk.length; ) {
+      const copied = chunk.copy(frame, filled, read)
+      read += copied
+      filled += copied
+      if (filled < FRAME_BYTES) return
+      onFrame(frame)
+      ;[frame, filled, count] = [Buffer.allocUnsafe(FRAME_BYTES), 0, count + 1]
+    }
+  }
+  const failure = await runTool('ffmpeg', [...input, ...splitArgs(output)], {
     signal,
-    onOutput: splitFrames(onFrame),
-  })
+    onOutput,
+  }).then(
+    (complaints) => count < frameCount(clip) && new VideoToolRefused(complaints),
+    (error: unknown) => error
+  )
+  if (!failure) return
+  const isDamaged =
+    failure instanceof VideoToolRefused &&
+    UNDECODABLE.test(failure.complaints) &&
+    // ffmpeg fails at the very end when most of the frames could not be decoded.
+    (count === 0 || count === frameCount(clip))
+  throw isDamaged ? new FileFault('damaged_video') : failure
 }
 
-export async function firstFrame(master: string, target: string): Promise<void> {
-  const args = [
-    ...inputArgs(master),
-    ...splitArgs('-frames:v 1 -c:v png -compression_level 0 -f image2pipe'),
-    target,
-  ]
-  await runTool('ffmpeg', args, { timeout: MINUTE, urgent: true })
+export async function firstFrame(
+  peek: string,
+  target: string,
+  signal: AbortSignal
+): Promise<void> {
+  const output = splitArgs('-frames:v 1 -c:v png -compression_level 0 -f image2pipe')
+  await runTool('ffmpeg', [...inputArgs(peek), ...output, target], { signal })
 }
 
 /**
@@ -128,34 +146,20 @@ export async function cutPeek(
 ): Promise<void> {
   const dropFrom = (time: number): string => `noise=amount=0:drop='gte(pts*tb\\,${time})'`
   const cut = `-t ${seconds} -c copy -bsf:v ${dropFrom(seconds - 0.5 / FPS)} -bsf:a ${dropFrom(seconds - 2048 / SAMPLE_RATE)}`
-  await runTool(
-    'ffmpeg',
-    [...inputArgs(master), ...splitArgs(cut), ...BARE_MP4, target],
-    {
-      timeout: MINUTE,
-      signal,
-      urgent: true,
-    }
-  )
+  const args = [...inputArgs(master), ...splitArgs(cut), ...BARE_MP4, target]
+  await runTool('ffmpeg', args, { signal })
 }
 
 /** Draws a picture of the peek's own size over every frame. */
 export async function overlayPeek(
-  master: string,
+  peek: string,
   overlay: string,
   target: string,
   signal: AbortSignal
 ): Promise<void> {
-  const args = [
-    ...inputArgs(master),
-    '-f',
-    'png_pipe',
-    '-i',
-    overlay,
-    ...splitArgs('-filter_complex overlay -c:a copy'),
-  ]
-  await runTool('ffmpeg', [...args, ...H264, ...BARE_MP4, target], {
-    timeout: ENCODE_TIMEOUT,
+  const inputs = [...inputArgs(peek), '-f', 'png_pipe', '-i', overlay]
+  const output = splitArgs(`-filter_complex overlay -c:a copy -threads ${THREADS}`)
+  await runTool('ffmpeg', [...inputs, ...output, ...H264, ...BARE_MP4, target], {
     signal,
   })
 }

@@ -1,9 +1,11 @@
-import { freezePoints, MINUTE } from '@moments/core'
+import { FREE_PEEK_SEC, freezePoints, MINUTE } from '@moments/core'
 import type { Logger } from 'pino'
-import { cutName, WHOLE } from '../../media/keys'
+import type { FileLocation } from '../../base/locations'
+import { cutName, OPENING, WHOLE } from '../../media/keys'
 import { cutPeek } from '../../media/video'
 import type { RecordsAndMedia } from '../../records/media-folders'
 import { type PeekState, unlockOf } from '../../records/moments/access'
+import { untilEncoded } from './on-demand'
 
 type Needs = RecordsAndMedia & { log: Logger }
 
@@ -13,31 +15,35 @@ export function openCuts(peek: PeekState): number[] {
   return freezePoints(peek.durationSec ?? 0).filter((seconds) => seconds <= unlockedSec)
 }
 
-export function cutFile(
-  { store, clock }: RecordsAndMedia,
+/** The stored opening, which a peek from before there were openings lacks, or a copy of the start. */
+export async function locateCut(
+  needs: RecordsAndMedia,
   id: string,
   seconds: number
-): Promise<string> {
-  return store.derived.get(id, cutName(seconds), clock(), (target, signal) =>
-    store.withFile(id, WHOLE.peek, (master) => cutPeek(master, target, seconds, signal))
-  )
+): Promise<FileLocation> {
+  const { store, clock } = needs
+  if (seconds === FREE_PEEK_SEC && (await store.has(id, OPENING)))
+    return store.locate(id, OPENING)
+  const cut = async (target: string, signal: AbortSignal): Promise<void> => {
+    await untilEncoded(needs, id, signal)
+    await store.withFile(id, WHOLE.peek, (master) =>
+      cutPeek(master, target, seconds, signal)
+    )
+  }
+  return { path: await store.derived.get(id, cutName(seconds), clock(), cut) }
 }
 
-/** Starts on the cut that viewers are about to ask for, and lets the shorter ones go. */
-function prepareCut(needs: Needs, peek: PeekState): void {
-  for (const seconds of openCuts(peek))
-    needs.store.derived.retire(peek.id, cutName(seconds))
-  const { unlockedSec, fullyUnlocked } = unlockOf(peek)
-  if (fullyUnlocked) return
-  cutFile(needs, peek.id, unlockedSec).catch((err) =>
-    needs.log.warn({ err }, 'could not prepare a cut')
-  )
-}
-
+/** After a tic, starts on the cut that viewers are about to ask for, and lets the shorter ones go. */
 export function prepareCuts(needs: Needs): void {
-  needs.events.on('peek.encoded', (peek) => prepareCut(needs, peek))
-  needs.events.on('tic.given', ({ moment, wasLocked }) => {
-    if (wasLocked) prepareCut(needs, moment)
+  needs.events.on('tic.given', ({ moment: peek, wasLocked }) => {
+    if (!wasLocked) return
+    for (const seconds of openCuts(peek))
+      needs.store.derived.retire(peek.id, cutName(seconds))
+    const { unlockedSec, fullyUnlocked } = unlockOf(peek)
+    if (fullyUnlocked) return
+    locateCut(needs, peek.id, unlockedSec).catch((err) =>
+      needs.log.warn({ err }, 'could not prepare a cut')
+    )
   })
 }
 

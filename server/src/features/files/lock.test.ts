@@ -11,7 +11,7 @@ import {
 } from '../../../test'
 
 const cutsOnDisk = (world) =>
-  world.files().flatMap((file) => file.match(/first\d+s/) ?? [])
+  world.files().flatMap((file) => file.match(/(?<=^tmp.*)first\d+s/) ?? [])
 
 async function lockedPeek(seconds) {
   const cast = await startCast()

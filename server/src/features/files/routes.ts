@@ -1,11 +1,10 @@
 import { HOUR, SECOND } from '@moments/core'
-import { notFound } from '../../base/errors'
+import { ApiError, notFound } from '../../base/errors'
 import type { Limits } from '../../base/limits'
 import type { FileLocation } from '../../base/locations'
 import type { Handlers } from '../../base/router'
 import type { SendFile } from '../../base/send-file'
-import { AVATAR, cutName, mediaKey, splitKey, THUMB, WHOLE } from '../../media/keys'
-import type { RecordsAndMedia } from '../../records/media-folders'
+import { AVATAR, CARD, cutName, mediaKey, splitKey, THUMB, WHOLE } from '../../media/keys'
 import {
   accessTo,
   requireOwnMoment,
@@ -13,10 +12,11 @@ import {
 } from '../../records/moments/access'
 import type { MomentRecord } from '../../records/moments/read'
 import { PERSON_VISIBLE } from '../../records/people'
-import { captionedFile, captionedName } from './captioned'
-import { cutFile, openCuts } from './cuts'
+import { ensureCopy, savedCopy, storyCopy } from './copies'
+import { locateCut, openCuts } from './cuts'
+import { ensureStored, type MakerNeeds, untilEncoded } from './on-demand'
 
-type Needs = RecordsAndMedia & { limits: Limits; sendFile: SendFile }
+type Needs = MakerNeeds & { limits: Limits; sendFile: SendFile }
 
 const MAX_CACHE_MS = HOUR
 
@@ -29,14 +29,21 @@ async function momentFile(
 ): Promise<FileLocation> {
   const { id, kind } = record
   if (record.width === null) throw notFound()
-  if (name === THUMB) return needs.store.locate(id, THUMB)
-  if (name === WHOLE[kind] && accessTo(viewer, record, needs.clock()) === 'all')
-    return needs.store.locate(id, WHOLE[kind])
   const seconds = openCuts(record).find((point) => cutName(point) === name)
-  if (seconds) return { path: await cutFile(needs, id, seconds) }
-  if (record.owner === viewer && name === captionedName(needs.db, record))
-    return { path: await captionedFile(needs, record) }
-  throw notFound()
+  if (seconds) return locateCut(needs, id, seconds)
+  if (name === THUMB) await ensureStored(needs, name, { type: 'thumb', id, kind })
+  else if (name === CARD && kind === 'photo')
+    await ensureStored(needs, name, { type: 'card', id })
+  else if (name === WHOLE[kind] && accessTo(viewer, record, needs.clock()) === 'all') {
+    if (kind === 'peek') await untilEncoded(needs, id)
+  } else {
+    const copy = [savedCopy, storyCopy]
+      .map((allowedCopy) => allowedCopy(needs.db, viewer, record))
+      .find((allowed) => allowed?.name === name)
+    if (!copy) throw notFound()
+    await ensureCopy(needs, viewer, id, copy)
+  }
+  return needs.store.locate(id, name)
 }
 
 async function locate(
@@ -77,8 +84,21 @@ export const mediaRoutes = {
 
   'GET /moments/:id/export': async (needs, { viewer, params }) => {
     const record = requireOwnMoment(needs, viewer.pk, params.id)
-    const name = captionedName(needs.db, record)
+    const name = savedCopy(needs.db, viewer.pk, record)?.name ?? WHOLE[record.kind]
     await momentFile(needs, viewer.pk, record, name)
     return { mediaKey: mediaKey(record.id, name) }
+  },
+
+  'GET /moments/:id/story': async (needs, { viewer, params }) => {
+    const record = requireVisibleMoment(needs, viewer.pk, params.id)
+    const copy = storyCopy(needs.db, viewer.pk, record)
+    if (!copy)
+      throw new ApiError(
+        403,
+        'story_not_allowed',
+        'You cannot send this moment to a story.'
+      )
+    await ensureCopy(needs, viewer.pk, record.id, copy)
+    return { mediaKey: mediaKey(record.id, copy.name) }
   },
 } satisfies Handlers<Needs>

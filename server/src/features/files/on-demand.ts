@@ -1,0 +1,41 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import { MINUTE } from '@moments/core'
+import { ApiError } from '../../base/errors'
+import { localRunner, type MediaTask, type MediaTools } from '../../media/tasks'
+import type { RecordsAndMedia } from '../../records/media-folders'
+
+export type MakerNeeds = RecordsAndMedia & MediaTools
+
+const POLL_MS = 50
+const LONGEST_WAIT_MS = 2 * MINUTE
+
+/** Runs the task that stores a file, unless the file is there. */
+export async function ensureStored(
+  needs: MakerNeeds,
+  name: string,
+  task: MediaTask,
+  beforeMaking?: () => Promise<void>
+): Promise<void> {
+  const { store, clock } = needs
+  if (await store.has(task.id, name)) return
+  // As a derived file it is made once for all who ask, and called off by a delete or a shutdown.
+  await store.derived.get(task.id, name, clock(), async (_unused, signal) => {
+    await beforeMaking?.()
+    await localRunner(needs).run(task, { signal })
+  })
+}
+
+/** A peek goes live on its opening. Whoever needs more waits here for the rest to be encoded. */
+export async function untilEncoded(
+  { db }: RecordsAndMedia,
+  id: string,
+  signal?: AbortSignal
+): Promise<void> {
+  for (let waited = 0; waited < LONGEST_WAIT_MS; waited += POLL_MS) {
+    if (!db.value('SELECT 1 FROM upload_jobs WHERE media_id = ?', id)) return
+    await sleep(POLL_MS, undefined, { signal, ref: false })
+  }
+  throw new ApiError(503, 'still_encoding', 'The rest of this peek is on its way.', {
+    retryAfterSec: 5,
+  })
+}
