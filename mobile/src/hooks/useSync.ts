@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { accountApi } from '@/state/account/api'
 import { invalidate } from '@/state/base/api'
 import { feedApi } from '@/state/feed/api'
-import { useAppDispatch } from '@/state/store'
+import { useAppDispatch, useAppSelector } from '@/state/store'
 import { startSync } from '@/state/sync/startSync'
 import { useServerTime } from './useServerTime'
 
@@ -10,10 +10,13 @@ import { useServerTime } from './useServerTime'
 export function useSync(): void {
   const dispatch = useAppDispatch()
   useEffect(() => dispatch(startSync()), [dispatch])
-  feedApi.useFeedTopQuery()
-  accountApi.useMeQuery()
-  accountApi.useNoticePrefsQuery()
-  const theme = accountApi.useTodaysThemeQuery().data
+  // Fetched once the socket listens, these miss no change and need no second fetch.
+  const launch = { skip: useAppSelector((state) => state.device.reachable === null) }
+  feedApi.useFeedTopQuery(undefined, launch)
+  feedApi.useFadingQuery(undefined, launch)
+  accountApi.useMeQuery(undefined, launch)
+  accountApi.useNoticePrefsQuery(undefined, launch)
+  const theme = accountApi.useTodaysThemeQuery(undefined, launch).data
 
   // The reveal and midnight each change what the server says about today.
   const turnsAt = theme && Date.parse(theme.prompt ? theme.endsAt : theme.revealAt)

@@ -15,9 +15,13 @@ test('a feed stored in format 1 is shown before the server has answered', async 
   await saveToken('sample-token')
   saveSlice('account', 'user', { id: 'u1', handle: 'sample' })
   saveSlice('feed', 'top', { ids: ['m1', 'gone'], nextCursor: 'more' })
-  saveSlice('moments', 'byId', { m1: { id: 'm1', ownerId: 'u2', status: 'live' } })
+  const owner = { id: 'u2', avatarKey: null }
+  saveSlice('moments', 'byId', {
+    m1: { id: 'm1', ownerId: 'u2', owner, status: 'live', thumbKey: null },
+  })
   const { store } = require('./store')
-  const { selectFeedIds, selectNextCursor } = require('./feed/api')
+  const { selectNextCursor } = require('./feed/api')
+  const { selectFeedIds } = require('./feed/rows')
   await jest.advanceTimersByTimeAsync(100)
   expect(selectFeedIds(store.getState())).toEqual(['m1'])
   expect(selectNextCursor(store.getState())).toBe('more')

@@ -7,6 +7,7 @@ import {
   persistStore,
 } from 'redux-persist'
 import { tokenRefused } from '@/lib/server/http'
+import { keepPictures } from '@/lib/server/keepPictures'
 import { storage } from '@/lib/storage/storage'
 import { readToken } from '@/lib/storage/token'
 import { account, signedOut } from './account/slice'
@@ -20,6 +21,8 @@ import { notices } from './notices/slice'
 import { drafts } from './posting/slice'
 import { forgetSession } from './session/session'
 import { isKeptOffline } from './sync/dropUnusedMoments'
+import { selectFeedPictures } from './sync/feedPictures'
+import { tics } from './tics/slice'
 
 const disk = {
   getItem: async (key: string): Promise<string | undefined> => storage.getString(key),
@@ -60,6 +63,7 @@ const reducer: Reducer<AppState> = combineReducers({
     whitelist: ['byId'],
     transforms: [offlineCopy],
   }),
+  tics: persisted('tics', resetOnSignOut(tics.reducer), { whitelist: ['knowsTheHold'] }),
   drafts: persisted('drafts', drafts.reducer, { whitelist: ['byId'] }),
 })
 
@@ -68,11 +72,22 @@ export const store = configureStore({
   middleware: (defaults) => defaults({ serializableCheck: false }).concat(api.middleware),
 })
 
+let keptPictures: string[] | undefined
+
+/** A picture leaves the device with its moment, whether that ends, is deleted or signs out. */
+function keepFeedPictures(): void {
+  const pictures = selectFeedPictures(store.getState())
+  if (pictures !== keptPictures) keepPictures(pictures)
+  keptPictures = pictures
+}
+
 export const persistor = persistStore(store, null, () => {
   // A restored phone can bring back the account without its token, and a reinstall the reverse.
   if (Boolean(store.getState().account.user) !== Boolean(readToken()))
     void store.dispatch(forgetSession())
   store.dispatch(showFeedTop())
+  keepFeedPictures()
+  store.subscribe(keepFeedPictures)
 })
 
 tokenRefused.on(() => store.dispatch(forgetSession()))

@@ -14,6 +14,7 @@ const person = (handle) => ({
 
 export const me = {
   ...person('me'),
+  birthDate: '2001-02-03',
   friendsCount: 1,
   inviteUrl: 'https://moments.example/i/sample12',
 }
@@ -81,7 +82,8 @@ export function resetServer(feed) {
     'GET /me': () => me,
     'GET /me/notifications': () => ({ tics: true, endingSoon: true, theme: true }),
     'GET /theme/today': () => theme,
-    'GET /feed': () => page(feed),
+    'GET /feed': () => ({ ...page(feed), circleCount: feed.length }),
+    'GET /feed/new': () => ({ ids: [], serverTime: iso() }),
     [`GET /users/${me.id}/moments`]: () =>
       page(feed.filter(({ ownerId, status }) => ownerId === me.id && status === 'live')),
     ...Object.fromEntries(

@@ -1,28 +1,34 @@
 import type { ReactNode } from 'react'
 import { LoadState } from '@/components/ui/LoadState'
 import { Text } from '@/components/ui/Text'
+import { AppError, UNREACHABLE } from '@/lib/server/http'
+import { selectOutage } from '@/state/device/slice'
 import {
   loadMoreFeed,
   refreshFeed,
-  selectFeedIds,
   selectFeedRest,
   selectFeedTop,
   selectNextCursor,
 } from '@/state/feed/api'
+import { selectFeedRows } from '@/state/feed/rows'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 import { NoMoments } from './NoMoments'
+
+const NO_ANSWER = new AppError(UNREACHABLE)
 
 /** What comes below the last card, or in place of the first. */
 export function FeedEnd(): ReactNode {
   const dispatch = useAppDispatch()
   const top = useAppSelector(selectFeedTop)
   const rest = useAppSelector(selectFeedRest)
-  const hasPage = useAppSelector((state) => state.feed.top !== null)
+  const outage = useAppSelector(selectOutage)
   const nextCursor = useAppSelector(selectNextCursor)
-  const isEmpty = useAppSelector((state) => selectFeedIds(state).length === 0)
+  const isEmpty = useAppSelector((state) => selectFeedRows(state).length === 0)
+  // Only the server can say that there are no moments.
+  const topError = isEmpty && (top.error ?? (outage && NO_ANSWER))
   const query = {
-    isFetching: rest.isLoading || (!hasPage && !top.error),
-    error: rest.error ?? (isEmpty && top.error),
+    isFetching: rest.isLoading || (isEmpty && !top.data && !topError),
+    error: rest.error ?? topError,
     refetch: () => dispatch(rest.error ? loadMoreFeed() : refreshFeed()),
   }
   return (

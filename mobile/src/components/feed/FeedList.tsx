@@ -8,47 +8,63 @@ import {
   useRef,
   useState,
 } from 'react'
-import { MomentCard } from '@/components/moment/MomentCard'
 import { scrollStarts } from '@/components/smiley/useHold'
 import { Button } from '@/components/ui/Button'
 import { ListCell } from '@/components/ui/ListCell'
 import { Box } from '@/components/ui/layout'
-import {
-  loadMoreFeed,
-  refreshFeed,
-  selectFeedIds,
-  selectHasNewMoments,
-  showFeedTop,
-} from '@/state/feed/api'
+import { retries } from '@/lib/server/socket'
+import { invalidate } from '@/state/base/api'
+import { loadMoreFeed, refreshFeed } from '@/state/feed/api'
+import { selectHasNewMoments, showNewMoments } from '@/state/feed/news'
+import { OTHERS_MARK, selectFeedRows } from '@/state/feed/rows'
 import { store, useAppDispatch, useAppSelector } from '@/state/store'
+import { FeedCard } from './FeedCard'
 import { FeedEnd } from './FeedEnd'
 import { FeedTop } from './FeedTop'
+import { OthersMark } from './OthersMark'
 import { PullToRefresh } from './PullToRefresh'
 import { useFeedScroll } from './useFeedScroll'
 
-const renderCard = ({ item }: { item: string }): ReactElement => (
-  <MomentCard id={item} inFeed />
-)
-const kindOf = (id: string): string | undefined => store.getState().moments.byId[id]?.kind
+const renderRow = ({ item }: { item: string }): ReactElement =>
+  item === OTHERS_MARK ? <OthersMark /> : <FeedCard id={item} />
+// A card's type must not change when its moment goes, or its cell would be swapped for another.
+const typeOf = (row: string): string => (row === OTHERS_MARK ? row : 'card')
+
+function scrollToStart(list: FlashListRef<string>): void {
+  const mark = list.props.data?.indexOf(OTHERS_MARK) ?? -1
+  if (store.getState().feed.startsAtOthers && mark >= 0)
+    void list.scrollToIndex({ index: mark, animated: false })
+  else list.scrollToTop({ animated: false })
+}
 
 export function FeedList(): ReactNode {
   const dispatch = useAppDispatch()
-  const ids = useAppSelector(selectFeedIds)
+  const rows = useAppSelector(selectFeedRows)
   const hasNew = useAppSelector(selectHasNewMoments)
   const resetCount = useAppSelector((state) => state.feed.resetCount)
   const list = useRef<FlashListRef<string>>(null)
-  const reportPosition = useFeedScroll(list)
+  const reporters = useFeedScroll(list)
   const [refreshing, setRefreshing] = useState(false)
+  const wasLeft = useRef(false)
   // The list holds the reader's card in place by its key. New keys let go of it.
   const keyOf = useCallback((id: string) => `${resetCount}:${id}`, [resetCount])
 
-  useFocusEffect(useCallback(() => void dispatch(refreshFeed()), [dispatch]))
+  useFocusEffect(
+    useCallback(() => {
+      if (wasLeft.current) void dispatch(refreshFeed())
+      return () => {
+        wasLeft.current = true
+      }
+    }, [dispatch])
+  )
   useEffect(() => {
-    if (resetCount) list.current?.scrollToTop({ animated: false })
+    if (resetCount && list.current) scrollToStart(list.current)
   }, [resetCount])
 
   async function refresh(): Promise<void> {
     setRefreshing(true)
+    retries.emit()
+    dispatch(invalidate(['GET /feed/fading']))
     await dispatch(refreshFeed())
     setRefreshing(false)
   }
@@ -58,19 +74,18 @@ export function FeedList(): ReactNode {
       <FlashList
         ref={list}
         testID="feed"
-        data={ids}
+        data={rows}
         keyExtractor={keyOf}
-        getItemType={kindOf}
-        renderItem={renderCard}
+        getItemType={typeOf}
+        renderItem={renderRow}
         CellRendererComponent={ListCell}
         ListHeaderComponent={FeedTop}
         ListFooterComponent={FeedEnd}
         refreshControl={<PullToRefresh refreshing={refreshing} onRefresh={refresh} />}
         onEndReached={() => dispatch(loadMoreFeed())}
         onEndReachedThreshold={4}
-        onScroll={reportPosition}
-        onCommitLayoutEffect={reportPosition}
         onScrollBeginDrag={() => scrollStarts.emit()}
+        {...reporters}
       />
       {hasNew && (
         <Box position="absolute" t={8} self="center">
@@ -78,7 +93,7 @@ export function FeedList(): ReactNode {
             small
             icon="arrow-up"
             label="New moments"
-            onPress={() => dispatch(showFeedTop())}
+            onPress={() => dispatch(showNewMoments())}
           />
         </Box>
       )}

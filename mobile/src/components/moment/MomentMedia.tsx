@@ -4,23 +4,24 @@ import { Caption } from '@/components/media/Caption'
 import { Fade, type GiftPreview } from '@/components/media/Fade'
 import { Peek } from '@/components/peek/Peek'
 import { Icon } from '@/components/ui/Icon'
-import { Centre, Pill } from '@/components/ui/layout'
+import { Centre } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
-import { Text } from '@/components/ui/Text'
+import { ThemeBadge } from '@/components/ui/ThemeBadge'
+import { cardPictureOf } from '@/lib/moments/cardPicture'
 import { openMoment } from '@/lib/ui/navigation'
 
-/** A card and its smiley fit on one screen. The feed crops beyond these; Moment detail does not. */
-const TALLEST = 3 / 4
-const WIDEST = 1.91
+type Props = GiftPreview & {
+  ratio: number
+  inFeed: boolean
+  /** What a tap on a photo does outside the feed. */
+  onEnlarge?: () => void
+}
 
-type Props = GiftPreview & { inFeed: boolean }
-
-export function MomentMedia({ inFeed, ...preview }: Props): ReactNode {
-  const { id, kind, mediaKey, width, height, placeholder, owner, themePrompt } =
-    preview.moment
-  const ratio = Math.min(WIDEST, Math.max(TALLEST, width && height ? width / height : 1))
-  const fit = inFeed ? 'cover' : 'contain'
-  const label = `Photo by @${owner.handle}`
+/** A photo or a peek with all that lies over it, as wide as its parent. */
+export function MomentMedia({ ratio, inFeed, onEnlarge, ...preview }: Props): ReactNode {
+  const { moment } = preview
+  const { id, kind, mediaKey, placeholder, owner, themePrompt } = moment
+  const cardPicture = cardPictureOf(moment)
   return (
     <Centre
       testID="media"
@@ -31,35 +32,26 @@ export function MomentMedia({ inFeed, ...preview }: Props): ReactNode {
     >
       {!mediaKey && <Icon name="film" size={40} tone="muted" />}
       {mediaKey && kind === 'peek' && (
-        <Peek key={id} {...preview} mediaKey={mediaKey} fit={fit} inFeed={inFeed} />
+        <Peek key={id} {...preview} mediaKey={mediaKey} fit="cover" inFeed={inFeed} />
       )}
       {kind === 'photo' && (
-        <Fade {...preview}>
-          <Picture
-            mediaKey={mediaKey}
-            blurhash={placeholder}
-            fit={fit}
-            label={inFeed ? '' : label}
+        <>
+          <Fade {...preview}>
+            <Picture mediaKey={cardPicture} blurhash={placeholder} />
+            {/* The card's picture is at hand, and shows until the full one has come. */}
+            {!inFeed && mediaKey !== cardPicture && <Picture mediaKey={mediaKey} />}
+          </Fade>
+          <Pressable
+            role={inFeed ? 'link' : 'img'}
+            aria-label={`Photo by @${owner.handle}`}
+            tabIndex={inFeed ? 0 : -1}
+            style={StyleSheet.absoluteFill}
+            onPress={inFeed ? () => openMoment(id) : onEnlarge}
           />
-        </Fade>
+        </>
       )}
-      {kind === 'photo' && inFeed && (
-        <Pressable
-          role="link"
-          aria-label={label}
-          style={StyleSheet.absoluteFill}
-          onPress={() => openMoment(id)}
-        />
-      )}
-      <Caption {...preview.moment} />
-      {themePrompt && (
-        <Pill position="absolute" t={12} l={12} maxW="65%" pointerEvents="none">
-          <Icon name="sun" size={14} tone="amber" />
-          <Text bold size={13} tone="snow" shrink={1} oneLine>
-            {themePrompt}
-          </Text>
-        </Pill>
-      )}
+      <Caption {...moment} />
+      {themePrompt && <ThemeBadge prompt={themePrompt} />}
     </Centre>
   )
 }

@@ -4,6 +4,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Centre } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
 import { Text } from '@/components/ui/Text'
+import { avatarColour } from '@/lib/ui/theme'
 
 type Props = { person: Pick<Person, 'handle' | 'avatarKey'> | null; size: number }
 
@@ -23,10 +24,10 @@ export function Avatar({ person, size }: Props): ReactNode {
       overflow="hidden"
       borderWidth={1}
       borderColor="line"
-      backgroundColor="surface"
+      backgroundColor={person ? avatarColour(person.handle) : 'surface'}
     >
       {initials ? (
-        <Text bold size={Math.round(size / 3)} tone="muted">
+        <Text bold size={Math.round(size * 0.38)} tone="snow">
           {initials}
         </Text>
       ) : (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { toAppError } from '@/lib/server/http'
+import { retries } from '@/lib/server/socket'
 import { useAppSelector } from '@/state/store'
 import { Button } from './Button'
 import { EmptyState } from './EmptyState'
@@ -27,13 +28,17 @@ export function LoadState({ query, children }: Props): ReactNode {
       </Centre>
     )
   if (!query.error) return children
+  function retry(): unknown {
+    retries.emit()
+    return query.refetch()
+  }
   return (
     <EmptyState
       icon={online ? 'cloud-off' : 'wifi-off'}
       title={online ? "That didn't load" : "You're offline"}
       detail={toAppError(query.error).message}
     >
-      <Button small look="quiet" label="Try again" onPress={query.refetch} />
+      <Button small look="quiet" label="Try again" onPress={retry} />
     </EmptyState>
   )
 }

@@ -30,7 +30,7 @@ export function toAppError(error: unknown): AppError {
 }
 
 /** The server no longer accepts the token. */
-export const tokenRefused = createSignal()
+export const tokenRefused = createSignal<ErrorReply['error'] | undefined>()
 
 export const apiUrl = (path: string): string => `${SERVER_URL}/api${path}`
 
@@ -61,7 +61,7 @@ export async function readReply<Reply>(send: () => Promise<RawReply>): Promise<R
   // A reply meant for the last account must not reach the next one's screens.
   if (token !== readToken()) throw new AppError('Sign in to continue.', 401)
   const reply = parseJson(body)
-  if (status === 401 && token) tokenRefused.emit()
+  if (status === 401 && token) tokenRefused.emit(reply?.error)
   if (!reply || status >= 400) {
     const { message = UNREACHABLE, code, field } = reply?.error ?? {}
     throw new AppError(message, status, code, field)

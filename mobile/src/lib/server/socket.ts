@@ -5,6 +5,7 @@ import {
   type ServerEvent,
   SOCKET_UNAUTHORIZED,
 } from '@moments/core'
+import { shallowEqual } from 'react-redux'
 import { createSignal } from '@/lib/util/signal'
 import { apiUrl, callApi } from './http'
 import { syncClock } from './serverClock'
@@ -13,10 +14,16 @@ const HEARTBEAT_MS = 20 * SECOND
 const ANSWER_MS = 8 * SECOND
 const MAX_BACKOFF_MS = 30 * SECOND
 const WATCH_DELAY_MS = 250
+/** How long a launch waits for the socket before it fetches without one. */
+const FIRST_TRY_MS = 3 * SECOND
 
 export const serverEvents = createSignal<ServerEvent>()
 
+/** The server can be reached anew, or the user asks to try: whatever failed may work now. */
+export const retries = createSignal()
+
 const onScreen: string[] = []
+let ending: string[] = []
 const screenChanges = createSignal()
 
 /** Follows a moment's events until the given function is called. */
@@ -29,16 +36,26 @@ export function watchMoment(id: string): () => void {
   }
 }
 
+/** Follows these too, in the room that the moments on screen leave. Replaces the last such list. */
+export function watchEndings(ids: string[]): void {
+  if (shallowEqual(ids, ending)) return
+  ending = ids
+  screenChanges.emit()
+}
+
 export type Connection = {
-  /** Tests the connection now, as after a sleep or a change of network. */
+  /** Tests the connection now, as after a sleep. */
   checkNow: () => void
+  /** Starts a new one, as after a gap in the network, in which events may have been lost. */
+  reopen: () => void
   close: () => void
 }
 
 /** Keeps a socket open, reconnecting with backoff. Each new one announces itself with `ready`. */
-export function connect(token: string): Connection {
+export function connect(token: string, report: (reachable: boolean) => void): Connection {
   let socket: WebSocket | undefined
   let ready = false
+  let closed = false
   let failures = 0
   /** Waits for whichever comes next: the heartbeat, an answer, or another try. */
   let timer: ReturnType<typeof setTimeout> | undefined
@@ -53,8 +70,8 @@ export function connect(token: string): Connection {
 
   function sendWatched(): void {
     watchTimer = undefined
-    if (ready)
-      send({ type: 'watch', momentIds: [...new Set(onScreen.slice(-MAX_WATCHED))] })
+    const newestFirst = new Set([...[...onScreen].reverse(), ...ending])
+    if (ready) send({ type: 'watch', momentIds: [...newestFirst].slice(0, MAX_WATCHED) })
   }
 
   function drop(): void {
@@ -64,8 +81,18 @@ export function connect(token: string): Connection {
     old?.close()
   }
 
+  /** Some networks let requests through but no sockets, so only a request can tell. */
+  async function probe(): Promise<void> {
+    const answered = await callApi('GET /health', { timeoutMs: ANSWER_MS }).then(
+      () => true,
+      () => false
+    )
+    if (!ready && !closed) report(answered)
+  }
+
   function retry(): void {
     drop()
+    void probe()
     after(
       Math.min(MAX_BACKOFF_MS, SECOND * 2 ** failures++) * (0.5 + Math.random() / 2),
       open
@@ -86,11 +113,19 @@ export function connect(token: string): Connection {
       after(HEARTBEAT_MS, checkNow)
     }
     if (event.type === 'watching') failures = 0
+    // Following them anew brings the moments on screen again, with their owners as they now are.
+    if (event.type === 'people.changed') {
+      send({ type: 'watch', momentIds: [] })
+      sendWatched()
+    }
     if (event.type === 'ready') {
       ready = true
       sendWatched()
     }
     serverEvents.emit(event)
+    if (event.type !== 'ready') return
+    report(true)
+    retries.emit()
   }
 
   function open(): void {
@@ -111,9 +146,16 @@ export function connect(token: string): Connection {
     watchTimer ??= setTimeout(sendWatched, WATCH_DELAY_MS)
   })
   open()
+  const firstTry = setTimeout(() => !ready && probe(), FIRST_TRY_MS)
   return {
     checkNow,
+    reopen() {
+      drop()
+      open()
+    },
     close() {
+      closed = true
+      clearTimeout(firstTry)
       stopWatching()
       clearTimeout(timer)
       clearTimeout(watchTimer)

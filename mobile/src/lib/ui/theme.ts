@@ -41,6 +41,29 @@ const themes = { light: { ...light, ...overMedia }, dark: { ...dark, ...overMedi
 export type Palette = typeof themes.light
 export type Tone = keyof Palette
 
+/** Grounds for initials, each at 4.5:1 against white. */
+const AVATAR_COLOURS = [
+  '#D1352B',
+  '#C94A00',
+  '#2F8132',
+  '#00806B',
+  '#007A9E',
+  '#2468E0',
+  '#5B4FE0',
+  '#8E3FD6',
+  '#B82EB0',
+  '#D02670',
+] as const
+
+/** The same for a handle on every device. */
+export function avatarColour(handle: string): (typeof AVATAR_COLOURS)[number] {
+  const hash = [...handle].reduce(
+    (sum, char) => (sum * 31 + char.charCodeAt(0)) % 9973,
+    0
+  )
+  return AVATAR_COLOURS[hash % AVATAR_COLOURS.length] ?? AVATAR_COLOURS[0]
+}
+
 export const COLUMN_WIDTH = 480
 
 const family = (name: string): string => (isWeb ? `${name}, system-ui, sans-serif` : name)

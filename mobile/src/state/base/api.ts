@@ -1,5 +1,5 @@
 import { type ReplyOf, type RouteName, routes } from '@moments/core'
-import { weakMapMemoize } from '@reduxjs/toolkit'
+import { type UnknownAction, weakMapMemoize } from '@reduxjs/toolkit'
 import {
   createApi,
   type EndpointBuilder,
@@ -21,24 +21,39 @@ export const api = createApi({
   endpoints: () => ({}),
 })
 
+const invalidations = new Map<RouteName, number>()
+
 /** The action that has these routes fetched again, wherever they are on screen. */
-export const invalidate = api.util.invalidateTags
+export function invalidate(stale: RouteName[]): UnknownAction {
+  for (const route of stale) invalidations.set(route, (invalidations.get(route) ?? 0) + 1)
+  return api.util.invalidateTags(stale)
+}
 
 export type Builder = EndpointBuilder<typeof baseQuery, RouteName, 'api'>
 // biome-ignore lint/suspicious/noConfusingVoidType: only `void` makes a hook's argument optional
 export type EndpointArgs<Name extends RouteName> = RequestArgs<Name> | void
 
-export const toQueryResult = <Data>(
-  reply: Promise<Data>
-): Promise<{ data: Data } | { error: AppError }> =>
+type QueryResult<Data> = Promise<{ data: Data } | { error: AppError }>
+
+export const toQueryResult = <Data>(reply: Promise<Data>): QueryResult<Data> =>
   reply.then(
     (data) => ({ data }),
     (error) => ({ error: toAppError(error) })
   )
 
+/** RTK Query ignores an invalidation that comes while its request is under way, so this asks again. */
+export async function latestResult<Data>(
+  route: RouteName,
+  ask: () => Promise<Data>
+): QueryResult<Data> {
+  const before = invalidations.get(route)
+  const result = await toQueryResult(ask())
+  return invalidations.get(route) === before ? result : latestResult(route, ask)
+}
+
 export const query = <Name extends RouteName>(build: Builder, route: Name) =>
   build.query<ReplyOf<Name>, EndpointArgs<Name>>({
-    queryFn: (args) => toQueryResult(callApi(route, { ...args })),
+    queryFn: (args) => latestResult(route, () => callApi(route, { ...args })),
     providesTags: [route],
   })
 
@@ -61,7 +76,7 @@ export const pagedQuery = <Name extends RouteName>(build: Builder, route: Name) 
   build.infiniteQuery<ReplyOf<Name>, EndpointArgs<Name>, string>({
     infiniteQueryOptions: BY_CURSOR,
     queryFn: ({ queryArg, pageParam: cursor }) =>
-      toQueryResult(callApi(route, { ...queryArg, cursor })),
+      latestResult(route, () => callApi(route, { ...queryArg, cursor })),
     providesTags: [route],
   })
 

@@ -7,13 +7,15 @@ import {
   type Builder,
   BY_CURSOR,
   type EndpointArgs,
+  latestResult,
   mutation,
   toQueryResult,
 } from '@/state/base/api'
 import type { AppState, Thunk } from '@/state/base/types'
 import { momentsGone, momentsReceived } from './slice'
 
-type ListRoute = 'GET /feed' | 'GET /memories' | 'GET /users/:id/moments'
+type ListRoute =
+  'GET /feed' | 'GET /feed/fading' | 'GET /memories' | 'GET /users/:id/moments'
 
 /** What the cache keeps of a reply. The moments themselves are in `moments.byId`. */
 export type MomentRefs = { momentIds: string[] }
@@ -34,7 +36,9 @@ export const momentListQuery = <Name extends ListRoute>(build: Builder, route: N
   build.infiniteQuery<MomentIdPage<Name>, EndpointArgs<Name>, string>({
     infiniteQueryOptions: BY_CURSOR,
     queryFn: ({ queryArg, pageParam: cursor }, { dispatch }) =>
-      toQueryResult(fetchMomentPage(dispatch, route, { ...queryArg, cursor })),
+      latestResult(route, () =>
+        fetchMomentPage(dispatch, route, { ...queryArg, cursor })
+      ),
     providesTags: [route],
   })
 

@@ -35,6 +35,8 @@ function merge({ byId }: MomentsState, incoming: Moment): void {
     ...incoming,
     myTicLevel: incoming.myTicLevel ?? known?.myTicLevel ?? null,
   }
+  // The lighter picture is made a little later, and is not worth a second download.
+  if (known?.mediaKey && known.status === 'live') moment.cardKey = known.cardKey
   if (known && known.totalTicMinutes > incoming.totalTicMinutes) {
     const { totalTicMinutes, expiresAt } = known
     Object.assign(moment, { totalTicMinutes, expiresAt }, unlockOf(known))
@@ -67,6 +69,10 @@ export const moments = createSlice({
       if (known && payload.unlockedSec > known.unlockedSec)
         Object.assign(known, unlockOf(payload))
     },
+    giversCounted({ byId }, { payload }: EventAction<'tic.received'>) {
+      const known = byId[payload.momentId]
+      if (known) known.giverCount = Math.max(known.giverCount ?? 0, payload.giverCount)
+    },
     ticSent(state, { payload }: PayloadAction<PendingTic>) {
       state.pendingTics[payload.id] = payload
     },
@@ -82,6 +88,7 @@ export const {
   ownerBlocked,
   expiryExtended,
   peekUnlocked,
+  giversCounted,
   ticSent,
   ticAnswered,
 } = moments.actions

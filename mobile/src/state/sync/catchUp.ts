@@ -5,6 +5,7 @@ import { everyPage } from '@/lib/server/everyPage'
 import { callApi } from '@/lib/server/http'
 import { ALL_ROUTES, invalidate } from '@/state/base/api'
 import type { Thunk } from '@/state/base/types'
+import { loadMoreFeed, selectFeedRest } from '@/state/feed/api'
 import { refetchMoment } from '@/state/moments/api'
 import { momentsReceived } from '@/state/moments/slice'
 import { announceMissedTics } from '@/state/notices/delivery'
@@ -28,9 +29,10 @@ function reloadOwnMoments(): Thunk {
 
 /** Fetches whatever may have changed while there was no socket. The next one retries a failure. */
 export function catchUp(serverTime: string): Thunk {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
     const platform = Platform.OS as 'ios' | 'android' | 'web'
     dispatch(invalidate(ALL_ROUTES))
+    if (selectFeedRest(getState()).error) void dispatch(loadMoreFeed())
     await Promise.allSettled([
       dispatch(reloadOwnMoments()),
       dispatch(announceMissedTics(serverTime)),

@@ -1,14 +1,17 @@
 import type { ServerEvent } from '@moments/core'
 import { invalidate } from '@/state/base/api'
 import type { Thunk } from '@/state/base/types'
+import { receiveFriendsPost } from '@/state/feed/news'
 import { OWN_LISTS } from '@/state/moments/expiry'
 import {
   expiryExtended,
+  giversCounted,
   momentsGone,
   momentsReceived,
   peekUnlocked,
 } from '@/state/moments/slice'
 import { PEOPLE_ROUTES } from '@/state/people/api'
+import { ticReceived } from '@/state/tics/slice'
 import { catchUp } from './catchUp'
 
 /** The one place where the socket's events reach the store. Notices go to the push channel. */
@@ -24,6 +27,12 @@ export function applyServerEvent(event: ServerEvent): Thunk<unknown> {
       case 'moment.changed':
         dispatch(momentsReceived([event.moment]))
         return dispatch(invalidate(OWN_LISTS))
+      case 'moment.posted':
+        dispatch(receiveFriendsPost(event.moment))
+        return dispatch(invalidate(['GET /users/:id/moments']))
+      case 'tic.received':
+        dispatch(giversCounted(event))
+        return dispatch(ticReceived(event))
       case 'moment.rejected':
         return dispatch(momentsReceived([event.moment]))
       case 'moment.expiresAt':
@@ -34,7 +43,7 @@ export function applyServerEvent(event: ServerEvent): Thunk<unknown> {
       case 'moment.gone':
         return dispatch(momentsGone([event.momentId]))
       case 'people.changed':
-        return dispatch(invalidate([...PEOPLE_ROUTES, 'GET /feed']))
+        return dispatch(invalidate([...PEOPLE_ROUTES, 'GET /feed', 'GET /feed/fading']))
       case 'me.changed':
         return dispatch(invalidate(['GET /me']))
       case 'theme.revealed':

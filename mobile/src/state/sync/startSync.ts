@@ -2,13 +2,15 @@ import { AppState } from 'react-native'
 import { localPushChannel } from '@/lib/notices/pushChannel'
 import { noticesAllowed, onNoticeTapped } from '@/lib/notices/systemNotices'
 import { watchConnectivity } from '@/lib/server/connectivity'
-import { clockTicks, startTicker } from '@/lib/server/serverClock'
-import { connect, serverEvents } from '@/lib/server/socket'
+import { retryPictures } from '@/lib/server/keepPictures'
+import { clockTicks, serverNow, startTicker } from '@/lib/server/serverClock'
+import { connect, retries, serverEvents } from '@/lib/server/socket'
 import { readToken } from '@/lib/storage/token'
 import { openNotice } from '@/lib/ui/navigation'
 import type { Thunk } from '@/state/base/types'
-import { deviceChanged } from '@/state/device/slice'
+import { deviceChanged, selectOutage } from '@/state/device/slice'
 import { refreshFeed } from '@/state/feed/api'
+import { checkForNews, NEWS_INTERVAL_MS } from '@/state/feed/news'
 import { expireMoments } from '@/state/moments/expiry'
 import { deliverNotice, planNotices } from '@/state/notices/delivery'
 import { dropUnusedMoments } from './dropUnusedMoments'
@@ -16,8 +18,10 @@ import { applyServerEvent } from './serverEvents'
 
 /** Keeps the store in step with the server and the device. Gives the function that stops it. */
 export function startSync(): Thunk<() => void> {
-  return (dispatch) => {
-    const connection = connect(readToken() ?? '')
+  return (dispatch, getState) => {
+    const connection = connect(readToken() ?? '', (reachable) =>
+      dispatch(deviceChanged({ reachable }))
+    )
     const readPermission = (): void =>
       void noticesAllowed().then((mayNotify) => dispatch(deviceChanged({ mayNotify })))
     readPermission()
@@ -31,6 +35,16 @@ export function startSync(): Thunk<() => void> {
       void dispatch(refreshFeed())
     })
 
+    let checkedAt = Number.NaN
+    function checkForNewsIfDue(): void {
+      const { foreground, reachable } = getState().device
+      if (!foreground || !reachable || selectOutage(getState())) return
+      checkedAt ||= serverNow()
+      if (Math.abs(serverNow() - checkedAt) < NEWS_INTERVAL_MS) return
+      checkedAt = serverNow()
+      void dispatch(checkForNews())
+    }
+
     const stops = [
       connection.close,
       () => appState.remove(),
@@ -39,10 +53,15 @@ export function startSync(): Thunk<() => void> {
         dispatch(expireMoments())
         dispatch(dropUnusedMoments())
         dispatch(planNotices())
+        checkForNewsIfDue()
       }),
+      retries.on(retryPictures),
+      retries.on(() => selectOutage(getState()) && connection.checkNow()),
       watchConnectivity((online) => {
+        const isBack = online && !getState().device.online
         dispatch(deviceChanged({ online }))
-        if (online) connection.checkNow()
+        if (isBack) connection.reopen()
+        else if (online) connection.checkNow()
       }),
       serverEvents.on((event) => dispatch(applyServerEvent(event))),
       localPushChannel.onMessage((notice) => dispatch(deliverNotice(notice))),
@@ -51,7 +70,7 @@ export function startSync(): Thunk<() => void> {
     clockTicks.emit()
     return () => {
       for (const stop of stops) stop()
-      dispatch(deviceChanged({ online: true }))
+      dispatch(deviceChanged({ online: true, reachable: null }))
     }
   }
 }
