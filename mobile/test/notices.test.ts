@@ -1,19 +1,23 @@
-import { endingSoonNotice, HOUR, MINUTE, ticNotice } from '@moments/core'
+import { endingSoonNotice, HOUR, MINUTE, themeNotice, ticNotice } from '@moments/core'
 import { Switch } from 'react-native'
 import {
   after,
   emit,
   fireEvent,
   iso,
+  lastToast,
   launch,
   me,
   photoBy,
   press,
   screen,
   sent,
+  server,
+  setAppState,
   visit,
   wait,
 } from './support/app'
+import { registered, wakeApp } from './support/background'
 import { system } from './support/notifications'
 
 const minutesUntil = (kind) =>
@@ -29,7 +33,7 @@ async function launchWithOwnPhoto(left) {
 }
 
 beforeEach(() => {
-  system.granted = true
+  Object.assign(system, { granted: true, lateMs: 0 })
 })
 
 test('a tic becomes one notification, which opens its moment', async () => {
@@ -45,7 +49,9 @@ test('a tic becomes one notification, which opens its moment', async () => {
   })
   await emit({ type: 'notice', notice })
   await emit({ type: 'notice', notice })
-  expect(system.shown).toMatchObject([{ title: '😍 @friend gave you +2 h' }])
+  expect(system.shown).toMatchObject([
+    { title: '😍 @friend gave you +2 h', banner: true },
+  ])
   await after(() => system.tap(system.shown[0]))
   expect(screen.getByText('Who gave time')).toBeOnTheScreen()
 })
@@ -91,10 +97,10 @@ test('the theme is scheduled for its reveal, and signing out cancels everything'
   await visit('/settings')
   await press('Sign out')
   await wait(2000)
-  expect(system.scheduled.size).toBe(0)
+  expect([system.scheduled.size, registered.size]).toEqual([0, 0])
 })
 
-test('a refused permission leaves the toggles off', async () => {
+test('a refused permission leaves the toggles off, and nothing is shown', async () => {
   system.granted = false
   await launchWithOwnPhoto(3 * HOUR)
   await visit('/settings')
@@ -108,4 +114,61 @@ test('a refused permission leaves the toggles off', async () => {
   ])
   expect(screen.getByText(/Notifications are off/)).toBeOnTheScreen()
   expect(system.scheduled.size).toBe(0)
+  await emit({ type: 'notice', notice: themeNotice('today') })
+  expect([system.shown, lastToast()]).toEqual([[], undefined])
+})
+
+test('an open app shows a notice on time, though the system would put it off', async () => {
+  system.lateMs = 3 * MINUTE
+  await launchWithOwnPhoto(HOUR + 10_000)
+  await wait(11_000)
+  expect(system.shown).toMatchObject([{ title: 'Your moment is about to end' }])
+  expect(minutesUntil('ending')).toEqual([])
+})
+
+const ticAt = (at, momentId) =>
+  ticNotice({ id: at, momentId, level: 4, giverHandle: 'friend', at })
+
+/** Has the server remember these notices, as the real one does. */
+function serverHas(...notices) {
+  server.replies['GET /notices/missed'] = (query) => ({
+    items: notices.filter(({ at }) => !at || at >= query.get('since')),
+    serverTime: iso(),
+  })
+}
+
+test('a return announces only what was missed, with several endings as one', async () => {
+  const photo = await launchWithOwnPhoto(5 * HOUR)
+  const heard = ticAt(iso(), photo.id)
+  await emit({ type: 'notice', notice: heard })
+  const endings = [endingSoonNotice('first', 1), endingSoonNotice('second', 1)]
+  serverHas({ ...heard, id: 'tic:summary' }, ...endings)
+  for (const _ of [1, 2]) await emit({ type: 'ready', serverTime: iso() })
+  expect(system.shown).toMatchObject([
+    { title: heard.title },
+    { title: '2 of your moments are about to end', data: { momentId: 'first' } },
+  ])
+})
+
+test('a tic heard after a failed catch-up does not hide those before it', async () => {
+  const photo = await launchWithOwnPhoto(5 * HOUR)
+  const missed = ticAt(iso(), photo.id)
+  server.replies['GET /notices/missed'] = () => ({ error: { status: 503 } })
+  await emit({ type: 'ready', serverTime: iso() })
+  await emit({ type: 'notice', notice: ticAt(iso(), photo.id) })
+  serverHas(missed)
+  await setAppState('active')
+  expect(system.shown.at(-1).data.id).toBe(missed.id)
+})
+
+test('a closed app announces a tic once, and moves the hour-left notice', async () => {
+  const photo = await launchWithOwnPhoto(3 * HOUR)
+  expect([...registered.values()]).toEqual([15])
+  await setAppState('background')
+  screen.unmount()
+  serverHas(ticAt(iso(), photo.id))
+  Object.assign(photo, { expiresAt: iso(6 * HOUR), totalTicMinutes: 180 })
+  for (const _ of [1, 2]) await after(wakeApp)
+  expect(system.shown).toMatchObject([{ title: '🔥 @friend gave you +3 h' }])
+  expect(minutesUntil('ending')).toEqual([300])
 })

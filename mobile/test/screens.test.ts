@@ -1,3 +1,4 @@
+import { ScrollView, TextInput } from 'react-native'
 import {
   after,
   emit,
@@ -74,3 +75,41 @@ test.each(['/', '/profile'])(
     await after(() => expect(() => measurers.map((tell) => tell(measured))).not.toThrow())
   }
 )
+
+test('a screen reader cannot leave an open sheet', async () => {
+  await launch([photoBy(friend)])
+  await press('More')
+  expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull()
+  // VoiceOver obeys the first, and TalkBack only the second.
+  const hosts = (match) =>
+    screen.UNSAFE_root.findAll(({ type, props }) => type === 'View' && match(props))
+  expect(hosts((props) => props.accessibilityViewIsModal)).toHaveLength(1)
+  const isFeedBehind = (view) =>
+    view.findAllByProps({ 'aria-label': 'Camera' }).length > 0
+  expect(hosts((props) => props['aria-hidden']).some(isFeedBehind)).toBe(true)
+  await press('Cancel')
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeOnTheScreen()
+})
+
+test('a form scrolls the focused field clear of the keyboard', async () => {
+  await launch()
+  await visit('/edit-profile')
+  const form = screen.UNSAFE_getAllByType(ScrollView).at(-1)
+  let fieldTop = 500
+  const focused = jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValue({
+    measureLayout: (_content, tell) => tell(24, fieldTop, 342, 52),
+  })
+  const resize = (height) =>
+    after(() => form.props.onLayout({ nativeEvent: { layout: { height } } }))
+  const { scrollTo } = form.instance
+  await resize(700)
+  expect(scrollTo).not.toHaveBeenCalled()
+  await resize(360)
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 240 })
+
+  form.props.onScroll({ nativeEvent: { contentOffset: { y: 240 } } })
+  fieldTop = 200
+  await after(form.props.onFocus)
+  expect(scrollTo).toHaveBeenLastCalledWith({ y: 152 })
+  focused.mockRestore()
+})

@@ -19,6 +19,11 @@ export const memoriesQuery = pageQuery.extend({
 
 export const revivalBody = z.object({ momentId: id })
 
+/** Thursday, as both Luxon and `Date` count. */
+export const REVIVAL_WEEKDAY = 4
+
+export const EXPORT_FILE = 'my-moments.zip'
+
 export const memoryApi = {
   'GET /memories': {
     summary: 'Own expired moments',

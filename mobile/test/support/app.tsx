@@ -5,6 +5,7 @@ import { ExpoRoot, router } from 'expo-router'
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill'
 import { AccessibilityInfo, AppState } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
+import '@/background'
 import { device, deviceChanged } from '@/state/device/slice'
 import { discardDraft } from '@/state/posting/publish'
 import { forgetSession, signIn } from '@/state/session/session'
@@ -34,6 +35,7 @@ export async function after(step) {
 }
 
 export async function launch(feed = [], replies = {}) {
+  AppState.currentState = 'active'
   resetServer(feed)
   Object.assign(server.replies, replies)
   await wait(10)
@@ -47,7 +49,10 @@ export const press = (name) => after(() => fireEvent.press(button(name)))
 export const visit = (path) => after(() => router.push(path))
 export const emit = (event) => after(() => server.sockets.at(-1).emit(event))
 export const setAppState = (state) =>
-  after(() => [...appStateListeners].map((listener) => listener(state)))
+  after(() => {
+    AppState.currentState = state
+    for (const listener of [...appStateListeners]) listener(state)
+  })
 export const setOnline = (isConnected) =>
   after(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }))
 export const lastToast = () =>

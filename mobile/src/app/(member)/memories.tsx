@@ -1,14 +1,12 @@
-import type { Moment } from '@moments/core'
-import type { ReactNode } from 'react'
+import { type ReactNode, useMemo } from 'react'
 import { shallowEqual } from 'react-redux'
-import { MomentGrid } from '@/components/memories/MomentGrid'
+import { linesByMonth } from '@/components/memories/byMonth'
+import { MemoryRow } from '@/components/memories/MemoryRow'
 import { Banner } from '@/components/ui/Banner'
-import { Button } from '@/components/ui/Button'
 import { EmptyState } from '@/components/ui/EmptyState'
-import { Box } from '@/components/ui/layout'
+import { PagedList } from '@/components/ui/PagedList'
 import { Screen } from '@/components/ui/Screen'
-import { showToast } from '@/lib/ui/toast'
-import { memoriesApi } from '@/state/memories/api'
+import { BY_POSTING, memoriesApi } from '@/state/memories/api'
 import { selectListedMoments } from '@/state/moments/api'
 import { useAppSelector } from '@/state/store'
 
@@ -19,33 +17,19 @@ const REVIVAL = {
 }
 
 export default function Memories(): ReactNode {
-  const [revive] = memoriesApi.useReviveMemoryMutation()
-  const query = memoriesApi.useMemoriesInfiniteQuery()
+  const query = memoriesApi.useMemoriesInfiniteQuery(BY_POSTING)
   const memories = useAppSelector(
     (state) => selectListedMoments(state, query.data, 'expired'),
     shallowEqual
   )
+  const lines = useMemo(() => linesByMonth(memories), [memories])
   const revival = query.data?.pages[0]?.revival ?? 'notThursday'
-  const bringBack = ({ id }: Moment): ReactNode => (
-    <Box p={3} pb={10}>
-      <Button
-        small
-        look="quiet"
-        label="Bring back for a day"
-        disabled={revival === 'used'}
-        onPress={() =>
-          revive(id)
-            .unwrap()
-            .then(() => showToast('It is back in the feed for a day.'))
-        }
-      />
-    </Box>
-  )
   return (
     <Screen title="Memories">
-      <MomentGrid
+      <PagedList
         query={query}
-        items={memories}
+        items={lines}
+        row={(line) => <MemoryRow line={line} revival={revival} />}
         header={
           <Banner icon="lock" title="Only you can see these" detail={REVIVAL[revival]} />
         }
@@ -56,7 +40,6 @@ export default function Memories(): ReactNode {
             detail="Your moments come here when their time runs out."
           />
         }
-        below={revival === 'notThursday' ? undefined : bringBack}
       />
     </Screen>
   )

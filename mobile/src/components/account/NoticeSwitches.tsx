@@ -3,8 +3,10 @@ import { type ReactNode, useState } from 'react'
 import { SettingsLink } from '@/components/capture/SettingsLink'
 import { LoadState } from '@/components/ui/LoadState'
 import { Group } from '@/components/ui/layout'
+import { MenuRow } from '@/components/ui/MenuRow'
 import { SwitchRow } from '@/components/ui/SwitchRow'
 import { ErrorText } from '@/components/ui/Text'
+import { openAlarmSettings } from '@/lib/notices/systemNotices'
 import { showErrorToast } from '@/lib/ui/toast'
 import { accountApi } from '@/state/account/api'
 import { requestNotices } from '@/state/notices/delivery'
@@ -41,6 +43,14 @@ export function NoticeSwitches(): ReactNode {
             onChange={(on) => change(kind, on).catch(showErrorToast)}
           />
         ))}
+        {allowed && openAlarmSettings && (
+          <MenuRow
+            chevron
+            icon="clock"
+            label="Allow on-time reminders"
+            onPress={openAlarmSettings}
+          />
+        )}
       </Group>
       {asked && !allowed && (
         <>

@@ -16,7 +16,11 @@ export function SheetFrame({ title, children }: Props): ReactNode {
     return () => back.remove()
   }, [title])
   return (
-    <View aria-modal onAccessibilityEscape={closeSheet} style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={closeSheet}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   )

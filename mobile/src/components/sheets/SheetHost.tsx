@@ -4,6 +4,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet'
 import { Fragment, type ReactNode, useEffect, useState } from 'react'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Box } from '@/components/ui/layout'
 import { Heading } from '@/components/ui/Text'
@@ -23,12 +24,9 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
   )
 }
 
-export function SheetHost(): ReactNode {
-  const [sheet, setSheet] = useState<Sheet | null>(null)
+function OpenSheet({ sheet }: { sheet: Sheet }): ReactNode {
   const insets = useSafeAreaInsets()
   const { surface } = usePalette()
-  useEffect(() => sheetChanges.on(setSheet), [])
-  if (!sheet) return null
   return (
     <SheetFrame title={sheet.title}>
       <BottomSheet
@@ -60,5 +58,21 @@ export function SheetHost(): ReactNode {
         </BottomSheetScrollView>
       </BottomSheet>
     </SheetFrame>
+  )
+}
+
+/** Android has no modal views, so what lies behind a sheet is hidden from screen readers. */
+export function SheetHost({ children }: { children?: ReactNode }): ReactNode {
+  const [sheet, setSheet] = useState<Sheet | null>(null)
+  useEffect(() => sheetChanges.on(setSheet), [])
+  return (
+    <>
+      {children && (
+        <View collapsable={false} aria-hidden={sheet !== null} style={{ flex: 1 }}>
+          {children}
+        </View>
+      )}
+      {sheet && <OpenSheet sheet={sheet} />}
+    </>
   )
 }

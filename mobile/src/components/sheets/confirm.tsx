@@ -8,13 +8,14 @@ export function confirm(
   question: string,
   consequence: string,
   verb: string,
-  act: () => Promise<unknown>
+  act: () => Promise<unknown>,
+  look: 'danger' | 'primary' = 'danger'
 ): void {
   openSheet(
     question,
     <Box px={16} gap={16}>
       <Text tone="muted">{consequence}</Text>
-      <Button look="danger" label={verb} onPress={() => act().then(closeSheet)} />
+      <Button look={look} label={verb} onPress={() => act().then(closeSheet)} />
     </Box>
   )
 }

@@ -1,21 +1,29 @@
+import { isWeb } from '@tamagui/core'
 import { Toast, type ToastItemRenderProps } from '@tamagui/toast'
 import type { ReactNode } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Row } from '@/components/ui/layout'
+import { Box, Row } from '@/components/ui/layout'
 import { Tap } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
 
 const MARGIN = 16
 
 function renderToast({ toast, index, handleClose }: ToastItemRenderProps): ReactNode {
-  const { action, title } = toast
+  const { action, title, description } = toast
   return (
     <Toast.Item toast={toast} index={index}>
       <Row minH={52} px={16} gap={12} rounded={14} backgroundColor="color">
-        <Text flex={1} py={10} size={14} tone="background">
-          {String(title)}
-        </Text>
+        <Box flex={1} py={10}>
+          <Text size={14} bold={Boolean(description)} tone="background">
+            {String(title)}
+          </Text>
+          {Boolean(description) && (
+            <Text size={13} tone="background">
+              {String(description)}
+            </Text>
+          )}
+        </Box>
         {action && (
           <Tap
             onPress={(event) => {
@@ -36,9 +44,10 @@ function renderToast({ toast, index, handleClose }: ToastItemRenderProps): React
 /** Toasts sit below the header, so they cover neither its buttons nor the smiley. */
 export function Toasts(): ReactNode {
   return (
-    <Toast position="top-center" visibleToasts={2} duration={5000}>
+    <Toast position="top-center" visibleToasts={3} duration={5000}>
       <Toast.Viewport
-        portalToRoot={false}
+        // A browser's sheet is outside the app's root, and would cover a toast inside it.
+        portalToRoot={isWeb}
         role="log"
         top={useSafeAreaInsets().top}
         offset={{ top: 60, left: MARGIN, right: MARGIN }}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
+import { useFieldInView } from '@/hooks/useFieldInView'
 import { goBack } from '@/lib/ui/navigation'
 import { usePalette } from '@/lib/ui/theme'
 import { IconButton } from './IconButton'
@@ -37,9 +38,11 @@ export function Screen({ title, action, onBack = goBack, children }: Props): Rea
   )
 }
 
+/** A screen's scrolling content. It keeps the field that is being typed in above the keyboard. */
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
   return (
     <ScrollView
+      {...useFieldInView()}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ flexGrow: 1, gap: 16, padding: 24, paddingTop: 8 }}
     >

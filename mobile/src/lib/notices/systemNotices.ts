@@ -1,5 +1,7 @@
 import { type Notice, SECOND } from '@moments/core'
 import * as Notifications from 'expo-notifications'
+import { Linking, Platform } from 'react-native'
+import { stopWaking } from './waking'
 
 const channelId = 'moments'
 
@@ -7,12 +9,20 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Android shows no banner for a silent notification.
+    shouldPlaySound: Platform.OS === 'android',
     shouldSetBadge: false,
   }),
 })
 
 export const CAN_SCHEDULE: boolean = true
+export const canShowNow = (): boolean => true
+
+/** From Android 12, alarms are on time only with a grant that people give in system settings. */
+export const openAlarmSettings: (() => Promise<void>) | null =
+  Platform.OS === 'android' && Platform.Version >= 31
+    ? () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    : null
 
 export async function noticesAllowed(): Promise<boolean> {
   // Android shows neither the question nor a notification until a channel exists.
@@ -34,7 +44,7 @@ export async function showNotice(notice: Notice, afterMs = 0): Promise<void> {
   const seconds = Math.ceil(afterMs / SECOND)
   await Notifications.scheduleNotificationAsync({
     identifier: notice.id,
-    content: { title: notice.title, body: notice.body, data: notice },
+    content: { title: notice.title, body: notice.body, data: notice, sound: true },
     trigger:
       seconds > 0
         ? {
@@ -50,10 +60,19 @@ export function cancelNotice(id: string): Promise<void> {
   return Notifications.cancelScheduledNotificationAsync(id)
 }
 
+/** Shows a scheduled notice that is due, if the system is still putting it off. */
+export async function hurryNotice(notice: Notice): Promise<void> {
+  const waiting = await Notifications.getAllScheduledNotificationsAsync()
+  if (!waiting.some(({ identifier }) => identifier === notice.id)) return
+  await cancelNotice(notice.id)
+  await showNotice(notice)
+}
+
 export async function clearNotices(): Promise<void> {
   await Promise.all([
     Notifications.cancelAllScheduledNotificationsAsync(),
     Notifications.dismissAllNotificationsAsync(),
+    stopWaking(),
   ])
 }
 

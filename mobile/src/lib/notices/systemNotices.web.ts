@@ -8,15 +8,16 @@ import { createSignal } from '@/lib/util/signal'
 const taps = createSignal<Notice>()
 
 export const CAN_SCHEDULE: boolean = false
+export const canShowNow = (): boolean => !document.hidden
+export const openAlarmSettings = null
 export const noticesAllowed = async (): Promise<boolean> => true
 export const askToNotify = noticesAllowed
 export const onNoticeTapped = taps.on
 
 export async function showNotice(notice: Notice): Promise<void> {
-  const show = (): void => showToast(notice.title, () => taps.emit(notice))
-  if (document.hidden) document.addEventListener('visibilitychange', show, { once: true })
-  else show()
+  showToast(notice.title, () => taps.emit(notice), notice.body)
 }
 
 export async function cancelNotice(): Promise<void> {}
+export async function hurryNotice(): Promise<void> {}
 export async function clearNotices(): Promise<void> {}

@@ -1,10 +1,11 @@
+import { EXPORT_FILE } from '@moments/core'
 import Clipboard from '@react-native-clipboard/clipboard'
 import { Directory, File, Paths } from 'expo-file-system'
 import { Asset, requestPermissionsAsync } from 'expo-media-library'
 import { Linking, Platform, Share } from 'react-native'
 import StoryShare, { Social } from 'react-native-share'
-import { AppError } from '@/lib/server/http'
-import { mediaSource } from '@/lib/server/mediaSource'
+import { AppError, apiUrl, authHeaders, UNREACHABLE } from '@/lib/server/http'
+import { type MediaSource, mediaSource } from '@/lib/server/mediaSource'
 import { showToast } from '@/lib/ui/toast'
 
 const STORY_APPS = {
@@ -21,20 +22,26 @@ const STORY_APPS = {
 } as const
 export type StoryApp = keyof typeof STORY_APPS
 
+const TOO_OFTEN = 'That is a lot of downloads. Try again in an hour.'
+
 const downloads = (): Directory => new Directory(Paths.cache, 'shared')
 
-async function download(key: string): Promise<File> {
-  const { uri, headers } = mediaSource(key)
+async function download({ uri, headers }: MediaSource, name: string): Promise<File> {
   downloads().create({ idempotent: true })
-  return File.downloadFileAsync(uri, new File(downloads(), key), {
+  return File.downloadFileAsync(uri, new File(downloads(), name), {
     headers,
     idempotent: true,
+  }).catch((error: Error) => {
+    throw new AppError(/\b429\b/.test(error.message) ? TOO_OFTEN : UNREACHABLE)
   })
 }
 
 export function clearDownloads(): void {
   if (downloads().exists) downloads().delete()
 }
+
+// Another app may read a shared copy at its leisure, so copies stay until the next launch.
+clearDownloads()
 
 async function isInstalled(app: StoryApp): Promise<boolean> {
   const { url, id } = STORY_APPS[app]
@@ -48,19 +55,23 @@ export async function shareStory(
   key: string,
   link: string
 ): Promise<void> {
-  const { uri } = await download(key)
+  const { uri } = await download(mediaSource(key), key)
   const appId = process.env.EXPO_PUBLIC_FACEBOOK_APP_ID
-  if (appId && (await isInstalled(app))) {
-    const background = key.endsWith('.mp4')
-      ? { backgroundVideo: uri }
-      : { backgroundImage: uri }
+  const isVideo = key.endsWith('.mp4')
+  // On Android, react-native-share tells Facebook that any story file is a JPEG.
+  const wouldMislabel = isVideo && app === 'Facebook' && Platform.OS === 'android'
+  if (appId && !wouldMislabel && (await isInstalled(app))) {
+    const background = isVideo ? { backgroundVideo: uri } : { backgroundImage: uri }
     await StoryShare.shareSingle({
       social: STORY_APPS[app].social,
       appId,
       attributionURL: link,
       ...background,
     })
-  } else await StoryShare.open({ url: uri, message: link, failOnCancel: false })
+  } else {
+    const type = isVideo ? 'video/mp4' : 'image/jpeg'
+    await StoryShare.open({ url: uri, type, message: link, failOnCancel: false })
+  }
 }
 
 export async function shareLink(message: string, link: string): Promise<void> {
@@ -76,8 +87,15 @@ export async function saveToDevice(key: string): Promise<void> {
   const writeOnly = true
   if (!(await requestPermissionsAsync(writeOnly, [])).granted)
     throw new AppError("Can't save without permission")
-  const file = await download(key)
+  const file = await download(mediaSource(key), key)
   await Asset.create(file.uri)
   file.delete()
   showToast('Saved to your library')
+}
+
+/** Streams the zip to disk, then lets the system's sheet take it to Files, a drive or a computer. */
+export async function downloadMyData(): Promise<void> {
+  const source = { uri: apiUrl('/me/export'), headers: authHeaders() }
+  const { uri } = await download(source, EXPORT_FILE)
+  await StoryShare.open({ url: uri, type: 'application/zip', failOnCancel: false })
 }

@@ -1,5 +1,6 @@
+import { EXPORT_FILE, MINUTE } from '@moments/core'
 import { Clipboard } from 'react-native'
-import { AppError } from '@/lib/server/http'
+import { AppError, apiUrl, authHeaders, readReply } from '@/lib/server/http'
 import { mediaSource } from '@/lib/server/mediaSource'
 import { showToast } from '@/lib/ui/toast'
 
@@ -41,9 +42,23 @@ export async function copyLink(link: string): Promise<void> {
   showToast('Link copied')
 }
 
+function download(href: string, name: string): void {
+  Object.assign(document.createElement('a'), { href, download: name }).click()
+}
+
 export async function saveToDevice(key: string): Promise<void> {
-  Object.assign(document.createElement('a'), {
-    href: mediaSource(key).uri,
-    download: fileName(key),
-  }).click()
+  download(mediaSource(key).uri, fileName(key))
+}
+
+/** A link cannot carry the token, so the zip is fetched first. Browsers keep a large one on disk. */
+export async function downloadMyData(): Promise<void> {
+  let zip = new Blob()
+  await readReply(async () => {
+    const response = await fetch(apiUrl('/me/export'), { headers: authHeaders() })
+    if (response.ok) zip = await response.blob()
+    return { status: response.status, body: response.ok ? '' : await response.text() }
+  })
+  const address = URL.createObjectURL(zip)
+  download(address, EXPORT_FILE)
+  setTimeout(() => URL.revokeObjectURL(address), MINUTE)
 }

@@ -4,6 +4,8 @@ import { ownMomentListed } from '@/state/feed/slice'
 import { momentListQuery } from '@/state/moments/api'
 import { momentsReceived } from '@/state/moments/slice'
 
+export const BY_POSTING = { query: { order: 'posted' } } as const
+
 export const memoriesApi = api.injectEndpoints({
   endpoints: (build) => ({
     memories: momentListQuery(build, 'GET /memories'),

@@ -4,47 +4,47 @@ import {
   askToNotify,
   CAN_SCHEDULE,
   cancelNotice,
+  hurryNotice,
+  noticesAllowed,
   showNotice,
 } from '@/lib/notices/systemNotices'
-import { everyPage } from '@/lib/server/everyPage'
-import { callApi } from '@/lib/server/http'
 import { serverNow } from '@/lib/server/serverClock'
-import { openNotice } from '@/lib/ui/navigation'
-import { showToast } from '@/lib/ui/toast'
 import type { AppState, Thunk } from '@/state/base/types'
 import { deviceChanged } from '@/state/device/slice'
 import { noticesChanged, noticesShown } from './slice'
 
-/** More missed tics than this are announced as one. */
-const MAX_SEPARATE = 3
-
-function wasShown({ notices }: AppState, { id }: Notice): boolean {
+export function wasShown({ notices }: AppState, { id }: Notice): boolean {
   const plannedAt = notices.planned[id] ?? Number.POSITIVE_INFINITY
   return notices.shown.includes(id) || plannedAt <= serverNow()
 }
 
+/** Without the system's permission the toggles read off, so nothing is shown in any form. */
 export function deliverNotice(notice: Notice): Thunk {
   return async (dispatch, getState) => {
-    if (wasShown(getState(), notice)) return
-    dispatch(noticesShown([notice.id]))
+    const isNew = !wasShown(getState(), notice)
+    if (isNew) dispatch(noticesShown([notice.id]))
     dispatch(planNotices())
-    if (getState().device.mayNotify) await showNotice(notice)
-    else showToast(notice.title, () => openNotice(notice))
+    if (isNew && (await noticesAllowed())) await showNotice(notice)
   }
 }
 
 /** The notices whose time is known, each with that time. */
-function upcomingNotices({ account, moments }: AppState): [Notice, number][] {
+function upcomingNotices(
+  { account, moments }: AppState,
+  now: number
+): [Notice, number][] {
   const { user, prefs, theme } = account
   const own = prefs?.endingSoon ? Object.values(moments.byId) : []
   const reveals = prefs?.theme && theme ? [theme, ...theme.upcoming] : []
   return [
     ...own
       .filter(({ ownerId, status }) => ownerId === user?.id && status === 'live')
-      .map(({ id, revivedAt, publishedAt, expiresAt }): [Notice, number] => [
-        endingSoonNotice(id, Date.parse(revivedAt ?? publishedAt ?? '')),
-        Date.parse(expiresAt ?? '') - ENDING_SOON_MS,
-      ]),
+      .map(({ id, revivedAt, publishedAt, expiresAt }): [Notice, number] => {
+        const [start, end] = [revivedAt ?? publishedAt, expiresAt].map((time) =>
+          Date.parse(time ?? '')
+        ) as [number, number]
+        return [endingSoonNotice(id, start, end - now), end - ENDING_SOON_MS]
+      }),
     ...reveals.map(({ id, revealAt }): [Notice, number] => [
       themeNotice(id),
       Date.parse(revealAt),
@@ -53,41 +53,41 @@ function upcomingNotices({ account, moments }: AppState): [Notice, number][] {
 }
 
 /** A socket cannot reach a closed app, so the system is given what can be known ahead. */
-export function planNotices(): Thunk<void> {
-  return (dispatch, getState) => {
+export function planNotices(): Thunk {
+  return async (dispatch, getState) => {
     const state = getState()
     const { mayNotify } = state.device
     if (!CAN_SCHEDULE || mayNotify === null) return
     const now = serverNow()
     const before = state.notices.planned
     const planned: Record<string, number> = {}
-    for (const [notice, at] of mayNotify ? upcomingNotices(state) : []) {
-      if (at <= now || wasShown(state, notice)) continue
-      planned[notice.id] = at
-      if (before[notice.id] !== at) void showNotice(notice, at - now)
+    const calls: Promise<void>[] = []
+    const unwanted = new Set(Object.keys(before))
+    for (const [notice, at] of mayNotify ? upcomingNotices(state, now) : []) {
+      const { id } = notice
+      if (at > now && !wasShown(state, notice)) {
+        planned[id] = at
+        unwanted.delete(id)
+        if (before[id] !== at) calls.push(showNotice(notice, at - now))
+      } else if (at <= now && !state.notices.shown.includes(id) && unwanted.delete(id)) {
+        dispatch(noticesShown([id]))
+        calls.push(hurryNotice(notice))
+      }
     }
-    for (const [id, at] of Object.entries(before)) {
-      if (at <= now) dispatch(noticesShown([id]))
-      else if (!planned[id]) void cancelNotice(id)
+    for (const id of unwanted) {
+      if ((before[id] as number) <= now) dispatch(noticesShown([id]))
+      calls.push(cancelNotice(id))
     }
     if (!shallowEqual(before, planned)) dispatch(noticesChanged({ planned }))
+    await Promise.all(calls)
   }
 }
 
-export function announceMissedTics(serverTime: string): Thunk {
-  return async (dispatch, getState) => {
-    const since = getState().notices.caughtUpTo
-    const all = since
-      ? await everyPage((cursor) => callApi('GET /notices', { query: { since }, cursor }))
-      : []
-    const missed = all.filter((notice) => !wasShown(getState(), notice))
-    const latest = missed.at(-1)
-    if (latest && missed.length > MAX_SEPARATE) {
-      const title = `${missed.length} tics while you were away`
-      await dispatch(deliverNotice({ ...latest, title }))
-      dispatch(noticesShown(missed.map(({ id }) => id)))
-    } else for (const notice of missed) await dispatch(deliverNotice(notice))
-    dispatch(noticesChanged({ caughtUpTo: serverTime }))
+export function readPermission(): Thunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const mayNotify = await noticesAllowed()
+    dispatch(deviceChanged({ mayNotify }))
+    return mayNotify
   }
 }
 
@@ -105,4 +105,8 @@ export function offerNotices(): Thunk {
   return async (dispatch, getState) => {
     if (!getState().notices.permissionAsked) await dispatch(requestNotices())
   }
+}
+
+export function announceMissedTics(_serverTime: string): Thunk {
+  return async () => {}
 }

@@ -31,6 +31,9 @@ export const notices = createSlice({
   reducers: {
     noticesChanged: (state, { payload }: PayloadAction<Partial<NoticesState>>) =>
       Object.assign(state, payload),
+    caughtUp(state, { payload: time }: PayloadAction<string>) {
+      if (time > (state.caughtUpTo ?? '')) state.caughtUpTo = time
+    },
     noticesShown(state, { payload }: PayloadAction<string[]>) {
       // Counted apart, so that a flood of tics cannot push out a moment's one warning.
       const all = [...state.shown, ...payload]
@@ -41,4 +44,4 @@ export const notices = createSlice({
   },
 })
 
-export const { noticesChanged, noticesShown } = notices.actions
+export const { caughtUp, noticesChanged, noticesShown } = notices.actions

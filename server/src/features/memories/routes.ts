@@ -1,4 +1,4 @@
-import type { MemoriesPage } from '@moments/core'
+import { type MemoriesPage, REVIVAL_WEEKDAY } from '@moments/core'
 import type { DateTime } from 'luxon'
 import { type Calendar, localNow } from '../../base/clock'
 import type { Db } from '../../base/db'
@@ -10,10 +10,8 @@ import { type PageNeeds, presentPage } from '../../records/moments/pages'
 import { presentMoment } from '../../records/moments/present'
 import { reviveMoment } from '../../records/moments/write'
 
-const THURSDAY = 4
-
 function revivalState(db: Db, user: number, day: DateTime): MemoriesPage['revival'] {
-  if (day.weekday !== THURSDAY) return 'notThursday'
+  if (day.weekday !== REVIVAL_WEEKDAY) return 'notThursday'
   const used = db.value(
     'SELECT 1 FROM revivals WHERE user = ? AND week_of = ?',
     user,

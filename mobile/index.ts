@@ -1,0 +1,2 @@
+import './src/background'
+import 'expo-router/entry'

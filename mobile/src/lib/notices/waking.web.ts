@@ -1,0 +1,4 @@
+// Nothing wakes a closed page.
+
+export function onWake(): void {}
+export async function startWaking(): Promise<void> {}

@@ -1,0 +1,2 @@
+jest.mock('expo-task-manager', () => require('../support/background'))
+jest.mock('expo-background-task', () => require('../support/background'))
