@@ -62,9 +62,11 @@ function success({ reply, raw }: RouteSpec): object {
     return {
       '2XX': {
         description: 'The file, or a range of it',
-        content: { 'image/jpeg': {}, 'video/mp4': {} },
+        content: { 'image/jpeg': {}, 'image/avif': {}, 'video/mp4': {} },
       },
     }
+  if (raw === 'zip')
+    return { 200: { description: 'A zip', content: { 'application/zip': {} } } }
   return raw ? { 302: { description: 'Redirect' } } : { 204: { description: 'Done' } }
 }
 

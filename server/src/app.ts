@@ -21,7 +21,7 @@ import { ticRoutes } from './features/tics/routes'
 import { avatarRoutes } from './features/uploads/avatar-routes'
 import { uploadRoutes } from './features/uploads/routes'
 import { webRouter } from './features/web/router'
-import { FileFault, MediaGone } from './media/faults'
+import { FileFault, MediaGone, Outage } from './media/faults'
 import { VideoToolDown } from './media/ffmpeg'
 import { authenticate } from './records/sessions'
 
@@ -54,6 +54,14 @@ const mediaErrors: ErrorRequestHandler = (error, _req, _res, next) => {
       Object.assign(new ApiError(503, 'video_unavailable', error.message), {
         cause: error.cause,
       })
+    )
+  else if (error instanceof Outage)
+    next(
+      new ApiError(
+        503,
+        'media_unavailable',
+        'That cannot be made right now. Try again later.'
+      )
     )
   else next(error instanceof MediaGone ? notFound() : error)
 }

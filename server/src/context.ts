@@ -5,6 +5,7 @@ import type { SendFile } from './base/send-file'
 import type { Settings } from './base/settings'
 import type { Health } from './features/service/health'
 import type { MediaTools } from './media/peek'
+import type { MediaRunner } from './media/tasks'
 import type { Records } from './records/events'
 import type { MomentCache } from './records/moments/cache'
 
@@ -15,6 +16,7 @@ export type Context = Records &
     publicUrl: string
     log: Logger
     momentCache: MomentCache
+    media: MediaRunner
     hub: Hub
     health: Health
     limits: Limits

@@ -26,6 +26,8 @@ import { UploadQueue } from './features/uploads/queue'
 import { type Checker, createChecker } from './media/check/checker'
 import { bucketOf } from './media/store/s3'
 import { MediaStore } from './media/store/store'
+import { localRunner } from './media/tasks'
+import { findVideoToolFault } from './media/tool-check'
 import { runMinuteJob } from './minute-job'
 import { Events } from './records/events'
 import { removeUnownedMedia } from './records/media-folders'
@@ -59,15 +61,18 @@ export async function startServer(
   const metrics = settings.METRICS_PORT !== undefined && timeRequests(app)
   await once(http.listen({ port: PORT, host: HOST, backlog: 4096 }), 'listening')
   const url = `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${(http.address() as AddressInfo).port}`
+  const checker = parts.checker ?? createChecker(log)
   const ctx: Context = {
     settings,
     publicUrl: settings.PUBLIC_URL ?? url,
     ...stored,
     log,
     momentCache: new MomentCache(db),
-    checker: parts.checker ?? createChecker(log),
+    checker,
+    media: localRunner({ store, checker }),
     hub: new Hub(),
     health: new Health(settings, {
+      video_unavailable: findVideoToolFault,
       store_down: async () => void (await store.s3?.list('health')),
     }),
     limits: new Limits(),

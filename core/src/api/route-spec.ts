@@ -10,7 +10,7 @@ export type RouteSpec = {
   form?: z.ZodType
   /** A JSON reply. A route with neither this nor `raw` answers 204. */
   reply?: z.ZodType
-  raw?: 'file' | 'redirect'
+  raw?: 'file' | 'zip' | 'redirect'
 }
 
 export type RouteTable = Record<

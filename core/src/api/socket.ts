@@ -3,6 +3,7 @@ import { MAX_WATCHED } from '../rules/limits'
 import { id } from './fields'
 import type { GivenTic, Moment } from './moments'
 import type { Notice } from './notices'
+import type { UploadProgressEvent } from './uploads'
 
 /** The close code for a missing, expired or revoked token. */
 export const SOCKET_UNAUTHORIZED = 4401
@@ -46,6 +47,7 @@ export type ServerEvent =
     }
   // To watchers who may no longer see it, whatever the cause.
   | { type: 'moment.gone'; momentId: string }
+  | UploadProgressEvent
   | { type: 'notice'; notice: Notice }
   // Cues to fetch again: friends, requests and blocks; the account; the theme.
   | { type: 'people.changed' | 'me.changed' | 'theme.revealed' }

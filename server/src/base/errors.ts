@@ -9,7 +9,7 @@ export class ApiError extends Error {
     readonly status: number,
     readonly code: string,
     message: string,
-    readonly extra: { field?: string; retryAfterSec?: number } = {}
+    readonly extra: { field?: string; userId?: string; retryAfterSec?: number } = {}
   ) {
     super(message)
   }
@@ -65,7 +65,8 @@ export function jsonErrors(log: Logger): ErrorRequestHandler {
     const { status, code, message, extra } = toRefusal(error, log)
     if (res.headersSent) return void res.destroy()
     if (extra.retryAfterSec) res.set('Retry-After', String(extra.retryAfterSec))
-    const reply: ErrorReply = { error: { code, message, field: extra.field } }
+    const { field, userId } = extra
+    const reply: ErrorReply = { error: { code, message, field, userId } }
     res.status(status).set('Cache-Control', 'no-store').type('json').json(reply)
   }
 }

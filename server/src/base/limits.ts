@@ -15,6 +15,7 @@ export const LIMITS = {
   },
   uploads: { points: 120, duration: 3600, what: 'uploads' },
   saves: { points: 30, duration: 3600, what: 'saved peeks' },
+  exports: { points: 6, duration: 3600, what: 'downloads of your data' },
   tics: { points: 300, duration: 60, what: 'tics' },
   friendRequests: { points: 300, duration: 3600, what: 'friend requests' },
   reports: { points: 60, duration: 3600, what: 'reports' },

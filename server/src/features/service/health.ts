@@ -6,13 +6,13 @@ import type { Settings } from '../../base/settings'
 
 type Problem = ReplyOf<'GET /health'>['problems'][number]
 /** Gives what is wrong, in words for the operator, or nothing. */
-export type Probe = () => Promise<string | undefined>
+export type Probe = () => Promise<string | null | undefined>
 
 /** The route is public, so a probe that costs something is not run for every request. */
 const KEEP_ANSWER_MS = 10 * SECOND
 
 export class Health {
-  readonly #answers: LRUCache<string, { message: string | undefined }>
+  readonly #answers: LRUCache<string, { message: string | null | undefined }>
 
   constructor(
     private readonly settings: Settings,

@@ -24,16 +24,17 @@ export const ticRoutes = {
 
   'GET /moments/:id/tics': (needs, { viewer, params, query }) => {
     const record = requireOwnMoment(needs, viewer.pk, params.id)
-    const [below] = readCursor(query.cursor, [TOP])
+    const below = readCursor(query.cursor, [TOP, TOP])
     const rows = needs.db.all<StoredTic>(
       `SELECT giver, level, left_sec AS leftSec, running_total AS total, created_at AS at FROM tics
-       WHERE moment = ? AND running_total < ? ORDER BY running_total DESC LIMIT ${PAGE_LIMIT}`,
+       WHERE moment = ? AND (created_at, running_total) < (?, ?)
+       ORDER BY created_at DESC, running_total DESC LIMIT ${PAGE_LIMIT}`,
       record.pk,
-      below
+      ...below
     )
     const page = pageOf(
       rows,
-      ({ total }) => [total],
+      ({ at, total }) => [at, total],
       (tic) => presentTic(needs.db, record, tic)
     )
     return { ...page, totalMinutes: record.totalTicMinutes }

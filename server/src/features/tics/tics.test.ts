@@ -1,3 +1,5 @@
+import { DAY, HOUR, MINUTE, TICS } from '@moments/core'
+import { expect, test } from 'vitest'
 import {
   eventually,
   everyItem,
@@ -8,11 +10,9 @@ import {
   range,
   startCast,
   statusOf,
-} from '.../../test'
-import { findMoment } from '.../records/moments/read'
-import { ticMoment } from '.../records/moments/write'
-import { DAY, HOUR, MINUTE, TICS } from '@moments/core'
-import { expect, test } from 'vitest'
+} from '../../../test'
+import { findMoment } from '../../records/moments/read'
+import { ticMoment } from '../../records/moments/write'
 import { warnOfEndings } from '../upkeep/endings'
 
 const lifeOf = (moment) => Date.parse(moment.expiresAt) - MONDAY

@@ -73,6 +73,12 @@ const WAYS = [
     who: ({ state }) => (state === 'locked' ? EVERYONE : []),
   },
   { route: 'GET /moments/:id/tics', who: ownerUnlessDeleted },
+  {
+    route: 'GET /moments/:id/story',
+    who: ({ state, opens, audience }) =>
+      opens.slice(0, audience || state === 'byMinor' ? 1 : 2),
+    refusal: ({ opens }, name) => opens.includes(name) && 'story_not_allowed',
+  },
   { route: 'GET /moments/:id/export', who: ownerUnlessDeleted },
   {
     route: 'POST /moments/:id/tics',
@@ -94,7 +100,8 @@ const NO_WAY_TO_A_MOMENT = `
   GET /friends, DELETE /friends/:id, GET /friend-requests, POST /friend-requests,
   POST /friend-requests/:id/accept, POST /friend-requests/:id/decline,
   DELETE /friend-requests/:id, POST /invites/:code, GET /blocks, POST /blocks,
-  DELETE /blocks/:id, POST /reports, POST /moments, GET /theme/today`
+  DELETE /blocks/:id, POST /reports, POST /moments, GET /theme/today,
+  GET /drafts/:key, DELETE /drafts/:key, GET /upload-progress, GET /notices/missed`
   .trim()
   .split(/,\s+/)
 
@@ -177,7 +184,7 @@ test.each(Object.keys(STATES))('who can reach a moment that is %s', async (state
   }
 
   const missing = await outcome(stranger, `GET /moments/${randomUUID()}`)
-  for (const { route, query = '', list, id = (m) => m.id, body, who } of WAYS) {
+  for (const { route, query = '', list, id = (m) => m.id, body, who, refusal } of WAYS) {
     for (const [name, viewer] of viewers) {
       const label = `${route}, ${name}`
       const response = await viewer.fetch(
@@ -190,6 +197,8 @@ test.each(Object.keys(STATES))('who can reach a moment that is %s', async (state
       )
       if (['signedOut', 'suspended', 'deleted'].includes(name))
         expect(response.status, label).toBe(401)
+      else if (!response.ok && refusal?.(facts, name))
+        expect(JSON.parse(text).error.code, label).toBe(refusal(facts, name))
       else if (!response.ok && name !== 'owner')
         expect({ status: response.status, ...JSON.parse(text).error }, label).toEqual(
           missing

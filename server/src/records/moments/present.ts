@@ -1,7 +1,7 @@
 import { lifeMinutesOf, type Moment, type Person } from '@moments/core'
 import { iso } from '../../base/clock'
 import type { Db } from '../../base/db'
-import { cutName, mediaKey, THUMB, WHOLE } from '../../media/keys'
+import { CARD, cutName, mediaKey, THUMB, WHOLE } from '../../media/keys'
 import type { Records } from '../events'
 import { PERSON, PERSON_VISIBLE } from '../people'
 import { isBlocked } from '../relations'
@@ -48,8 +48,34 @@ export function presentMoment(
     record.width === null ? null : keysFor(record, accessTo(viewer, record, now))
   const { unlockedSec, fullyUnlocked } = unlockOf(record)
   const mentioned = mentionedIn(db, viewer, record)
+  // Fields that repeat an id stand together, as do those that rarely differ: it compresses better.
   return {
     id,
+    mediaKey: keys?.mediaKey ?? null,
+    thumbKey: keys && mediaKey(id, THUMB),
+    cardKey: keys && record.kind === 'photo' ? mediaKey(id, CARD) : undefined,
+    cutKey: keys?.cutKey ?? null,
+    kind: record.kind,
+    durationSec: record.durationSec,
+    unlockedSec,
+    fullyUnlocked,
+    overlayText: record.overlayText,
+    mentions: mentioned.map((person) => person.id),
+    mentioned,
+    status: statusAt(record, now),
+    underReview: record.hidden === 1,
+    rejection: rejection && { code: rejection, message: REJECTIONS[rejection] },
+    revivedAt: isoOrNull(record.revivedAt),
+    audience: record.audience,
+    myTicLevel: record.myTicLevel,
+    themeId: record.themeId,
+    themePrompt: record.themePrompt,
+    width: record.width,
+    height: record.height,
+    totalTicMinutes: record.totalTicMinutes,
+    createdAt: iso(record.createdAt),
+    publishedAt: isoOrNull(record.publishedAt),
+    expiresAt: isoOrNull(record.expiresAt),
     ownerId,
     owner: {
       id: ownerId,
@@ -57,35 +83,11 @@ export function presentMoment(
       displayName: record.displayName,
       avatarKey: record.avatarKey,
     },
-    kind: record.kind,
-    audience: record.audience,
-    status: statusAt(record, now),
-    mediaKey: keys?.mediaKey ?? null,
-    thumbKey: keys && mediaKey(id, THUMB),
-    cutKey: keys?.cutKey ?? null,
-    width: record.width,
-    height: record.height,
     placeholder: record.placeholder,
-    durationSec: record.durationSec,
-    overlayText: record.overlayText,
-    mentions: mentioned.map((person) => person.id),
-    mentioned,
-    themeId: record.themeId,
-    themePrompt: record.themePrompt,
-    createdAt: iso(record.createdAt),
-    publishedAt: isoOrNull(record.publishedAt),
-    revivedAt: isoOrNull(record.revivedAt),
-    expiresAt: isoOrNull(record.expiresAt),
-    totalTicMinutes: record.totalTicMinutes,
-    unlockedSec,
-    fullyUnlocked,
-    myTicLevel: record.myTicLevel,
     ...(record.owner === viewer && {
       giverCount: record.giverCount,
       lifeMinutes: lifeMinutesOf(record.lives, record.totalTicMinutes),
       held: record.status === 'pending' && record.held === 1,
     }),
-    underReview: record.hidden === 1,
-    rejection: rejection && { code: rejection, message: REJECTIONS[rejection] },
   }
 }

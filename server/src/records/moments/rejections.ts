@@ -6,6 +6,7 @@ export const REJECTIONS = {
   removed: 'Removed: against guidelines',
   our_fault:
     'Not published: something failed on our side, not in your file. We keep it for 7 days and may still publish it.',
+  files_lost: 'Not published: we lost the file on our side. Please post it again.',
   ...FILE_FAULTS,
 } as const
 export type Rejection = keyof typeof REJECTIONS
