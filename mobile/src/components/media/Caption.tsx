@@ -1,35 +1,112 @@
 import type { Person } from '@moments/core'
-import type { ReactNode } from 'react'
-import { Box, Pill, Row } from '@/components/ui/layout'
-import { Tap } from '@/components/ui/Tap'
+import { type ReactNode, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { SheetRow } from '@/components/sheets/SheetRow'
+import { closeSheet, openSheet } from '@/components/sheets/sheet'
+import { Pill, Row } from '@/components/ui/layout'
+import { Tap, type TapProps } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
 import { openPerson } from '@/lib/ui/navigation'
+import { FOOTER_HEIGHT, fitCaption, HEADER_HEIGHT, MENTION_GAP } from './fitCaption'
 
 type Props = { overlayText: string | null; mentioned: Person[] }
 
-/** The text and mentions on top of a peek. */
-export function Caption({ overlayText, mentioned }: Props): ReactNode {
-  if (!overlayText && mentioned.length === 0) return null
+function WholeCaption({ overlayText, mentioned }: Props): ReactNode {
   return (
-    <Box position="absolute" t={48} l={24} r={24} items="center" pointerEvents="box-none">
-      {overlayText ? (
-        <Pill maxW="100%" px={14} pointerEvents="none">
-          <Text bold size={18} tone="snow" text="center" shrink={1} minW={0}>
-            {overlayText}
-          </Text>
-        </Pill>
-      ) : null}
-      <Row flexWrap="wrap" justify="center" columnGap={6} pointerEvents="box-none">
-        {mentioned.map(({ id, handle }) => (
-          <Tap key={id} role="link" onPress={() => openPerson(id)}>
-            <Pill>
-              <Text bold size={14} tone="snow">
-                @{handle}
-              </Text>
-            </Pill>
-          </Tap>
-        ))}
-      </Row>
-    </Box>
+    <>
+      {overlayText ? <Text p={16}>{overlayText}</Text> : null}
+      {mentioned.map(({ id, handle }) => (
+        <SheetRow
+          key={id}
+          label={`@${handle}`}
+          icon="user"
+          onPress={() => {
+            closeSheet()
+            openPerson(id)
+          }}
+        />
+      ))}
+    </>
   )
 }
+
+function Chip({ words, ...tap }: TapProps & { words: string }): ReactNode {
+  return (
+    <Tap {...tap}>
+      <Pill shrink={1} minW={0}>
+        <Text bold size={14} tone="snow" shrink={1} oneLine>
+          {words}
+        </Text>
+      </Pill>
+    </Tap>
+  )
+}
+
+function FittedCaption({ overlayText, mentioned }: Props): ReactNode {
+  const { fontScale } = useWindowDimensions()
+  const [room, setRoom] = useState({ width: 358, height: 268 })
+  const handles = mentioned.map(({ handle }) => handle)
+  const fit = fitCaption(overlayText ?? '', handles, { ...room, fontScale })
+  const showAll = (): void =>
+    openSheet('On this peek', <WholeCaption overlayText={overlayText} mentioned={mentioned} />)
+
+  const unnamed = [...mentioned]
+  const rows = fit.rows.map((count) => unnamed.splice(0, count))
+  const moreWords = `${fit.beside ? '@' : '+'}${unnamed.length}`
+  const more = unnamed.length > 0 && (
+    <Chip label={`${moreWords}, all mentions`} words={moreWords} onPress={showAll} />
+  )
+  const words = overlayText ? (
+    <Pill shrink={1} minW={0} maxW="100%" px={12} pointerEvents="none">
+      <Text bold size={fit.size} numberOfLines={fit.lines} tone="snow" text="center" shrink={1} minW={0}>
+        {overlayText}
+      </Text>
+    </Pill>
+  ) : null
+
+  return (
+    <View
+      testID="caption"
+      style={styles.room}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setRoom(layout)}
+    >
+      <Row justify="center" gap={MENTION_GAP} pointerEvents="box-none">
+        {words && fit.tight ? (
+          <Tap style={styles.shrinks} onPress={showAll}>
+            {words}
+          </Tap>
+        ) : (
+          words
+        )}
+        {fit.beside && more}
+      </Row>
+      {rows.map((people) => (
+        <Row key={people[0]?.id} justify="center" gap={MENTION_GAP} pointerEvents="box-none">
+          {people.map(({ id, handle }) => (
+            <Chip key={id} role="link" words={`@${handle}`} style={styles.shrinks} onPress={() => openPerson(id)} />
+          ))}
+          {people === rows.at(-1) && more}
+        </Row>
+      ))}
+    </View>
+  )
+}
+
+/** The text and mentions on top of a peek, kept between its buttons and its timeline. */
+export function Caption({ overlayText, mentioned }: Props): ReactNode {
+  if (!overlayText && mentioned.length === 0) return null
+  return <FittedCaption overlayText={overlayText} mentioned={mentioned} />
+}
+
+const styles = StyleSheet.create({
+  room: {
+    position: 'absolute',
+    top: HEADER_HEIGHT,
+    bottom: FOOTER_HEIGHT,
+    left: 16,
+    right: 16,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  shrinks: { flexShrink: 1 },
+})

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated'
+import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated'
 
-export type DesaturateProps = { saturation: SharedValue<number>; children: ReactNode }
+export type DesaturateProps = { saturation: DerivedValue<number>; children: ReactNode }
 
 /** Android and web. The filter is a string because a browser ignores the array form. */
 export function Desaturate({ saturation, children }: DesaturateProps): ReactNode {

@@ -1,26 +1,53 @@
-import { formatGift, type Moment, TICS, type TicLevel } from '@moments/core'
-import type { ReactNode } from 'react'
+import type { Moment, TicLevel } from '@moments/core'
+import { type ReactNode, useEffect } from 'react'
+import { FOOTER_HEIGHT } from '@/components/media/fitCaption'
+import { describeRescue, giftOf } from '@/components/smiley/describeTic'
 import { Smiley } from '@/components/smiley/Smiley'
 import { Text } from '@/components/ui/Text'
-import { useAppSelector } from '@/state/store'
+import { useMyTic } from '@/hooks/useMyTic'
+import type { AppState } from '@/state/base/types'
+import { selectOutage } from '@/state/device/slice'
+import { useAppDispatch, useAppSelector } from '@/state/store'
+import { findLateTic } from '@/state/tics/giveTic'
+
+const WHY_OFF = {
+  offline: 'No tics while offline',
+  unreachable: 'No tics until Moments is back',
+}
+
+function selectHint(state: AppState): string {
+  const outage = selectOutage(state)
+  if (outage) return WHY_OFF[outage]
+  return state.tics.knowsTheHold ? '' : 'Hold to give time'
+}
 
 type Props = { moment: Moment; onPreview: (level: TicLevel | null) => void }
 
 export function GiveTime({ moment, onPreview }: Props): ReactNode {
-  const given = useAppSelector(
-    (state) => moment.myTicLevel ?? state.moments.pendingTics[moment.id]?.level ?? null
-  )
-  const hint = useAppSelector((state) =>
-    state.account.hasGivenTic ? '' : 'Hold to give time'
-  )
+  const { id, kind, myTicLevel, totalTicMinutes } = moment
+  const dispatch = useAppDispatch()
+  const { level, rescuedAtMs } = useMyTic(moment)
+  const hint = useAppSelector(selectHint)
+  const mayLand = useAppSelector((state) => !myTicLevel && state.tics.gifts[id]?.unanswered)
+
+  // biome-ignore lint/correctness/useExhaustiveDependencies: any rise in the total may be that tic
+  useEffect(() => {
+    if (mayLand) void dispatch(findLateTic(id))
+  }, [dispatch, id, mayLand, totalTicMinutes])
+
+  const rescue = rescuedAtMs !== null && `You ${describeRescue(rescuedAtMs)}`
+  const gave = level && `You gave ${giftOf(level).replace(' ', '\u00a0')}`
   return (
     <>
-      <Text flex={1} size={13} text="right" tone={given ? 'gift' : 'muted'}>
-        {given
-          ? `You gave +${formatGift(TICS[given].minutes).replace(' ', '\u00a0')}`
-          : hint}
+      <Text flex={1} size={13} bold={!!rescue} text="right" tone={level ? 'gift' : 'muted'}>
+        {rescue || gave || hint}
       </Text>
-      <Smiley momentId={moment.id} given={given} onPreview={onPreview} />
+      <Smiley
+        momentId={id}
+        given={level}
+        clearance={kind === 'peek' ? FOOTER_HEIGHT - 16 : 0}
+        onPreview={onPreview}
+      />
     </>
   )
 }

@@ -1,8 +1,10 @@
-import { formatGift, type GivenTic, type Moment } from '@moments/core'
+import { describeLife, formatGift, type GivenTic, type Moment } from '@moments/core'
 import type { ReactElement, ReactNode } from 'react'
 import { PersonMenuButton } from '@/components/people/PersonMenuButton'
 import { PersonRow } from '@/components/people/PersonRow'
-import { describeTic } from '@/components/smiley/describeTic'
+import { Lifeline } from '@/components/smiley/Lifeline'
+import { Icon } from '@/components/ui/Icon'
+import { describeTic, rescueIn } from '@/components/smiley/describeTic'
 import { Emoji } from '@/components/smiley/Emoji'
 import { Row } from '@/components/ui/layout'
 import { PagedList } from '@/components/ui/PagedList'
@@ -10,8 +12,10 @@ import { Heading, Text } from '@/components/ui/Text'
 import { itemsOf } from '@/state/base/api'
 import { ticsApi } from '@/state/tics/api'
 
-function giverRow({ giver, level, minutes }: GivenTic): ReactElement {
-  return (
+function giverRow(tic: GivenTic): ReactElement {
+  const { giver, level, minutes } = tic
+  const rescue = rescueIn(tic)
+  return (<>
     <PersonRow person={giver}>
       <Row
         accessible
@@ -27,6 +31,9 @@ function giverRow({ giver, level, minutes }: GivenTic): ReactElement {
       </Row>
       {giver && <PersonMenuButton person={giver} />}
     </PersonRow>
+{rescue && (<Row self="flex-start" ml={73} mr={16} mt={-4} mb={8} px={8} py={3} gap={5} rounded={12} backgroundColor="giftSoft" pointerEvents="none">
+<Icon name="life-buoy" size={13} tone="gift" />
+<Text bold size={13} tone="gift" shrink={1}>{rescue}</Text></Row>)}</>
   )
 }
 
@@ -35,12 +42,13 @@ type Props = { moment: Moment; children: ReactNode }
 /** Who gave time to the owner's moment, below `children`. */
 export function Givers({ moment, children }: Props): ReactNode {
   const givers = ticsApi.useGiversInfiniteQuery({ id: moment.id })
+  const tics = itemsOf(givers.currentData)
   const advice =
     moment.status === 'live' ? 'Nobody yet. Send the link to a friend.' : 'Nobody did.'
   return (
     <PagedList
       query={givers}
-      items={itemsOf(givers.currentData)}
+      items={tics}
       row={giverRow}
       empty={
         <Text px={16} pb={24} tone="muted">
@@ -50,12 +58,14 @@ export function Givers({ moment, children }: Props): ReactNode {
       header={
         <>
           {children}
+{moment.status === 'expired' && (<Text bold size={20} px={16} pb={16}>{describeLife(moment)}</Text>)}
           <Row p={16} pb={8} gap={12} borderTopWidth={1} borderColor="line">
             <Heading aria-level={2} size={18} flex={1}>
               Who gave time
             </Heading>
             <Text tone="muted">{moment.totalTicMinutes} min in total</Text>
           </Row>
+{tics.length > 0 && <Lifeline moment={moment} tics={tics} />}
         </>
       }
     />

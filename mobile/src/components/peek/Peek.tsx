@@ -10,7 +10,9 @@ import { useIsScreenActive } from '@/hooks/useIsScreenActive'
 import { openMoment } from '@/lib/ui/navigation'
 import { deviceChanged } from '@/state/device/slice'
 import { useAppDispatch, useAppSelector } from '@/state/store'
-import { Celebration } from './Celebration'
+import { Celebration } from '@/components/media/Celebration'
+import { Icon } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
 import { REPORT_MS } from './Clip'
 import { Playback } from './Playback'
 import { ReplayOverlay } from './ReplayOverlay'
@@ -93,7 +95,7 @@ export function Peek({ mediaKey, fit, inFeed, ...preview }: Props): ReactNode {
         <ReplayOverlay frozen={freezes && !failed} failed={failed} onReplay={replay} />
       )}
       <Timeline {...preview} position={position} isMine={isMine} />
-      {arrivedLocked && fullyUnlocked && <Celebration />}
+      {arrivedLocked && fullyUnlocked && (<Celebration><Icon name="unlock" size={16} tone="snow" /><Text bold tone="snow">Unlocked for everyone</Text></Celebration>)}
       <Row position="absolute" t={4} r={4}>
         <IconButton
           overMedia

@@ -1,10 +1,11 @@
-import { formatGift, TICS, type TicLevel } from '@moments/core'
+import type { TicLevel } from '@moments/core'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated'
 import { Icon } from '@/components/ui/Icon'
 import { Centre, Pill } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
+import { giftOf } from "./describeTic"
 import { Emoji } from './Emoji'
 
 export const BUBBLE_SIZE = 88
@@ -23,7 +24,7 @@ export function BubbleFace({ name, shown }: Props): ReactNode {
       <Centre position="absolute" b={BUBBLE_SIZE + 6} l={-50} r={-50}>
         <Pill>
           <Text bold size={isLevel ? 16 : 14} tone="snow">
-            {isLevel ? `+${formatGift(TICS[name].minutes)}` : CANCELLING[name]}
+            {isLevel ? giftOf(name) : CANCELLING[name]}
           </Text>
         </Pill>
       </Centre>

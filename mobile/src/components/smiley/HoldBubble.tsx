@@ -2,6 +2,7 @@ import { HOLD_STEP_MS, levelForHold, TIC_LEVELS } from '@moments/core'
 import { memo, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, {
+  interpolate,
   useAnimatedStyle,
   useDerivedValue,
   withDelay,
@@ -15,8 +16,14 @@ import { FULL_HOLD_MS, type Hold, SMILEY_SIZE } from './useHold'
 
 const SPRING = { damping: 15, stiffness: 320, mass: 0.7 }
 
+type Props = Hold & {
+  /** How much higher it rises, to clear something at the foot of the media. */
+  clearance: number
+}
+
 /** The raised smiley, clear of the thumb that holds it. */
-export const HoldBubble = memo(function HoldBubble({ phase, heldMs }: Hold): ReactNode {
+export const HoldBubble = memo(function HoldBubble(props: Props): ReactNode {
+  const { phase, heldMs, drift, clearance } = props
   const palette = usePalette()
   const level = useDerivedValue(() => levelForHold(heldMs.get()))
   const face = useDerivedValue(() => {
@@ -33,17 +40,21 @@ export const HoldBubble = memo(function HoldBubble({ phase, heldMs }: Hold): Rea
     // The outcome stays up long enough to be read, then drops into the button.
     return now === 'holding' || now === 'slidOff'
       ? withSpring(1, SPRING)
-      : withDelay(400, withTiming(0, { duration: 180 }))
+      : withDelay(now === 'given' ? 100 : 400, withTiming(0, { duration: 180 }))
   })
   const growth = useDerivedValue(() => {
     const shown = face.get()
     return withSpring(typeof shown === 'number' ? 0.76 + shown * 0.14 : 0.9, SPRING)
   })
   const raised = useAnimatedStyle(() => ({
-    opacity: phase.get() === 'holding' ? 1 : Math.min(1, lift.get() * 2),
+    // It pales as the thumb nears the edge of its reach.
+    opacity:
+      phase.get() === 'holding'
+        ? interpolate(drift.get(), [0.6, 1], [1, 0.45], 'clamp')
+        : Math.min(1, lift.get() * 2),
     transform: [
       { translateX: -36 * lift.get() },
-      { translateY: -(52 + 46 * growth.get()) * lift.get() },
+      { translateY: -(52 + clearance + 46 * growth.get()) * lift.get() },
       { scale: 0.7 + (growth.get() - 0.7) * lift.get() },
     ],
   }))
@@ -58,7 +69,7 @@ export const HoldBubble = memo(function HoldBubble({ phase, heldMs }: Hold): Rea
         size={BUBBLE_SIZE - 8}
         stroke={5}
         fraction={towardsNext}
-        color={palette.amber}
+        color={palette.glow}
         track={palette.raised}
       />
       {[...TIC_LEVELS, 'slidOff' as const, 'cancelled' as const].map((name) => (

@@ -1,45 +1,32 @@
 import type { TicLevel } from '@moments/core'
-import { ImpactFeedbackStyle, impactAsync, notificationAsync } from 'expo-haptics'
+import { notificationAsync } from 'expo-haptics'
 import { memo, type ReactNode, useCallback, useEffect } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { GestureDetector } from 'react-native-gesture-handler'
 import { openSheet } from '@/components/sheets/sheet'
 import { useIsScreenActive } from '@/hooks/useIsScreenActive'
-import { usePalette } from '@/lib/ui/theme'
+import { selectOutage } from '@/state/device/slice'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 import { giveTic } from '@/state/tics/giveTic'
-import { assistiveActivation } from './assistiveActivation'
 import { describeTic } from './describeTic'
-import { Emoji } from './Emoji'
 import { HoldBubble } from './HoldBubble'
+import { HoldButton } from './HoldButton'
 import { LevelChooser } from './LevelChooser'
-import { SMILEY_SIZE, useHold } from './useHold'
-
-const { Light, Medium, Rigid, Heavy } = ImpactFeedbackStyle
-const HAPTICS = { 1: Light, 2: Medium, 3: Rigid, 4: Heavy }
+import { useHold } from './useHold'
 
 type Props = {
   momentId: string
   given: TicLevel | null
+  /** The height of whatever the bubble must leave uncovered at the foot of the media. */
+  clearance: number
   /** Reports the level that releasing now would give. */
   onPreview: (level: TicLevel | null) => void
 }
 
 export const Smiley = memo(function Smiley(props: Props): ReactNode {
-  const { momentId, given, onPreview } = props
+  const { momentId, given, clearance, onPreview } = props
   const dispatch = useAppDispatch()
-  const palette = usePalette()
-  const online = useAppSelector((state) => state.device.online)
+  const enabled = !useAppSelector(selectOutage) && !given
   const screenActive = useIsScreenActive()
-  const enabled = online && !given
 
-  const onLevel = useCallback(
-    (level: TicLevel | null) => {
-      if (level) void impactAsync(HAPTICS[level])
-      onPreview(level)
-    },
-    [onPreview]
-  )
   const onGive = useCallback(
     (id: string, level: TicLevel) => {
       void notificationAsync()
@@ -47,56 +34,28 @@ export const Smiley = memo(function Smiley(props: Props): ReactNode {
     },
     [dispatch]
   )
-  const { gesture, ...hold } = useHold({
+  const hold = useHold({
+    testId: 'smiley',
     momentId: enabled && screenActive ? momentId : null,
-    onLevel,
+    onLevel: onPreview,
     onGive,
   })
+  const { phase, heldMs, drift } = hold
 
   useEffect(() => () => onPreview(null), [onPreview])
 
-  const chooseLevel = (): void => {
-    if (enabled)
-      openSheet(
-        'Give time',
-        <LevelChooser onChoose={(level) => onGive(momentId, level)} />
-      )
-  }
+  const chooseLevel = (): void =>
+    openSheet('Give time', <LevelChooser onChoose={(level) => onGive(momentId, level)} />)
 
   return (
-    <View style={styles.holder}>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View
-          accessible
-          collapsable={false}
-          role="button"
-          aria-label={given ? `You gave ${describeTic(given)}` : 'Give time'}
-          aria-disabled={!enabled}
-          style={[
-            styles.button,
-            given
-              ? { borderColor: palette.amber }
-              : { backgroundColor: palette.raised, opacity: online ? 1 : 0.4 },
-          ]}
-          {...assistiveActivation(chooseLevel)}
-        >
-          <Emoji level={given} size={30} />
-        </View>
-      </GestureDetector>
-      <HoldBubble {...hold} />
-    </View>
+    <HoldButton
+      label={given ? `You gave ${describeTic(given)}` : 'Give time'}
+      hold={hold}
+      face={given}
+      enabled={enabled}
+      onActivate={chooseLevel}
+    >
+      <HoldBubble phase={phase} heldMs={heldMs} drift={drift} clearance={clearance} />
+    </HoldButton>
   )
-})
-
-const styles = StyleSheet.create({
-  holder: { userSelect: 'none' },
-  button: {
-    width: SMILEY_SIZE,
-    height: SMILEY_SIZE,
-    borderRadius: SMILEY_SIZE / 2,
-    borderWidth: 2,
-    borderColor: 'transparent',
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 })

@@ -1,25 +1,22 @@
-import { type ReactNode, useEffect } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, {
-  Easing,
   interpolate,
-  ReduceMotion,
   type SharedValue,
   useAnimatedStyle,
   useReducedMotion,
-  useSharedValue,
-  withTiming,
 } from 'react-native-reanimated'
-import { Icon } from '@/components/ui/Icon'
 import { Pill } from '@/components/ui/layout'
-import { Text } from '@/components/ui/Text'
+import { GAIN_MS } from '@/hooks/useGain'
+import { useProgress } from '@/hooks/useProgress'
+import { usePalette } from '@/lib/ui/theme'
 
-const COLOURS = ['#FFB224', '#FFFFFF', '#51A2FF']
 const SPARKS = Array.from({ length: 18 }, (_, index) => index)
 
 type SparkProps = { index: number; progress: SharedValue<number> }
 
 function Spark({ index, progress }: SparkProps): ReactNode {
+  const { glow, snow, amber } = usePalette()
   const angle = `${(index * 360) / SPARKS.length}deg`
   const flying = useAnimatedStyle(() => ({
     transform: [
@@ -28,38 +25,32 @@ function Spark({ index, progress }: SparkProps): ReactNode {
       { scale: 1 - progress.get() },
     ],
   }))
-  return (
-    <Animated.View
-      style={[styles.spark, { backgroundColor: COLOURS[index % COLOURS.length] }, flying]}
-    />
-  )
+  const backgroundColor = [glow, snow, amber][index % 3]
+  return <Animated.View style={[styles.spark, { backgroundColor }, flying]} />
 }
 
-/** A short burst when a peek becomes whole. */
-export function Celebration(): ReactNode {
-  const progress = useSharedValue(0)
+type Props = {
+  /** How far above the centre it is, so that two can show at once. */
+  rise?: number
+  children: ReactNode
+}
+
+/** A few words over the media, in a short burst of sparks. Reduced motion keeps the words. */
+export function Celebration({ rise = 0, children }: Props): ReactNode {
+  const progress = useProgress(GAIN_MS)
   const still = useReducedMotion()
-  useEffect(() => {
-    progress.set(
-      withTiming(1, {
-        duration: 2200,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.Never,
-      })
-    )
-  }, [progress])
   const passing = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [0, 0.06, 0.8, 1], [0, 1, 1, 0]),
   }))
   return (
-    <Animated.View role="status" style={[StyleSheet.absoluteFill, styles.stage, passing]}>
+    <Animated.View
+      role="status"
+      style={[StyleSheet.absoluteFill, styles.stage, { bottom: 2 * rise }, passing]}
+    >
       {!still &&
         SPARKS.map((index) => <Spark key={index} index={index} progress={progress} />)}
-      <Pill px={16} py={10} rounded={22}>
-        <Icon name="unlock" size={16} tone="amber" />
-        <Text bold tone="snow">
-          Unlocked for everyone
-        </Text>
+      <Pill px={16} py={10} rounded={26}>
+        {children}
       </Pill>
     </Animated.View>
   )
