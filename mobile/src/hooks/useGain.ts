@@ -24,7 +24,11 @@ export function useGain(moment: Moment): Gain | null {
     const minutes = Math.round((endMs - seen.endMs) / MINUTE)
     const gained = seen.id === id && seen.endMs > 0 && minutes >= TICS[1].minutes
     // A gain that is showing runs to its end, however many tics follow it.
-    setSeen({ id, endMs, gain: gained ? keep(seen.gain, { minutes, endMs, byMe }) : null })
+    setSeen({
+      id,
+      endMs,
+      gain: gained ? keep(seen.gain, { minutes, endMs, byMe }) : null,
+    })
   }
 
   const { gain } = seen

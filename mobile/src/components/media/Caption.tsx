@@ -48,7 +48,10 @@ function FittedCaption({ overlayText, mentioned }: Props): ReactNode {
   const handles = mentioned.map(({ handle }) => handle)
   const fit = fitCaption(overlayText ?? '', handles, { ...room, fontScale })
   const showAll = (): void =>
-    openSheet('On this peek', <WholeCaption overlayText={overlayText} mentioned={mentioned} />)
+    openSheet(
+      'On this peek',
+      <WholeCaption overlayText={overlayText} mentioned={mentioned} />
+    )
 
   const unnamed = [...mentioned]
   const rows = fit.rows.map((count) => unnamed.splice(0, count))
@@ -58,7 +61,15 @@ function FittedCaption({ overlayText, mentioned }: Props): ReactNode {
   )
   const words = overlayText ? (
     <Pill shrink={1} minW={0} maxW="100%" px={12} pointerEvents="none">
-      <Text bold size={fit.size} numberOfLines={fit.lines} tone="snow" text="center" shrink={1} minW={0}>
+      <Text
+        bold
+        size={fit.size}
+        numberOfLines={fit.lines}
+        tone="snow"
+        text="center"
+        shrink={1}
+        minW={0}
+      >
         {overlayText}
       </Text>
     </Pill>
@@ -81,9 +92,20 @@ function FittedCaption({ overlayText, mentioned }: Props): ReactNode {
         {fit.beside && more}
       </Row>
       {rows.map((people) => (
-        <Row key={people[0]?.id} justify="center" gap={MENTION_GAP} pointerEvents="box-none">
+        <Row
+          key={people[0]?.id}
+          justify="center"
+          gap={MENTION_GAP}
+          pointerEvents="box-none"
+        >
           {people.map(({ id, handle }) => (
-            <Chip key={id} role="link" words={`@${handle}`} style={styles.shrinks} onPress={() => openPerson(id)} />
+            <Chip
+              key={id}
+              role="link"
+              words={`@${handle}`}
+              style={styles.shrinks}
+              onPress={() => openPerson(id)}
+            />
           ))}
           {people === rows.at(-1) && more}
         </Row>

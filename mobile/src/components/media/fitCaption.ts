@@ -28,7 +28,10 @@ export type CaptionFit = {
 }
 
 const emsOf = (text: string): number =>
-  [...text].reduce((sum, char) => sum + (/[mwMW@\u2600-\u{10ffff}]/u.test(char) ? WIDE_LETTER : LETTER), 0)
+  [...text].reduce(
+    (sum, char) => sum + (/[mwMW@\u2600-\u{10ffff}]/u.test(char) ? WIDE_LETTER : LETTER),
+    0
+  )
 
 function packRows(handles: string[], count: number, room: Room): number[] {
   const widths = handles.map(
@@ -52,19 +55,28 @@ function packRows(handles: string[], count: number, room: Room): number[] {
 export function fitCaption(text: string, handles: string[], room: Room): CaptionFit {
   const beside = text !== '' && handles.length > 0 && room.height < 2.5 * MENTION_ROW
   const width = room.width - PADDING.across - (beside ? MORE_WIDTH : 0)
-  const height = room.height - PADDING.down - (handles.length && !beside ? MENTION_ROW : 0)
+  const height =
+    room.height - PADDING.down - (handles.length && !beside ? MENTION_ROW : 0)
   const lineHeight = (size: number): number => Math.round(size * 1.35) * room.fontScale
   const needed = (size: number): number =>
     text
       .split('\n')
-      .reduce((sum, line) => sum + Math.max(1, Math.ceil((emsOf(line) * size * room.fontScale) / width)), 0)
-  const fitting = (size: number): number => Math.max(1, Math.floor(height / lineHeight(size)))
+      .reduce(
+        (sum, line) =>
+          sum + Math.max(1, Math.ceil((emsOf(line) * size * room.fontScale) / width)),
+        0
+      )
+  const fitting = (size: number): number =>
+    Math.max(1, Math.floor(height / lineHeight(size)))
 
   const size = SIZES.find((each) => needed(each) <= fitting(each)) ?? SMALLEST
   // Words wrap unevenly, so the text is allowed a line more than its letters fill.
   const lines = Math.min(fitting(size), needed(size) + 1)
   const used = text ? lines * lineHeight(size) + PADDING.down : 0
-  const count = Math.min(MOST_ROWS, Math.max(1, Math.floor((room.height - used) / MENTION_ROW)))
+  const count = Math.min(
+    MOST_ROWS,
+    Math.max(1, Math.floor((room.height - used) / MENTION_ROW))
+  )
   return {
     size,
     lines,

@@ -28,9 +28,11 @@ export function GiveTime({ moment, onPreview }: Props): ReactNode {
   const dispatch = useAppDispatch()
   const { level, rescuedAtMs } = useMyTic(moment)
   const hint = useAppSelector(selectHint)
-  const mayLand = useAppSelector((state) => !myTicLevel && state.tics.gifts[id]?.unanswered)
+  const mayLand = useAppSelector(
+    (state) => !myTicLevel && state.tics.gifts[id]?.unanswered
+  )
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: any rise in the total may be that tic
+  // Any rise in the total may be that tic.
   useEffect(() => {
     if (mayLand) void dispatch(findLateTic(id))
   }, [dispatch, id, mayLand, totalTicMinutes])
@@ -39,7 +41,13 @@ export function GiveTime({ moment, onPreview }: Props): ReactNode {
   const gave = level && `You gave ${giftOf(level).replace(' ', '\u00a0')}`
   return (
     <>
-      <Text flex={1} size={13} bold={!!rescue} text="right" tone={level ? 'gift' : 'muted'}>
+      <Text
+        flex={1}
+        size={13}
+        bold={!!rescue}
+        text="right"
+        tone={level ? 'gift' : 'muted'}
+      >
         {rescue || gave || hint}
       </Text>
       <Smiley

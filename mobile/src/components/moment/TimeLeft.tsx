@@ -26,7 +26,11 @@ const AS_IT_LANDS = { delay: FLIGHT_MS, duration: 900 }
 
 const toneFor = (ms: number): Tone => (ms <= ENDING_SOON_MS ? 'danger' : 'color')
 
-function SecondLine({ moment, giftMinutes, ms }: GiftPreview & { ms: number }): ReactNode {
+function SecondLine({
+  moment,
+  giftMinutes,
+  ms,
+}: GiftPreview & { ms: number }): ReactNode {
   if (giftMinutes)
     return (
       <Row gap={3}>

@@ -1,29 +1,12 @@
 import { useEventListener } from 'expo'
-import { useVideoPlayer, type VideoSource, VideoView } from 'expo-video'
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useVideoPlayer, VideoView } from 'expo-video'
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { play } from './play'
-
-export const REPORT_MS = 100
-
-/** A place to go to. A new object seeks again, even to the same second. */
-export type SeekTarget = { sec: number }
-
-type Props = {
-  source: VideoSource
-  seekTo: SeekTarget
-  playing: boolean
-  muted: boolean
-  fit: 'cover' | 'contain'
-  onTime?: (sec: number) => void
-  onEnd?: () => void
-  onError?: () => void
-}
+import { type ClipProps, REPORT_MS } from './clipProps'
 
 /** One player, which lives as long as this component. It stays clear until it has a frame. */
-export function Clip(props: Props): ReactNode {
+export function Clip(props: ClipProps): ReactNode {
   const { source, seekTo, playing, muted, fit, onTime, onEnd, onError } = props
-  const view = useRef<VideoView>(null)
   const [hasFrame, setHasFrame] = useState(false)
   const player = useVideoPlayer(source, (created) => {
     created.muted = muted
@@ -38,7 +21,7 @@ export function Clip(props: Props): ReactNode {
   )
   const report = useEffectEvent(() => onTime?.(player.currentTime))
   const resume = useEffectEvent(() => {
-    if (playing) play(player, view.current).catch(() => onError?.())
+    if (playing) player.play()
   })
 
   useEffect(() => {
@@ -66,11 +49,9 @@ export function Clip(props: Props): ReactNode {
       ]}
     >
       <VideoView
-        ref={view}
         player={player}
         contentFit={fit}
         nativeControls={false}
-        playsInline
         allowsVideoFrameAnalysis={false}
         // Android's default surface ignores filters and opacity.
         surfaceType="textureView"

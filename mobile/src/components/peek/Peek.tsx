@@ -1,66 +1,73 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
-import { Easing, useSharedValue, withTiming } from 'react-native-reanimated'
-import { Fade, type GiftPreview } from '@/components/media/Fade'
+import { Celebration } from '@/components/media/Celebration'
+import { Fade, type GiftPreview, warmthOf } from '@/components/media/Fade'
+import { Icon } from '@/components/ui/Icon'
 import { IconButton } from '@/components/ui/IconButton'
 import { Row } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
+import { Text } from '@/components/ui/Text'
 import { useIsMe } from '@/hooks/useAccount'
 import { useIsScreenActive } from '@/hooks/useIsScreenActive'
 import { openMoment } from '@/lib/ui/navigation'
 import { deviceChanged } from '@/state/device/slice'
 import { useAppDispatch, useAppSelector } from '@/state/store'
-import { Celebration } from '@/components/media/Celebration'
-import { Icon } from '@/components/ui/Icon'
-import { Text } from '@/components/ui/Text'
-import { REPORT_MS } from './Clip'
-import { Playback } from './Playback'
-import { ReplayOverlay } from './ReplayOverlay'
-import { Timeline } from './Timeline'
-
-/** Coming back to a peek starts this far before where it was left, so there is a frame to show. */
-const RUN_UP_SEC = 0.3
+import { allowSound } from './allowSound'
+import { Frost } from './Frost'
+import { PeekFooter } from './PeekFooter'
+import { Playback, type PlaybackStatus } from './Playback'
+import { usePlace } from './usePlace'
 
 type Props = GiftPreview & { mediaKey: string; fit: 'cover' | 'contain'; inFeed: boolean }
 
 export function Peek({ mediaKey, fit, inFeed, ...preview }: Props): ReactNode {
   const { moment, giftMinutes } = preview
-  const { id, fullyUnlocked } = moment
+  const { id, fullyUnlocked, myTicLevel } = moment
   const dispatch = useAppDispatch()
   const isMine = useIsMe(moment.ownerId)
   const muted = useAppSelector((state) => state.device.muted)
+  const giving = useAppSelector((state) => id in state.moments.pendingTics)
   const chosen = useAppSelector((state) => !inFeed || state.device.peekInView === id)
   const active = useIsScreenActive() && chosen
 
+  const place = usePlace(id)
   const [replays, setReplays] = useState(0)
-  const [stopped, setStopped] = useState(false)
-  const [failed, setFailed] = useState(false)
+  const [attempt, setAttempt] = useState(0)
+  const [reported, setReported] = useState<PlaybackStatus>('playing')
   const [arrivedLocked] = useState(!fullyUnlocked)
-  const leftAt = useRef(0)
-  const position = useSharedValue(0)
+  // With no player, nothing is loading.
+  const status = reported === 'loading' && !active ? 'playing' : reported
   const freezes = !fullyUnlocked && !isMine
+  const frozen = freezes && status === 'ended'
 
   // Whoever is giving time to a peek wants to see that one go on.
   useEffect(() => {
     if (inFeed && giftMinutes) dispatch(deviceChanged({ peekInView: id }))
   }, [dispatch, inFeed, giftMinutes, id])
 
+  function onStatus(now: PlaybackStatus): void {
+    setReported(now)
+    // A peek that was watched to its real end starts over the next time.
+    if (now === 'ended' && !freezes) place.forget()
+  }
+
   const choose = inFeed ? { peekInView: id } : {}
-  const toggleSound = (): void =>
-    void dispatch(deviceChanged({ ...choose, muted: active && !muted }))
+
+  function toggleSound(): void {
+    const silence = active && !muted
+    if (!silence) allowSound()
+    dispatch(deviceChanged({ ...choose, muted: silence }))
+  }
 
   function replay(): void {
-    leftAt.current = 0
-    position.set(0)
-    setFailed(false)
+    place.moveTo(0)
     setReplays(replays + 1)
     dispatch(deviceChanged(choose))
   }
 
-  function onTime(sec: number): void {
-    leftAt.current = sec
-    setFailed(false)
-    position.set(withTiming(sec, { duration: REPORT_MS, easing: Easing.linear }))
+  function retry(): void {
+    setAttempt(attempt + 1)
+    dispatch(deviceChanged(choose))
   }
 
   return (
@@ -76,12 +83,12 @@ export function Peek({ mediaKey, fit, inFeed, ...preview }: Props): ReactNode {
           <Playback
             key={replays}
             mediaKey={mediaKey}
-            startSec={Math.max(0, leftAt.current - RUN_UP_SEC)}
-            endSec={moment.unlockedSec}
+            startSec={place.startSec}
+            endSec={freezes ? moment.unlockedSec : (moment.durationSec ?? 0)}
+            attempt={attempt}
             fit={fit}
-            onTime={onTime}
-            onStopped={setStopped}
-            onError={() => setFailed(true)}
+            onTime={place.moveTo}
+            onStatus={onStatus}
           />
         )}
       </Fade>
@@ -91,11 +98,24 @@ export function Peek({ mediaKey, fit, inFeed, ...preview }: Props): ReactNode {
         style={StyleSheet.absoluteFill}
         onPress={toggleSound}
       />
-      {(stopped || failed) && (
-        <ReplayOverlay frozen={freezes && !failed} failed={failed} onReplay={replay} />
+      {frozen && <Frost warmth={giving ? 1 : warmthOf(giftMinutes)} />}
+      <PeekFooter
+        {...preview}
+        watcher={isMine ? 'owner' : myTicLevel ? 'giver' : 'mayGive'}
+        status={status}
+        frozen={frozen}
+        position={place.position}
+        onReplay={replay}
+        onRetry={retry}
+      />
+      {arrivedLocked && fullyUnlocked && (
+        <Celebration>
+          <Icon name="unlock" size={16} tone="snow" />
+          <Text bold tone="snow">
+            Unlocked for everyone
+          </Text>
+        </Celebration>
       )}
-      <Timeline {...preview} position={position} isMine={isMine} />
-      {arrivedLocked && fullyUnlocked && (<Celebration><Icon name="unlock" size={16} tone="snow" /><Text bold tone="snow">Unlocked for everyone</Text></Celebration>)}
       <Row position="absolute" t={4} r={4}>
         <IconButton
           overMedia

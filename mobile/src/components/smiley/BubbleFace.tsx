@@ -5,7 +5,7 @@ import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-rean
 import { Icon } from '@/components/ui/Icon'
 import { Centre, Pill } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
-import { giftOf } from "./describeTic"
+import { giftOf } from './describeTic'
 import { Emoji } from './Emoji'
 
 export const BUBBLE_SIZE = 88

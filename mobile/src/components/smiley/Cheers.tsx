@@ -68,7 +68,8 @@ function Latest({ tic }: { tic: GivenTic }): ReactNode {
 function Arrivals({ moment }: { moment: Moment }): ReactNode {
   const tics = useAppSelector((state) => state.tics.arrivals[moment.id]) ?? []
   const recent = useServerTime(
-    (now) => tics.filter((tic) => now - Date.parse(tic.createdAt) < ARRIVAL_STAYS_MS).length
+    (now) =>
+      tics.filter((tic) => now - Date.parse(tic.createdAt) < ARRIVAL_STAYS_MS).length
   )
   const [latest, ...earlier] = tics.slice(0, recent)
   return (

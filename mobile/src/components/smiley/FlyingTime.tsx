@@ -35,8 +35,15 @@ export function FlyingTime({ minutes, byMe }: Gain): ReactNode {
     }
   })
   const rippling = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [LANDS_AT - 0.02, LANDS_AT, 1], [0, 0.7, 0], 'clamp'),
-    transform: [{ scale: interpolate(progress.get(), [LANDS_AT, 1], [0.6, 1.8], 'clamp') }],
+    opacity: interpolate(
+      progress.get(),
+      [LANDS_AT - 0.02, LANDS_AT, 1],
+      [0, 0.7, 0],
+      'clamp'
+    ),
+    transform: [
+      { scale: interpolate(progress.get(), [LANDS_AT, 1], [0.6, 1.8], 'clamp') },
+    ],
   }))
 
   return (

@@ -18,7 +18,12 @@ const FACE_SHARE = 0.07
 /** Tics before these are drawn as one stretch. */
 const MOST_STRETCHES = 20
 
-const part = (flexGrow: number): ViewProps => ({ flexGrow, flexBasis: 0, minW: 0, gap: 5 })
+const part = (flexGrow: number): ViewProps => ({
+  flexGrow,
+  flexBasis: 0,
+  minW: 0,
+  gap: 5,
+})
 
 type Props = { moment: Moment; tics: GivenTic[] }
 
@@ -36,7 +41,9 @@ export function Lifeline({ moment, tics }: Props): ReactNode {
   const words = [
     own,
     ...(given > drawn ? [`+${formatGift(given - drawn)} from others`] : []),
-    ...stretches.map(({ giver, level }) => `${giftOf(level)} from ${giver?.handle ?? 'someone'}`),
+    ...stretches.map(
+      ({ giver, level }) => `${giftOf(level)} from ${giver?.handle ?? 'someone'}`
+    ),
   ]
   return (
     <Row
@@ -54,7 +61,9 @@ export function Lifeline({ moment, tics }: Props): ReactNode {
         </Text>
         <Box h={10} rounded={5} backgroundColor="accent" />
       </Box>
-      {given > drawn && <Box {...part(given - drawn)} h={10} rounded={5} backgroundColor="gift" />}
+      {given > drawn && (
+        <Box {...part(given - drawn)} h={10} rounded={5} backgroundColor="gift" />
+      )}
       {stretches.map((tic) => (
         <Box key={tic.id} {...part(tic.minutes)}>
           {tic.minutes / (dayLength + given) >= FACE_SHARE && (
@@ -63,7 +72,9 @@ export function Lifeline({ moment, tics }: Props): ReactNode {
             </Centre>
           )}
           <Box h={10} rounded={5} backgroundColor="glow" overflow="hidden">
-            {rescueIn(tic) && <Box w={6} h={6} m={2} rounded={3} backgroundColor="snow" />}
+            {rescueIn(tic) && (
+              <Box w={6} h={6} m={2} rounded={3} backgroundColor="snow" />
+            )}
           </Box>
         </Box>
       ))}

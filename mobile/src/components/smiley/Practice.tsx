@@ -62,7 +62,11 @@ function PracticeCard({ onClose }: { onClose: () => void }): ReactNode {
               >
                 <Emoji level={step} size={step === level ? 24 : 17} />
               </Centre>
-              <Text size={12} bold={step === level} tone={step === level ? 'gift' : 'muted'}>
+              <Text
+                size={12}
+                bold={step === level}
+                tone={step === level ? 'gift' : 'muted'}
+              >
                 {giftOf(step)}
               </Text>
             </Centre>

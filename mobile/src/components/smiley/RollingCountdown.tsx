@@ -27,7 +27,8 @@ type Props = { ms: number; gainedMinutes: number; toneBefore: Tone }
 export function RollingCountdown({ ms, gainedMinutes, toneBefore }: Props): ReactNode {
   const progress = useProgress(FLIGHT_MS + ROLL_MS)
   const turning = useAnimatedStyle(() => {
-    const rolled = Math.max(0, progress.get() * (FLIGHT_MS + ROLL_MS) - FLIGHT_MS) / ROLL_MS
+    const rolled =
+      Math.max(0, progress.get() * (FLIGHT_MS + ROLL_MS) - FLIGHT_MS) / ROLL_MS
     return { transform: [{ translateY: `${100 * STEPS.length * (1 - ease(rolled))}%` }] }
   })
   return (

@@ -13,7 +13,8 @@ export function useGrip(enabled: boolean): RefObject<HTMLElement | null> {
       touchedAt = timeStamp
     }
     const onMove = (event: TouchEvent): void => {
-      if (event.cancelable && event.timeStamp - touchedAt >= GRIP_MS) event.preventDefault()
+      if (event.cancelable && event.timeStamp - touchedAt >= GRIP_MS)
+        event.preventDefault()
     }
     ref.current?.addEventListener('touchstart', onStart, { signal, passive: true })
     ref.current?.addEventListener('touchmove', onMove, { signal, passive: false })

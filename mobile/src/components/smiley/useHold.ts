@@ -1,7 +1,7 @@
 import { HOLD_STEP_MS, HOUR, levelForHold, type TicLevel } from '@moments/core'
 import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics'
 import { useCallback, useEffect, useMemo } from 'react'
-import { Gesture, PointerType, type ComposedGesture } from 'react-native-gesture-handler'
+import { type ComposedGesture, Gesture, PointerType } from 'react-native-gesture-handler'
 import {
   cancelAnimation,
   Easing,

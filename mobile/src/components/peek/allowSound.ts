@@ -1,0 +1,2 @@
+/** A phone's own players need no leave to make sound. */
+export function allowSound(): void {}

@@ -1,0 +1,1 @@
+export { allowSound } from './videoPool'
