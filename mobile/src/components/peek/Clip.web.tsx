@@ -9,12 +9,17 @@ export function Clip(props: ClipProps): ReactNode {
   const holder = useRef<HTMLDivElement>(null)
   const video = useRef<HTMLVideoElement>(null)
   /** WebKit never finishes a seek that was asked for before the first frame had loaded. */
-  const [loaded, setLoaded] = useState(false)
+  const loaded = useRef(false)
   const [hasFrame, setHasFrame] = useState(false)
 
   const onEnd = useEffectEvent(() => props.onEnd?.())
   const onError = useEffectEvent(() => props.onError?.())
   const report = useEffectEvent((sec: number) => props.onTime?.(sec))
+  const seek = useEffectEvent(() => {
+    if (!loaded.current || !video.current) return
+    if (video.current.currentTime === seekTo.sec) setHasFrame(true)
+    else video.current.currentTime = seekTo.sec
+  })
   const resume = useEffectEvent(() => {
     const element = video.current
     if (!playing || !element) return
@@ -32,7 +37,10 @@ export function Clip(props: ClipProps): ReactNode {
     const listening = new AbortController()
     const on = (event: keyof HTMLVideoElementEventMap, listener: () => void): void =>
       element.addEventListener(event, listener, { signal: listening.signal })
-    on('loadeddata', () => setLoaded(true))
+    on('loadeddata', () => {
+ loaded.current = true
+ seek()
+ })
     on('seeked', () => setHasFrame(true))
     on('ended', () => onEnd())
     on('error', () => onError())
@@ -43,7 +51,7 @@ export function Clip(props: ClipProps): ReactNode {
       listening.abort()
       video.current = null
       returnVideo(element)
-      setLoaded(false)
+      loaded.current = false
       setHasFrame(false)
     }
   }, [uri])
@@ -54,11 +62,7 @@ export function Clip(props: ClipProps): ReactNode {
     video.current.style.objectFit = fit
   }, [uri, muted, fit])
 
-  useEffect(() => {
-    if (!loaded || !video.current) return
-    if (video.current.currentTime === seekTo.sec) setHasFrame(true)
-    else video.current.currentTime = seekTo.sec
-  }, [loaded, seekTo])
+  useEffect(() => seek(), [seekTo])
 
   // Safari on a phone may load nothing until it is told to play, so this does not wait for that.
   useEffect(() => {
@@ -66,10 +70,10 @@ export function Clip(props: ClipProps): ReactNode {
     resume()
     const timer = setInterval(() => {
       const element = video.current
-      report(element && loaded && !element.seeking ? element.currentTime : seekTo.sec)
+      report(element && loaded.current && !element.seeking ? element.currentTime : seekTo.sec)
     }, REPORT_MS)
     return () => clearInterval(timer)
-  }, [uri, playing, muted, loaded, seekTo])
+  }, [uri, playing, muted, seekTo])
 
   return (
     <div
