@@ -38,9 +38,9 @@ export function Clip(props: ClipProps): ReactNode {
     const on = (event: keyof HTMLVideoElementEventMap, listener: () => void): void =>
       element.addEventListener(event, listener, { signal: listening.signal })
     on('loadeddata', () => {
- loaded.current = true
- seek()
- })
+      loaded.current = true
+      seek()
+    })
     on('seeked', () => setHasFrame(true))
     on('ended', () => onEnd())
     on('error', () => onError())
@@ -70,7 +70,9 @@ export function Clip(props: ClipProps): ReactNode {
     resume()
     const timer = setInterval(() => {
       const element = video.current
-      report(element && loaded.current && !element.seeking ? element.currentTime : seekTo.sec)
+      report(
+        element && loaded.current && !element.seeking ? element.currentTime : seekTo.sec
+      )
     }, REPORT_MS)
     return () => clearInterval(timer)
   }, [uri, playing, muted, seekTo])
