@@ -35,4 +35,8 @@ export const memoryApi = {
     body: revivalBody,
     reply: moment,
   },
+  'GET /me/export': {
+    summary: "A zip of the user's media, and a JSON of their profile, moments and tics",
+    raw: 'zip',
+  },
 } as const satisfies RouteTable

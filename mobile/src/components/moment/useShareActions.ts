@@ -1,33 +1,45 @@
-import { type Moment, momentPath } from '@moments/core'
+import { canSendToStory, MINUTE, type Moment } from '@moments/core'
 import type { IconName } from '@/components/ui/Icon'
-import { useMe } from '@/hooks/useAccount'
+import { useIsMe } from '@/hooks/useAccount'
+import { useMomentLink } from '@/hooks/useMomentLink'
 import { isVisibleToOthers } from '@/lib/moments/isVisibleToOthers'
-import { shareLink, shareStory } from '@/lib/sharing/sharing'
+import { type StoryApp, shareLink, shareStory } from '@/lib/sharing/sharing'
+import { memoriesApi } from '@/state/memories/api'
+import { peopleApi } from '@/state/people/api'
 
 type ShareAction = { label: string; icon: IconName; onPress: () => Promise<void> }
 
+function useMayMakeStory({ ownerId, audience }: Moment): boolean {
+  const isMine = useIsMe(ownerId)
+  const owner = peopleApi.usePersonQuery(
+    { id: ownerId },
+    { skip: isMine || !canSendToStory(audience, 'friends') }
+  ).currentData
+  return canSendToStory(audience, isMine ? 'self' : (owner?.relation ?? 'none'))
+}
+
 export function useShareActions(moment: Moment): ShareAction[] {
-  const me = useMe()
+  const link = useMomentLink(moment.id)
+  const mayMakeStory = useMayMakeStory(moment)
+  const [storyCopy] = memoriesApi.useStoryCopyMutation()
   if (!isVisibleToOthers(moment)) return []
-  // The invite link carries the server's public address.
-  const link = (): string => new URL(me?.inviteUrl ?? '').origin + momentPath(moment.id)
-  // Even its owner shares only the unlocked part of a locked peek.
-  const key = moment.cutKey ?? moment.mediaKey ?? ''
+
+  const story = (app: StoryApp, icon: IconName): ShareAction => ({
+    label: `${app} story`,
+    icon,
+    async onPress() {
+      const copy = await storyCopy({ id: moment.id, timeoutMs: 5 * MINUTE }).unwrap()
+      await shareStory(app, copy.mediaKey, link())
+    },
+  })
   return [
     {
       label: 'Send link',
       icon: 'send',
       onPress: () => shareLink('Give this moment more time:', link()),
     },
-    {
-      label: 'Instagram story',
-      icon: 'instagram',
-      onPress: () => shareStory('Instagram', key, link()),
-    },
-    {
-      label: 'Facebook story',
-      icon: 'facebook',
-      onPress: () => shareStory('Facebook', key, link()),
-    },
+    ...(mayMakeStory
+      ? [story('Instagram', 'instagram'), story('Facebook', 'facebook')]
+      : []),
   ]
 }

@@ -1,5 +1,5 @@
 import { callApi } from '@/lib/server/http'
-import { api, toQueryResult } from '@/state/base/api'
+import { api, mutation, toQueryResult } from '@/state/base/api'
 import { ownMomentListed } from '@/state/feed/slice'
 import { momentListQuery } from '@/state/moments/api'
 import { momentsReceived } from '@/state/moments/slice'
@@ -9,6 +9,7 @@ export const BY_POSTING = { query: { order: 'posted' } } as const
 export const memoriesApi = api.injectEndpoints({
   endpoints: (build) => ({
     memories: momentListQuery(build, 'GET /memories'),
+    storyCopy: mutation(build, 'GET /moments/:id/story'),
     reviveMemory: build.mutation<null, string>({
       async queryFn(momentId, { dispatch }) {
         const result = await toQueryResult(
