@@ -40,6 +40,9 @@ test('a write that fails in a group undoes only itself', async () => {
 
 test('commits are fully synced, and a second server cannot share the folder', async () => {
   const { ctx } = await startWorld()
-  expect(ctx.db.value('PRAGMA synchronous')).toBe(2)
+  const level = () => ctx.db.sqlite.pragma('synchronous', { simple: true })
+  const mayBeLost = () => ctx.db.grouped(level, { durable: false })
+  expect(await Promise.all([mayBeLost(), ctx.db.grouped(level)])).toEqual([2, 2])
+  expect([await mayBeLost(), level()]).toEqual([1, 2])
   await expect(startServer(ctx.settings)).rejects.toThrow(/Another server/)
 })

@@ -8,6 +8,7 @@ export function databaseFile(dataDir: string): string {
 
 type GroupedWrite = {
   work: () => unknown
+  durable: boolean
   resolve: (value: never) => void
   reject: (error: unknown) => void
 }
@@ -102,11 +103,12 @@ export class Db {
 
   /**
    * A transaction that shares its disk flush with the others of this event-loop turn.
-   * It succeeds or fails by itself, and resolves only once it is durable.
+   * It succeeds or fails by itself, and resolves only once it is durable. A write that may be
+   * lost in a power cut can say so, and then causes no flush.
    */
-  grouped<Result>(work: () => Result): Promise<Result> {
+  grouped<Result>(work: () => Result, { durable = true } = {}): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (this.#group.push({ work, resolve, reject }) === 1)
+      if (this.#group.push({ work, durable, resolve, reject }) === 1)
         setImmediate(() => this.#commitGroup())
     })
   }
@@ -114,7 +116,9 @@ export class Db {
   #commitGroup(): void {
     const group = this.#group.splice(0)
     if (group.length === 0) return
+    const flushes = group.some(({ durable }) => durable)
     try {
+      if (!flushes) this.sqlite.exec('PRAGMA synchronous = NORMAL')
       const outcomes = this.transaction(() =>
         group.map(({ work, resolve, reject }) => {
           try {
@@ -130,6 +134,8 @@ export class Db {
       for (const answer of outcomes) answer()
     } catch (error) {
       for (const { reject } of group) reject(error)
+    } finally {
+      if (!flushes) this.sqlite.exec('PRAGMA synchronous = FULL')
     }
   }
 

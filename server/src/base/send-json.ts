@@ -8,7 +8,7 @@ const WORTH_COMPRESSING = 1200
 const COMPRESSORS = {
   br: (json: string): Buffer =>
     brotliCompressSync(json, {
-      params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 15 },
+      params: { [constants.BROTLI_PARAM_QUALITY]: 5, [constants.BROTLI_PARAM_LGWIN]: 15 },
     }),
   gzip: (json: string): Buffer => gzipSync(json),
 }
