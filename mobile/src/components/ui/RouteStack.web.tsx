@@ -26,7 +26,7 @@ const layOut = ({ children }: { children: ReactNode }): ReactElement => (
  * The router takes a covered screen out of the page's layout, so its lists measure nothing and
  * lose their place. It leaves one beneath a transparent screen alone, and that is hidden here.
  */
-export function ScreenStack(): ReactNode {
+export function RouteStack(): ReactNode {
   return (
     <Stack
       screenOptions={{ headerShown: false, presentation: 'transparentModal' }}
