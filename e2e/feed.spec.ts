@@ -1,17 +1,6 @@
 import { DAY, HOUR, MINUTE } from '@moments/core'
 import { hasPicture, pin, postEach, scrollTo, syncClock } from './feed-support'
-import {
-  button,
-  card,
-  expect,
-  photo,
-  scrollFeed,
-  signIn,
-  test,
-  text,
-  toast,
-  touch,
-} from './support'
+import { button, card, expect, photo, signIn, test, text, toast, touch } from './support'
 
 const feed = (page) => page.getByTestId('feed')
 

@@ -17,7 +17,7 @@ function FadingItem({ moment }: { moment: Moment }): ReactNode {
       <Tap
         role="link"
         label={`@${moment.owner.handle}, ${countdown} left`}
-        style={{ flexDirection: 'column', minWidth: 80, maxWidth: 96 }}
+        style={{ flexDirection: 'column', minWidth: 80, maxWidth: 88 }}
         onPress={() => openMoment(moment.id)}
       >
         <FadingRing moment={moment} size={72} />
@@ -37,7 +37,7 @@ export function FadingRow(): ReactNode {
   const fading = useFadingMoments()
   if (fading.length === 0) return null
   return (
-    <Box pb={12} gap={8}>
+    <Box pb={12} mb={8} gap={8} borderBottomWidth={1} borderColor="line">
       <Row px={16} gap={8} items="baseline">
         <Heading aria-level={2} size={16}>
           Fading

@@ -1,6 +1,8 @@
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
+import { RevivalBanner } from '@/components/memories/RevivalBanner'
 import { InviteButton } from '@/components/people/InviteButton'
+import { Practice } from '@/components/smiley/Practice'
 import { Banner } from '@/components/ui/Banner'
 import { useMe } from '@/hooks/useAccount'
 import { selectMayShift } from '@/state/feed/api'
@@ -22,7 +24,9 @@ export function FeedTop(): ReactNode {
       onLayout={({ nativeEvent }) => mayShift && setHeight(nativeEvent.layout.height)}
     >
       <FadingRow />
+      <Practice />
       <ThemeBanner />
+      <RevivalBanner />
       {hasCards && friendless && (
         <Banner icon="user-plus" title="Friends come first here">
           <InviteButton small label="Invite" />

@@ -10,8 +10,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Box } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
 import { cardPictureOf } from '@/lib/moments/cardPicture'
-import { trueRatio } from '@/lib/moments/cardRatio'
-import { widthToShow } from '@/lib/moments/fit'
+import { sizeToShow } from '@/lib/moments/fit'
 
 const MAX_ZOOM = 4
 
@@ -22,9 +21,7 @@ export function FullScreen({ moment, onClose }: FullScreenProps): ReactNode {
   const screen = useWindowDimensions()
   const insets = useSafeAreaInsets()
   const zoom = useRef<ResumableZoomRefType>(null)
-  const ratio = trueRatio(moment.width, moment.height)
-  const width = widthToShow('photo', ratio, screen)
-  const height = width / ratio
+  const { width, height } = sizeToShow(moment, screen)
   const cardPicture = cardPictureOf(moment)
   return (
     <Modal

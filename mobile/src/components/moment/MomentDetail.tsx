@@ -1,12 +1,16 @@
 import type { Moment } from '@moments/core'
 import { type ReactNode, useState } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
+import { Practice } from '@/components/smiley/Practice'
 import { Box } from '@/components/ui/layout'
 import { OfflineBanner } from '@/components/ui/OfflineBanner'
 import { Screen } from '@/components/ui/Screen'
 import { useIsMe } from '@/hooks/useAccount'
+import { useIsFading } from '@/hooks/useIsFading'
 import { trueRatio } from '@/lib/moments/cardRatio'
 import type { Size } from '@/lib/moments/fit'
+import { COLUMN_WIDTH } from '@/lib/ui/theme'
+import { AskForTime } from './AskForTime'
 import { DetailBar } from './DetailBar'
 import { Givers } from './Givers'
 import { GoingOut } from './GoingOut'
@@ -16,15 +20,19 @@ import { Stage } from './Stage'
 import { TimeRow } from './TimeRow'
 import { useGiftPreview } from './useGiftPreview'
 
-/** What the owner's media leaves for the time row and the first of the givers. */
-const OWNERS_SHARE = 180
+/** What the owner's media leaves for the time row, Ask for time and the start of the givers. */
+const OWNERS_SHARE = 200
+/** The bar above and the time row below, until they have been measured. */
+const BARS = 128
 
 /** Takes all the room that is left, and tells `draw` how much that is. */
 function Room({ draw }: { draw: (room: Size) => ReactNode }): ReactNode {
-  const [room, setRoom] = useState<Size>({ width: 0, height: 0 })
+  const { width, height } = useWindowDimensions()
+  const guess = { width: Math.min(width, COLUMN_WIDTH), height: height - BARS }
+  const [room, setRoom] = useState<Size>(guess)
   return (
     <View
-      style={{ flex: 1, minHeight: 0 }}
+      style={{ flex: 1, minHeight: 0, overflow: 'hidden' }}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       {draw(room)}
@@ -37,6 +45,7 @@ type Props = { moment: Moment; ended?: Moment }
 
 export function MomentDetail({ moment, ended }: Props): ReactNode {
   const isMine = useIsMe(moment.ownerId)
+  const isFading = useIsFading(moment)
   const [preview, onPreview] = useGiftPreview(moment)
   const timeRow = <TimeRow {...preview} onPreview={onPreview} inFeed={false} />
 
@@ -50,6 +59,11 @@ export function MomentDetail({ moment, ended }: Props): ReactNode {
       <Givers moment={moment}>
         <Stage {...preview} room={room} />
         {timeRow}
+        {isFading && (
+          <Box px={16} pb={16}>
+            <AskForTime moment={moment} />
+          </Box>
+        )}
       </Givers>
     )
   }
@@ -64,13 +78,14 @@ export function MomentDetail({ moment, ended }: Props): ReactNode {
         ) : (
           <Box flex={1}>
             <GoingOut isOut={ended !== undefined} ended={ended}>
+              {!isMine && <Practice />}
               <Room draw={(room) => <Stage {...preview} room={room} />} />
-              {moment.myTicLevel && !ended && <NextFading />}
+              {(isFading || moment.myTicLevel) && !ended && <NextFading after={moment} />}
               {timeRow}
             </GoingOut>
           </Box>
         )}
-        {ended && <NextFading />}
+        {ended && <NextFading after={moment} />}
       </Box>
     </Screen>
   )

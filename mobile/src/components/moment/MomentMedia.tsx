@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native'
 import { Caption } from '@/components/media/Caption'
 import { Fade, type GiftPreview } from '@/components/media/Fade'
 import { Peek } from '@/components/peek/Peek'
+import { Cheers } from '@/components/smiley/Cheers'
 import { Icon } from '@/components/ui/Icon'
 import { Centre } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
@@ -52,6 +53,7 @@ export function MomentMedia({ ratio, inFeed, onEnlarge, ...preview }: Props): Re
       )}
       <Caption {...moment} />
       {themePrompt && <ThemeBadge prompt={themePrompt} />}
+      <Cheers moment={moment} />
     </Centre>
   )
 }

@@ -38,8 +38,9 @@ function Offer({ moment }: { moment: Moment }): ReactNode {
   )
 }
 
-/** The step to the friend's moment that ends soonest, if one is fading. */
-export function NextFading(): ReactNode {
-  const [next] = useFadingMoments()
-  return next && <Offer moment={next} />
+/** The step to the next in the Fading row, which is its first once this one has left it. */
+export function NextFading({ after }: { after: Moment }): ReactNode {
+  const fading = useFadingMoments()
+  const next = fading[fading.findIndex(({ id }) => id === after.id) + 1] ?? fading[0]
+  return next && next.id !== after.id && <Offer moment={next} />
 }

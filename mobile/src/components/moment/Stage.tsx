@@ -5,8 +5,7 @@ import { IconButton } from '@/components/ui/IconButton'
 import { Box, Centre, Layer } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
 import { useAction } from '@/hooks/useAction'
-import { trueRatio } from '@/lib/moments/cardRatio'
-import { type Size, widthToShow } from '@/lib/moments/fit'
+import { type Size, sizeToShow } from '@/lib/moments/fit'
 import type { FullScreenProps } from './FullScreen'
 import { MomentMedia } from './MomentMedia'
 
@@ -17,14 +16,13 @@ export function Stage({ room, ...preview }: GiftPreview & { room: Size }): React
   const { moment } = preview
   const [viewer, setViewer] = useState<Viewer>()
   const [enlarge] = useAction(async () => setViewer(await import('./FullScreen')))
-  const ratio = trueRatio(moment.width, moment.height)
-  const width = widthToShow(moment.kind, ratio, room)
+  const { width, height } = sizeToShow(moment, room)
   const canEnlarge = moment.kind === 'photo' && moment.mediaKey !== null
   const media = (
     <Box w={width}>
       <MomentMedia
         {...preview}
-        ratio={ratio}
+        ratio={width / height}
         inFeed={false}
         onEnlarge={canEnlarge ? enlarge : undefined}
       />
@@ -37,7 +35,7 @@ export function Stage({ room, ...preview }: GiftPreview & { room: Size }): React
           <Picture mediaKey={null} blurhash={moment.placeholder} />
         </Fade>
       </Layer>
-      {width / ratio > room.height + 1 ? (
+      {height > room.height + 1 ? (
         <ScrollView testID="tall" nestedScrollEnabled>
           {media}
         </ScrollView>

@@ -4,10 +4,9 @@ import { Button } from '@/components/ui/Button'
 import { Row } from '@/components/ui/layout'
 import { Tap } from '@/components/ui/Tap'
 import { useIsMe } from '@/hooks/useAccount'
-import { useServerTime } from '@/hooks/useServerTime'
+import { useIsFading } from '@/hooks/useIsFading'
 import { isVisibleToOthers } from '@/lib/moments/isVisibleToOthers'
 import { openMoment } from '@/lib/ui/navigation'
-import { isFadingAt } from '@/state/feed/fading'
 import { AskForTime } from './AskForTime'
 import { GiveTime } from './GiveTime'
 import { StatusLine } from './StatusLine'
@@ -20,13 +19,14 @@ type Props = GiftPreview & { onPreview: OnPreview; inFeed: boolean }
 export function TimeRow({ onPreview, inFeed, ...preview }: Props): ReactNode {
   const { moment } = preview
   const isMine = useIsMe(moment.ownerId)
-  const isFading = useServerTime((now) => isFadingAt(moment, now))
+  const isFading = useIsFading(moment)
   const open = (): void => openMoment(moment.id)
 
   function action(): ReactNode {
     if (!isMine) return <GiveTime moment={moment} onPreview={onPreview} />
-    if (isFading) return <AskForTime moment={moment} />
-    return inFeed && <Button small look="quiet" label="See tics" onPress={open} />
+    if (!inFeed) return null
+    if (isFading) return <AskForTime small moment={moment} />
+    return <Button small look="quiet" label="See tics" onPress={open} />
   }
 
   return (

@@ -19,7 +19,7 @@ export function applyServerEvent(event: ServerEvent): Thunk<unknown> {
   return (dispatch) => {
     switch (event.type) {
       case 'ready':
-        return dispatch(catchUp(event.serverTime))
+        return dispatch(catchUp())
       case 'watching':
         dispatch(momentsReceived(event.moments))
         return dispatch(momentsGone(event.goneIds))

@@ -1,18 +1,15 @@
 import { AppState } from 'react-native'
-import { localPushChannel } from '@/lib/notices/pushChannel'
-import { noticesAllowed, onNoticeTapped } from '@/lib/notices/systemNotices'
 import { watchConnectivity } from '@/lib/server/connectivity'
 import { retryPictures } from '@/lib/server/keepPictures'
 import { clockTicks, serverNow, startTicker } from '@/lib/server/serverClock'
 import { connect, retries, serverEvents } from '@/lib/server/socket'
 import { readToken } from '@/lib/storage/token'
-import { openNotice } from '@/lib/ui/navigation'
 import type { Thunk } from '@/state/base/types'
 import { deviceChanged, selectOutage } from '@/state/device/slice'
 import { refreshFeed } from '@/state/feed/api'
 import { checkForNews, NEWS_INTERVAL_MS } from '@/state/feed/news'
 import { expireMoments } from '@/state/moments/expiry'
-import { deliverNotice, planNotices } from '@/state/notices/delivery'
+import { startNotices } from '@/state/notices/startNotices'
 import { dropUnusedMoments } from './dropUnusedMoments'
 import { applyServerEvent } from './serverEvents'
 
@@ -22,16 +19,11 @@ export function startSync(): Thunk<() => void> {
     const connection = connect(readToken() ?? '', (reachable) =>
       dispatch(deviceChanged({ reachable }))
     )
-    const readPermission = (): void =>
-      void noticesAllowed().then((mayNotify) => dispatch(deviceChanged({ mayNotify })))
-    readPermission()
 
     const appState = AppState.addEventListener('change', (state) => {
       dispatch(deviceChanged({ foreground: state === 'active' }))
-      dispatch(planNotices())
       if (state !== 'active') return
       connection.checkNow()
-      readPermission()
       void dispatch(refreshFeed())
     })
 
@@ -52,7 +44,6 @@ export function startSync(): Thunk<() => void> {
       clockTicks.on(() => {
         dispatch(expireMoments())
         dispatch(dropUnusedMoments())
-        dispatch(planNotices())
         checkForNewsIfDue()
       }),
       retries.on(retryPictures),
@@ -64,8 +55,7 @@ export function startSync(): Thunk<() => void> {
         else if (online) connection.checkNow()
       }),
       serverEvents.on((event) => dispatch(applyServerEvent(event))),
-      localPushChannel.onMessage((notice) => dispatch(deliverNotice(notice))),
-      onNoticeTapped(openNotice),
+      dispatch(startNotices()),
     ]
     clockTicks.emit()
     return () => {
