@@ -13,6 +13,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
+    serviceWorkers: 'block',
     launchOptions: LAUNCH,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -5,6 +5,7 @@ import { type AllHandlers, mountApi } from './base/router'
 import type { Context } from './context'
 import { profileRoutes } from './features/accounts/profile-routes'
 import { signInRoutes } from './features/accounts/sign-in-routes'
+import { exportRoutes } from './features/export/routes'
 import { feedRoutes } from './features/feed/routes'
 import { mediaRoutes } from './features/files/routes'
 import { memoryRoutes } from './features/memories/routes'
@@ -36,6 +37,7 @@ const handlers: AllHandlers<Context> = {
   ...feedRoutes,
   ...momentRoutes,
   ...memoryRoutes,
+  ...exportRoutes,
   ...uploadRoutes,
   ...avatarRoutes,
   ...ticRoutes,

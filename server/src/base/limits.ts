@@ -3,6 +3,8 @@ import { ApiError } from './errors'
 
 export const LIMITS = {
   signInsPerName: { points: 20, duration: 900, what: 'sign-in attempts' },
+  guessesPerName: { points: 100, duration: 900, what: 'sign-in attempts' },
+  guessesUnderAttack: { points: 3, duration: 900, what: 'sign-in attempts' },
   signInsPerAddress: {
     points: 1000,
     duration: 900,
