@@ -1,12 +1,18 @@
 // Keeps media folders and their rows in step. A folder is listed in `loose_media` for as long
-// as no row owns it, so after a crash the next start knows to remove it.
+// as no row owns it, so that it still goes after a crash, or an outage of the store.
 import { basename } from 'node:path'
+import { setTimeout as sleep } from 'node:timers/promises'
+import { SECOND } from '@moments/core'
 import type { Db } from '../base/db'
 import type { MediaStore } from '../media/store/store'
 import type { Records } from './events'
 import { removeJob } from './upload-jobs'
 
 export type RecordsAndMedia = Records & { store: MediaStore }
+
+const REMOVAL_WAIT_MS = 3 * SECOND
+/** Folders that are listed as loose because they are on their way in. */
+const arriving = new Set<string>()
 
 const markUnowned = (db: Db, id: string): number =>
   db.run('INSERT OR IGNORE INTO loose_media VALUES (?)', id)
@@ -18,9 +24,23 @@ async function removeFolder({ db, store }: RecordsAndMedia, id: string): Promise
   clearMark(db, id)
 }
 
-export async function removeUnownedMedia(needs: RecordsAndMedia): Promise<void> {
-  for (const id of needs.db.values<string>('SELECT media_id FROM loose_media'))
+/** What a slow or absent store has not removed in this time is left to `removeUnownedMedia`. */
+async function tryRemoving(needs: RecordsAndMedia, ids: string[]): Promise<void> {
+  await Promise.race([
+    Promise.allSettled(ids.map((id) => removeFolder(needs, id))),
+    sleep(REMOVAL_WAIT_MS, undefined, { ref: false }),
+  ])
+}
+
+export async function removeUnownedMedia(
+  needs: RecordsAndMedia,
+  signal?: AbortSignal
+): Promise<void> {
+  const ids = needs.db.values<string>('SELECT media_id FROM loose_media')
+  for (const id of ids.filter((id) => !arriving.has(id))) {
+    signal?.throwIfAborted()
     await removeFolder(needs, id)
+  }
 }
 
 /**
@@ -35,12 +55,14 @@ export async function adoptMedia(
   const { db, store } = needs
   const id = basename(workspace)
   let claimed = false
+  arriving.add(id)
   try {
     await db.grouped(() => markUnowned(db, id))
     await store.moveIn(workspace, id)
     claimed = db.transaction(() => claim(id) && clearMark(db, id) > 0)
   } finally {
-    if (!claimed) await removeFolder(needs, id)
+    arriving.delete(id)
+    if (!claimed) await tryRemoving(needs, [id])
   }
 }
 
@@ -56,5 +78,5 @@ export async function discardMedia(
       return id
     })
   )
-  await Promise.all(ids.map((id) => removeFolder(needs, id)))
+  await tryRemoving(needs, ids)
 }

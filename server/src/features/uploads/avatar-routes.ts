@@ -1,19 +1,30 @@
+import { join } from 'node:path'
 import type { Limits } from '../../base/limits'
 import type { Handlers } from '../../base/router'
-import { renderAvatar } from '../../media/photo'
+import { inspectPhoto } from '../../media/inspect'
+import { SOURCE } from '../../media/keys'
 import { addAvatar, removeAvatars } from '../../records/avatars'
 import { adoptMedia, type RecordsAndMedia } from '../../records/media-folders'
 import { ownAccount } from '../../records/users'
-import { receiveUpload } from './receive'
+import { type Intake, inIncomingFolder } from './incoming'
+import { requireOpenAccount } from './post-moment'
+import { malformed, receiveForm, refuseSize } from './receive'
 
 export const avatarRoutes = {
   // The picture becomes the owner's one candidate. The current avatar stays until it passes.
   'PUT /me/avatar': async (needs, { viewer: { pk: owner }, req }) => {
     await needs.limits.spend('uploads', owner)
-    await needs.store.inWorkspace(async (folder) => {
-      await receiveUpload(req, folder, 'photo')
-      await renderAvatar(folder)
+    await inIncomingFolder(needs, async (folder) => {
+      const { fileBytes } = await receiveForm(needs, req, {
+        owner,
+        folder,
+        kind: 'photo',
+      })
+      if (fileBytes === undefined) throw malformed()
+      refuseSize(fileBytes, 'photo')
+      await inspectPhoto(join(folder, SOURCE), 'avatar')
       await adoptMedia(needs, folder, (id) => {
+        requireOpenAccount(needs.db, owner)
         addAvatar(needs, id, owner)
         return true
       })
@@ -28,4 +39,4 @@ export const avatarRoutes = {
     await removeAvatars(needs, 'owner = ?', viewer.pk)
     return ownAccount(needs, viewer.pk)
   },
-} satisfies Handlers<RecordsAndMedia & { limits: Limits; publicUrl: string }>
+} satisfies Handlers<Intake & RecordsAndMedia & { limits: Limits; publicUrl: string }>

@@ -1,35 +1,19 @@
-import { join } from 'node:path'
-import {
-  defaultAudience,
-  type UploadFields,
-  type UploadProgress,
-  uploadFields,
-} from '@moments/core'
+import { type UploadFields, uploadFields } from '@moments/core'
 import type { Request } from 'express'
-import type { Calendar } from '../../base/clock'
-import type { Db } from '../../base/db'
 import { invalid } from '../../base/errors'
 import type { Limits } from '../../base/limits'
 import type { Handlers } from '../../base/router'
-import type { Verdict } from '../../media/check/verdict'
-import { SOURCE } from '../../media/keys'
-import type { MediaTools } from '../../media/peek'
-import { renderPicture } from '../../media/photo'
-import { planEncode, probeVideo } from '../../media/probe'
-import { isAdultToday } from '../../records/ages'
-import { adoptMedia, type RecordsAndMedia } from '../../records/media-folders'
 import { presentMoment } from '../../records/moments/present'
-import { findMoment, type MomentRecord } from '../../records/moments/read'
-import { createMoment } from '../../records/moments/write'
-import { isFriend } from '../../records/relations'
+import type { MomentRecord } from '../../records/moments/read'
 import { requireProfile } from '../../records/sessions'
-import { isOpenTheme } from '../../records/themes'
-import { addJob } from '../../records/upload-jobs'
-import { recordKey } from '../../records/upload-keys'
-import { checkedKey, digestOf, draftRoutes, earlierMoment } from './drafts'
-import { receiveUpload } from './receive'
+import { historyOfKey } from '../../records/upload-keys'
+import { checkedKey, draftRoutes, earlierMoment } from './drafts'
+import { inIncomingFolder } from './incoming'
+import { type Posting, postResumable, postSource } from './post-moment'
+import type { UploadQueue } from './queue'
+import { malformed, readForm, receiveForm } from './receive'
 
-type Needs = RecordsAndMedia & MediaTools & Calendar & { limits: Limits }
+type Needs = Posting & { limits: Limits; uploads: UploadQueue }
 
 function parseFields(form: URLSearchParams): UploadFields {
   // Ids hold no brackets, quotes or commas, so one split reads a JSON array and a plain list.
@@ -42,79 +26,57 @@ function parseFields(form: URLSearchParams): UploadFields {
   })
 }
 
-function mentionedFriends(db: Db, viewer: number, ids: string[] = []): string | null {
-  const pks = ids.map((id) =>
-    db.value(`SELECT pk FROM users u WHERE id = :id AND ${isFriend('u.pk')}`, {
-      id,
-      viewer,
-    })
-  )
-  if (pks.includes(undefined))
-    throw invalid('mentions', 'You can only mention your friends.')
-  return pks.length > 0 ? JSON.stringify(pks) : null
+/** A repeat stores nothing, so no limit refuses it. */
+async function repeatedMoment(
+  { db }: Needs,
+  req: Request,
+  owner: number,
+  key: string
+): Promise<MomentRecord | undefined> {
+  const { momentId, isDiscarded } = historyOfKey(db, owner, key)
+  if (!momentId && !isDiscarded) return undefined
+  return earlierMoment(db, owner, key, parseFields((await readForm(req)).fields))
 }
 
 function receiveMoment(
   needs: Needs,
   req: Request,
   owner: number,
-  key: string | null
-): Promise<MomentRecord | undefined> {
-  const { db, store } = needs
-  return store.inWorkspace(async (folder) => {
-    const fields = parseFields(await receiveUpload(req, folder))
-    const earlier = earlierMoment(db, owner, key, fields)
-    if (earlier) return earlier
-    const { kind, themeId } = fields
-    let verdict: Promise<Verdict> | undefined
-    const beginCheck = (frame: Buffer): void => {
-      verdict = needs.checker.judge(frame)
-      // The queue meets a failure, and tries again.
-      verdict.catch(() => {})
+  givenKey: string | null
+): Promise<MomentRecord> {
+  return inIncomingFolder(needs, async (folder) => {
+    const { fields: form, fileBytes } = await receiveForm(needs, req, { owner, folder })
+    const fields = parseFields(form)
+    const { uploadId } = fields
+    if (!uploadId) {
+      if (fileBytes === undefined) throw malformed()
+      return postSource(needs, { owner, key: givenKey, fields }, folder, fileBytes)
     }
-    const row = {
-      owner,
-      key,
-      kind,
-      audience: fields.audience ?? defaultAudience(isAdultToday(needs, owner)),
-      overlayText: fields.overlayText || null,
-      mentions: mentionedFriends(db, owner, fields.mentions),
-      themeId: themeId && isOpenTheme(needs, themeId) ? themeId : null,
-      ...(kind === 'photo'
-        ? await renderPicture(folder, kind, beginCheck)
-        : { width: null, height: null, placeholder: null }),
-    }
-    const plan =
-      kind === 'peek'
-        ? planEncode(await probeVideo(join(folder, SOURCE)), fields)
-        : undefined
-    let created: MomentRecord | undefined
-    await adoptMedia(needs, folder, (id) => {
-      created = earlierMoment(db, owner, key, fields)
-      if (created || !createMoment(needs, id, row)) return false
-      if (key) recordKey(needs, owner, key, digestOf(fields))
-      addJob(needs, { mediaId: id, kind, plan, verdict })
-      created = findMoment(db, owner, id)
-      return true
-    })
-    return created
+    if (fileBytes !== undefined)
+      throw invalid('uploadId', 'Send an uploadId or a file, not both.')
+    // Claiming an upload can be repeated, with a key or without.
+    const key = givenKey ?? `upload ${uploadId}`
+    return postResumable(needs, { owner, key, fields }, folder, uploadId).catch(
+      (error) => earlierMoment(needs.db, owner, key, fields) ?? Promise.reject(error)
+    )
   })
 }
 
 export const uploadRoutes = {
   ...draftRoutes,
+
   'POST /moments': async (needs, { viewer, req }) => {
     requireProfile(viewer)
     const key = checkedKey(req.get('Idempotency-Key') ?? '') || null
-    await needs.limits.spend('uploads', viewer.pk)
-    const record = await receiveMoment(needs, req, viewer.pk, key)
-    return presentMoment(needs, viewer.pk, record as MomentRecord)
+    let record = key && (await repeatedMoment(needs, req, viewer.pk, key))
+    if (!record) {
+      await needs.limits.spend('uploads', viewer.pk)
+      record = await receiveMoment(needs, req, viewer.pk, key)
+    }
+    return presentMoment(needs, viewer.pk, record)
   },
-  'GET /upload-progress': ({ db }, { viewer }) => ({
-    items: db.all<UploadProgress>(
-      `SELECT id AS momentId, iif(attempts, 'retrying', 'waiting') AS state, NULL AS percent
-       FROM upload_jobs JOIN moments ON id = media_id WHERE moments.owner = ?`,
-      viewer.pk
-    ),
+
+  'GET /upload-progress': ({ uploads }, { viewer }) => ({
+    items: uploads.progressOf(viewer.pk),
   }),
 } satisfies Handlers<Needs>
