@@ -21,6 +21,7 @@ import {
   removeJob,
   setJobAside,
 } from '../../records/upload-jobs'
+import { type Slots, slotsFor } from '../../records/upload-lanes'
 import { isOutage } from '../../records/upload-outage'
 
 export type Processing = RecordsAndMedia & { media: MediaRunner; log: Logger }
@@ -111,3 +112,5 @@ export async function attemptJob(
   }
   endTurn(needs.db, job)
 }
+
+export const processUpload = (..._unused: unknown[]): Slots => slotsFor(2)
