@@ -4,8 +4,9 @@ import { keptPhotoSize, type PictureSize } from '@moments/core'
 import { encode as blurhash } from 'blurhash'
 import type { Sharp } from 'sharp'
 import { withMemory } from './budget'
-import { FRAME_SIDE, framesOfPicture, isLong } from './check/frame'
+import { FRAME_SIDE } from './check/frame'
 import { Judgement } from './check/judgement'
+import { framesOfPicture, isLong } from './check/picture-frames'
 import type { Verdict } from './check/verdict'
 import { AVATAR, CARD, SOURCE, THUMB, WHOLE } from './keys'
 import {
@@ -21,7 +22,7 @@ import { keepOnce, makeOnce, together, type Work } from './work'
 const THUMB_SHARE = 1 / 3
 const AVATAR_SIZE = { width: 320, height: 320 }
 const CARD_WIDTH = 1080
-const CARD_AVIF = { quality: 52, effort: 2, chromaSubsampling: '4:2:0' }
+const CARD_AVIF = { quality: 54, effort: 0, chromaSubsampling: '4:2:0' }
 
 /** What a card needs in order to hold its place before the picture arrives. */
 export type PictureInfo = PictureSize & { placeholder: string }
