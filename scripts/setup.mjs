@@ -1,8 +1,25 @@
 // Installs the npm packages, and the system programs named as arguments, where missing.
+import { spawnSync } from 'node:child_process'
 import { statSync } from 'node:fs'
 import { join } from 'node:path'
 import { createInterface } from 'node:readline/promises'
 import { chromiumPath, onPath, ROOT, run } from './programs.mjs'
+
+/** @param {string} list @returns {string} */
+const ffmpegList = (list) =>
+  spawnSync('ffmpeg', [list], { encoding: 'utf8' }).stdout ?? ''
+
+/** @type {Record<string, { is: string, works: () => unknown }>} */
+const PROGRAMS = {
+  ffmpeg: {
+    is: 'ffmpeg with zscale and libx264',
+    works: () =>
+      onPath('ffprobe') &&
+      ffmpegList('-filters').includes(' zscale ') &&
+      ffmpegList('-encoders').includes(' libx264 '),
+  },
+  chromium: { is: 'Chromium', works: chromiumPath },
+}
 
 /**
  * How each package manager installs each program. Saved peeks need the emoji font.
@@ -29,7 +46,12 @@ const MANAGERS = {
     ffmpeg: 'ffmpeg google-noto-color-emoji-fonts',
     chromium: 'chromium',
   },
-  brew: { install: 'brew install', ffmpeg: 'ffmpeg', chromium: 'google-chrome' },
+  brew: {
+    install: 'brew install',
+    // Homebrew's plain ffmpeg has no zscale, and the full one is not linked unless asked.
+    ffmpeg: 'ffmpeg-full && brew link --force --overwrite ffmpeg-full',
+    chromium: 'google-chrome',
+  },
 }
 
 /** @param {string} question @returns {Promise<boolean>} */
@@ -43,11 +65,11 @@ async function agrees(question) {
 
 /** @param {string[]} programs @returns {Promise<void>} */
 async function installPrograms(programs) {
-  const needs = `This needs ${programs.join(' and ')}.`
+  const needs = `This needs ${programs.map((program) => PROGRAMS[program]?.is).join(' and ')}.`
   const [name, manager] = Object.entries(MANAGERS).find(([name]) => onPath(name)) ?? []
   const command =
     manager &&
-    `${manager.install} ${programs.map((program) => manager[program]).join(' ')}`
+    programs.map((program) => `${manager.install} ${manager[program]}`).join(' && ')
   const isRoot = process.getuid?.() === 0
   if (
     !command ||
@@ -57,15 +79,18 @@ async function installPrograms(programs) {
     process.exit(1)
   }
   run([...(isRoot || name === 'brew' ? [] : ['sudo']), 'sh', '-c', command])
+  if (programs.every((program) => PROGRAMS[program]?.works())) return
+  console.error(
+    `${needs} The one on the PATH still falls short: put a full build before it.`
+  )
+  process.exit(1)
 }
 
 /** @param {string} file @returns {number} */
 const changedAt = (file) =>
   statSync(join(ROOT, file), { throwIfNoEntry: false })?.mtimeMs ?? 0
 
-const missing = process.argv
-  .slice(2)
-  .filter((name) => !(name === 'chromium' ? chromiumPath() : onPath(name)))
+const missing = process.argv.slice(2).filter((name) => !PROGRAMS[name]?.works())
 if (missing.length > 0) await installPrograms(missing)
 
 // npm writes its record of an install just before it rewrites the lock file.

@@ -1,8 +1,6 @@
 import * as z from 'zod'
 import type { RouteTable } from './route-spec'
 
-export * from '../rules/pictures'
-
 const copyReply = z.object({ mediaKey: z.string() })
 
 export const fileApi = {

@@ -36,7 +36,7 @@ describe.skipIf(noSamples)('real phone photos', () => {
     async (orientation) => {
       const { owner } = await startCast()
       const result = await served(owner, sample(`Landscape_${orientation}.jpg`))
-      expect([result.width, result.height]).toEqual([1440, 960])
+      expect([result.width, result.height]).toEqual([1620, 1080])
       const [got, upright] = await Promise.all(
         [result.bytes, sample('Landscape_1.jpg')].map((file) => tiny(sharp(file)))
       )
@@ -48,7 +48,7 @@ describe.skipIf(noSamples)('real phone photos', () => {
   )
 
   test.each([
-    ['Landscape_1.jpg', 1440, 960],
+    ['Landscape_1.jpg', 1620, 1080],
     ['iphone6_gps.jpg', 1440, 1080],
   ])('%s is %i by %i, with no metadata', async (name, width, height) => {
     expect(await served((await startCast()).owner, sample(name))).toMatchObject({
@@ -141,6 +141,7 @@ test("a motion photo's video is left behind", async () => {
     world
       .files()
       .map((file) => file.split('/').at(-1))
+      .filter((name) => name !== 'card.avif')
       .sort()
   ).toEqual(['photo.jpg', 'thumb.jpg'])
 })

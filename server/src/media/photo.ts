@@ -2,6 +2,7 @@ import { rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { keptPhotoSize, type PictureSize } from '@moments/core'
 import { encode as blurhash } from 'blurhash'
+import PQueue from 'p-queue'
 import type { Sharp } from 'sharp'
 import { withMemory } from './budget'
 import { FRAME_SIDE } from './check/frame'
@@ -132,12 +133,17 @@ function cardSize(width: number, height: number): PictureSize {
   }
 }
 
+/** Each takes a thread of the pool that also reads files, so a rush must not have them all. */
+const cards = new PQueue({ concurrency: 2 })
+
 export function makeCard(work: Work): Promise<void> {
-  return makeOnce(work, CARD, (target) =>
-    withPhoto(work, WHOLE.photo, cardSize, async (photo, size) =>
-      imageOf(await decodePhoto(photo, size, work.signal))
-        .avif(CARD_AVIF)
-        .toFile(target)
+  return cards.add(() =>
+    makeOnce(work, CARD, (target) =>
+      withPhoto(work, WHOLE.photo, cardSize, async (photo, size) =>
+        imageOf(await decodePhoto(photo, size, work.signal))
+          .avif(CARD_AVIF)
+          .toFile(target)
+      )
     )
   )
 }

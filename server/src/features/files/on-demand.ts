@@ -1,28 +1,36 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import { MINUTE } from '@moments/core'
 import { ApiError } from '../../base/errors'
-import { localRunner, type MediaTask, type MediaTools } from '../../media/tasks'
+import type { MediaRunner, MediaTask } from '../../media/tasks'
 import type { RecordsAndMedia } from '../../records/media-folders'
 
-export type MakerNeeds = RecordsAndMedia & MediaTools
+export type MakerNeeds = RecordsAndMedia & { media: MediaRunner }
 
 const POLL_MS = 50
 const LONGEST_WAIT_MS = 2 * MINUTE
 
-/** Runs the task that stores a file, unless the file is there. */
-export async function ensureStored(
-  needs: MakerNeeds,
+/** Runs the task that stores a file: once for all who ask, and called off by a delete or a shutdown. */
+export async function makeStored(
+  { store, clock, media }: MakerNeeds,
   name: string,
   task: MediaTask,
   beforeMaking?: () => Promise<void>
 ): Promise<void> {
-  const { store, clock } = needs
-  if (await store.has(task.id, name)) return
-  // As a derived file it is made once for all who ask, and called off by a delete or a shutdown.
   await store.derived.get(task.id, name, clock(), async (_unused, signal) => {
     await beforeMaking?.()
-    await localRunner(needs).run(task, { signal })
+    await media.run(task, { signal })
   })
+}
+
+/** The same, unless the file is there. */
+export const ensureStored: typeof makeStored = async (
+  needs,
+  name,
+  task,
+  beforeMaking
+) => {
+  if (!(await needs.store.has(task.id, name)))
+    await makeStored(needs, name, task, beforeMaking)
 }
 
 /** A peek goes live on its opening. Whoever needs more waits here for the rest to be encoded. */

@@ -1,9 +1,11 @@
 import { HOUR, SECOND } from '@moments/core'
+import type { Logger } from 'pino'
 import { ApiError, notFound } from '../../base/errors'
 import type { Limits } from '../../base/limits'
 import type { FileLocation } from '../../base/locations'
 import type { Handlers } from '../../base/router'
 import type { SendFile } from '../../base/send-file'
+import type { Settings } from '../../base/settings'
 import { AVATAR, CARD, cutName, mediaKey, splitKey, THUMB, WHOLE } from '../../media/keys'
 import {
   accessTo,
@@ -12,13 +14,24 @@ import {
 } from '../../records/moments/access'
 import type { MomentRecord } from '../../records/moments/read'
 import { PERSON_VISIBLE } from '../../records/people'
+import { ensureCard, sendCard } from './cards'
 import { ensureCopy, savedCopy, storyCopy } from './copies'
 import { locateCut, openCuts } from './cuts'
 import { ensureStored, type MakerNeeds, untilEncoded } from './on-demand'
 
-type Needs = MakerNeeds & { limits: Limits; sendFile: SendFile }
+type Needs = MakerNeeds & {
+  limits: Limits
+  sendFile: SendFile
+  settings: Settings
+  log: Logger
+}
 
 const MAX_CACHE_MS = HOUR
+
+const cacheHeaders = (ms: number): Record<string, string> => ({
+  'Cache-Control': `private, max-age=${Math.floor(Math.min(MAX_CACHE_MS, Math.max(0, ms)) / SECOND)}`,
+  Vary: 'Authorization, Cookie',
+})
 
 /** A file of this moment, if this viewer may have it. Names are matched, never joined. */
 async function momentFile(
@@ -32,8 +45,6 @@ async function momentFile(
   const seconds = openCuts(record).find((point) => cutName(point) === name)
   if (seconds) return locateCut(needs, id, seconds)
   if (name === THUMB) await ensureStored(needs, name, { type: 'thumb', id, kind })
-  else if (name === CARD && kind === 'photo')
-    await ensureStored(needs, name, { type: 'card', id })
   else if (name === WHOLE[kind] && accessTo(viewer, record, needs.clock()) === 'all') {
     if (kind === 'peek') await untilEncoded(needs, id)
   } else {
@@ -46,40 +57,48 @@ async function momentFile(
   return needs.store.locate(id, name)
 }
 
-async function locate(
-  needs: Needs,
+function avatarFile(
+  { db, store }: Needs,
   viewer: number,
-  key: string
-): Promise<{ file: FileLocation; cacheMs: number }> {
-  const { id, name } = splitKey(key)
-  if (name !== AVATAR) {
-    const record = requireVisibleMoment(needs, viewer, id)
-    const file = await momentFile(needs, viewer, record, name)
-    return {
-      file,
-      cacheMs: Math.min(
-        MAX_CACHE_MS,
-        Math.max(0, (record.expiresAt ?? 0) - needs.clock())
-      ),
-    }
-  }
-  const shown = needs.db.value(
+  id: string
+): Promise<FileLocation> {
+  const shown = db.value(
     `SELECT 1 FROM avatars a JOIN users u ON u.pk = a.owner
      WHERE a.id = :id AND a.status = 'approved' AND (u.pk = :viewer OR ${PERSON_VISIBLE})`,
     { id, viewer }
   )
   if (!shown) throw notFound()
-  return { file: await needs.store.locate(id, AVATAR), cacheMs: MAX_CACHE_MS }
+  return store.locate(id, AVATAR)
 }
 
 export const mediaRoutes = {
-  'GET /media/:key': async (needs, { viewer, params, req, res }) => {
-    const { file, cacheMs } = await locate(needs, viewer.pk, params.key)
-    const headers = {
-      'Cache-Control': `private, max-age=${Math.floor(cacheMs / SECOND)}`,
-      Vary: 'Authorization, Cookie',
+  'GET /media/:key': async (needs, call) => {
+    const { viewer, params, req, res } = call
+    const { id, name } = splitKey(params.key)
+    if (name === AVATAR) {
+      const file = await avatarFile(needs, viewer.pk, id)
+      return needs.sendFile(req, res, file, cacheHeaders(MAX_CACHE_MS))
     }
-    await needs.sendFile(req, res, file, headers)
+    const record = requireVisibleMoment(needs, viewer.pk, id)
+    const headersFor = ({ expiresAt }: MomentRecord): Record<string, string> =>
+      cacheHeaders((expiresAt ?? 0) - needs.clock())
+
+    if (name !== CARD || record.kind !== 'photo' || record.width === null) {
+      const file = await momentFile(needs, viewer.pk, record, name)
+      // The file may have taken a while to make, and a block or the end may have come since.
+      const headers = headersFor(requireVisibleMoment(needs, viewer.pk, id))
+      return needs.sendFile(req, res, file, headers)
+    }
+    try {
+      if (!needs.settings.PROXY_SENDS_MEDIA && !req.headers.range)
+        return await sendCard(needs, id, call, headersFor(record))
+      await ensureCard(needs, id)
+    } catch (err) {
+      // With a full disk or no worker a card cannot be made, but its photo can still be read.
+      needs.log.warn({ err }, 'could not make a card')
+      return res.redirect(307, mediaKey(id, WHOLE.photo))
+    }
+    await needs.sendFile(req, res, await needs.store.locate(id, CARD), headersFor(record))
   },
 
   'GET /moments/:id/export': async (needs, { viewer, params }) => {

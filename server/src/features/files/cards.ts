@@ -1,0 +1,67 @@
+import { readFile } from 'node:fs/promises'
+import { buffer } from 'node:stream/consumers'
+import type { Request, Response } from 'express'
+import { LRUCache } from 'lru-cache'
+import type { Logger } from 'pino'
+import { MediaGone } from '../../media/faults'
+import { CARD } from '../../media/keys'
+import { findMoment, NO_VIEWER } from '../../records/moments/read'
+import { ensureStored, type MakerNeeds, makeStored } from './on-demand'
+
+/** Some 250 cards. Feeds show the newest moments, so most requests are for a few. */
+export const CARD_CACHE_BYTES = 32 * 1024 * 1024
+
+export const ensureCard = (needs: MakerNeeds, id: string): Promise<void> =>
+  ensureStored(needs, CARD, { type: 'card', id })
+
+async function readCard({ store }: MakerNeeds, id: string): Promise<Buffer> {
+  const file = await store.locate(id, CARD)
+  return 'path' in file ? readFile(file.path) : buffer(await store.read(id, CARD))
+}
+
+/** A card's bytes never change, and access is decided before this is asked. */
+const recentCards = new LRUCache<string, Buffer, MakerNeeds>({
+  maxSize: CARD_CACHE_BYTES,
+  sizeCalculation: (card) => card.length,
+  ignoreFetchAbort: true,
+  fetchMethod: (id, _stale, { context: needs }) =>
+    readCard(needs, id).catch(async () => {
+      await ensureCard(needs, id)
+      return readCard(needs, id)
+    }),
+})
+
+/** The busiest request of all, so it is answered in one write, from memory where it can be. */
+export async function sendCard(
+  needs: MakerNeeds,
+  id: string,
+  { req, res }: { req: Request; res: Response },
+  headers: Record<string, string>
+): Promise<void> {
+  const card =
+    recentCards.get(id) ?? (await recentCards.forceFetch(id, { context: needs }))
+  const ETag = `"${id}"`
+  if (req.headers['if-none-match'] === ETag)
+    res.writeHead(304, { ...headers, ETag }).end()
+  else
+    res
+      .writeHead(200, {
+        ...headers,
+        ETag,
+        'Accept-Ranges': 'bytes',
+        'Content-Type': 'image/avif',
+        'Content-Length': card.length,
+      })
+      .end(card)
+}
+
+/** Makes a photo's card once the photo is live, so that publishing does not wait for it. */
+export function prepareCards(needs: MakerNeeds & { log: Logger }): void {
+  needs.events.on('moment.changed', ({ id, change }) => {
+    if (change !== 'approved' || findMoment(needs.db, NO_VIEWER, id)?.kind !== 'photo')
+      return
+    makeStored(needs, CARD, { type: 'card', id }).catch((err) => {
+      if (!(err instanceof MediaGone)) needs.log.warn({ err }, 'could not prepare a card')
+    })
+  })
+}
