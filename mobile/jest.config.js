@@ -1,7 +1,7 @@
 const { readdirSync } = require('node:fs')
 
 const UNTRANSFORMED =
-  'react-native|@react-native|expo|@expo|standard-navigation|@sentry|@shopify|@gorhom|@tamagui|@reduxjs|immer|react-redux'
+  'react-native|@react-native|expo|@expo|standard-navigation|@sentry|@shopify|@gorhom|@tamagui|@reduxjs|immer|react-redux|yoga-layout'
 
 // One for each library with native code. Where it has a seam below its JavaScript, that is used.
 const STAND_INS = readdirSync(`${__dirname}/test/native`).map(
@@ -12,6 +12,7 @@ module.exports = {
   // The first test of a cold run waits for Babel to compile the app.
   testTimeout: 400_000,
   projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: {

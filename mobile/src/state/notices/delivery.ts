@@ -106,7 +106,3 @@ export function offerNotices(): Thunk {
     if (!getState().notices.permissionAsked) await dispatch(requestNotices())
   }
 }
-
-export function announceMissedTics(_serverTime: string): Thunk {
-  return async () => {}
-}
