@@ -21,6 +21,7 @@ import { themeRoutes } from './features/themes/routes'
 import { ticRoutes } from './features/tics/routes'
 import { avatarRoutes } from './features/uploads/avatar-routes'
 import { uploadRoutes } from './features/uploads/routes'
+import { mountTus } from './features/uploads/tus'
 import { webRouter } from './features/web/router'
 import { FileFault, MediaGone, Outage } from './media/faults'
 import { VideoToolDown } from './media/ffmpeg'
@@ -83,6 +84,7 @@ export function mountApp(app: Express, ctx: Context): void {
       next()
     })
   }
+  mountTus(app, ctx)
   mountApi(app, ctx, handlers, (req, cookie) => authenticate(ctx, req, cookie))
   app.use(
     helmet({

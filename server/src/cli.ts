@@ -9,14 +9,18 @@ import { createLog } from './base/log'
 import { readSettings, type Settings } from './base/settings'
 import { resetPassword, setModerator } from './features/accounts/operator'
 import { backUp } from './features/upkeep/backup'
+import { retryUploads } from './features/uploads/upkeep'
 import { moveMediaToBucket } from './media/store/move'
 import { bucketOf, type S3Storage } from './media/store/s3'
 import { MediaStore } from './media/store/store'
+import { recordsOf } from './records/events'
 import { type RunningServer, startServer } from './server'
 
 const USAGE = `Usage: moments [command]
 
   serve                      Serve the API and the web app (the default)
+  worker                     Convert and check media for a server, through Valkey
+  retry-uploads              Try again the uploads that were set aside
   backup <folder>            Copy the database and media, while the server runs or not
   move-media                 Move media from the disk to the S3 bucket, and verify it
   add-moderator <handle>     Let an account into /moderation
@@ -41,6 +45,7 @@ const tasks = new Map<string, Task>([
       return moveMediaToBucket(store.disk, store.s3 as S3Storage)
     },
   ],
+  ['retry-uploads', ({ db }) => retryUploads(recordsOf(db))],
   ['add-moderator', ({ db }, handle) => setModerator(db, handle, true)],
   ['remove-moderator', ({ db }, handle) => setModerator(db, handle, false)],
   ['reset-password', ({ db }, handle) => resetPassword(db, handle)],
@@ -71,6 +76,8 @@ async function main([command = 'serve', argument]: string[]): Promise<void> {
   if (['help', '--help', '-h'].includes(command)) return console.log(USAGE)
   const settings = readSettings(process.env)
   if (command === 'serve') return runUntilStopped(() => serve(settings))
+  if (command === 'worker')
+    return runUntilStopped(async () => (await import('./worker')).startWorker(settings))
   const task = tasks.get(command)
   if (!task || (task.length > 1 && !argument)) throw new Error(USAGE)
   const file = databaseFile(settings.DATA_DIR)

@@ -4,21 +4,21 @@ import type { Limits } from './base/limits'
 import type { SendFile } from './base/send-file'
 import type { Settings } from './base/settings'
 import type { Health } from './features/service/health'
-import type { MediaTools } from './media/peek'
+import type { UploadQueue } from './features/uploads/queue'
 import type { MediaRunner } from './media/tasks'
-import type { Records } from './records/events'
+import type { RecordsAndMedia } from './records/media-folders'
 import type { MomentCache } from './records/moments/cache'
 
 /** Every part of a running server. Only the top knows it: a module below names what it needs. */
-export type Context = Records &
-  MediaTools & {
-    settings: Settings
-    publicUrl: string
-    log: Logger
-    momentCache: MomentCache
-    media: MediaRunner
-    hub: Hub
-    health: Health
-    limits: Limits
-    sendFile: SendFile
-  }
+export type Context = RecordsAndMedia & {
+  media: MediaRunner
+  uploads: UploadQueue
+  settings: Settings
+  publicUrl: string
+  log: Logger
+  momentCache: MomentCache
+  hub: Hub
+  health: Health
+  limits: Limits
+  sendFile: SendFile
+}

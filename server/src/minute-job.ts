@@ -2,7 +2,9 @@ import type { Context } from './context'
 import { dropIdleCuts } from './features/files/cuts'
 import { recordExpiries, warnOfEndings } from './features/upkeep/endings'
 import { purgeDeletedAccounts, purgeRejected } from './features/upkeep/purge'
+import { tidyUploads } from './features/uploads/upkeep'
 import { forgetEndedFriendships } from './records/friendships'
+import { removeUnownedMedia } from './records/media-folders'
 import { forgetExpiredSessions } from './records/sessions'
 import { markThemeRevealed } from './records/themes'
 
@@ -15,6 +17,8 @@ const CHORES = {
   forgetEndedFriendships,
   purgeRejected,
   purgeDeletedAccounts,
+  tidyUploads,
+  removeUnownedMedia,
 }
 
 /** Each chore does all that is due, so one run catches up after any downtime. */

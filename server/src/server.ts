@@ -21,17 +21,16 @@ import { serveSockets } from './features/live/socket'
 import { sendNotices } from './features/notices/notify'
 import { Health } from './features/service/health'
 import { serveMetrics, timeRequests } from './features/service/metrics'
-import { processUpload } from './features/uploads/process'
+import { recoverIncoming } from './features/uploads/incoming'
 import { UploadQueue } from './features/uploads/queue'
-import { type Checker, createChecker } from './media/check/checker'
+import type { Checker } from './media/check/checker'
 import { bucketOf } from './media/store/s3'
 import { MediaStore } from './media/store/store'
-import { localRunner } from './media/tasks'
 import { findVideoToolFault } from './media/tool-check'
 import { runMinuteJob } from './minute-job'
 import { Events } from './records/events'
-import { removeUnownedMedia } from './records/media-folders'
 import { MomentCache } from './records/moments/cache'
+import { startMediaWork } from './worker-choice'
 
 export type ServerParts = { clock?: Clock; checker?: Checker; db?: Db; log?: Logger }
 export type RunningServer = { url: string; ctx: Context; close: () => Promise<void> }
@@ -55,24 +54,27 @@ export async function startServer(
   const store = new MediaStore(DATA_DIR, bucketOf(settings))
   const stored = { db, clock, events: new Events(db, log), store }
   await store.recover()
-  await removeUnownedMedia(stored)
+  await recoverIncoming({ ...stored, settings })
+  const work = await startMediaWork(settings, { store, log, checker: parts.checker })
 
   const { app, http } = createListener(settings.IDLE_TIMEOUT_SEC * SECOND)
   const metrics = settings.METRICS_PORT !== undefined && timeRequests(app)
   await once(http.listen({ port: PORT, host: HOST, backlog: 4096 }), 'listening')
   const url = `http://${isIPv6(HOST) ? `[${HOST}]` : HOST}:${(http.address() as AddressInfo).port}`
-  const checker = parts.checker ?? createChecker(log)
+  const hub = new Hub()
+  const { media } = work
   const ctx: Context = {
     settings,
     publicUrl: settings.PUBLIC_URL ?? url,
     ...stored,
     log,
     momentCache: new MomentCache(db),
-    checker,
-    media: localRunner({ store, checker }),
-    hub: new Hub(),
+    media,
+    uploads: new UploadQueue({ ...stored, settings, log, hub, media }, work.slots),
+    hub,
     health: new Health(settings, {
       video_unavailable: findVideoToolFault,
+      workers_down: async () => work.problem(),
       store_down: async () => void (await store.s3?.list('health')),
     }),
     limits: new Limits(),
@@ -80,9 +82,8 @@ export async function startServer(
   }
   for (const listen of [prepareCuts, announceChanges, sendCues, sendNotices]) listen(ctx)
   mountApp(app, ctx)
-  const queue = new UploadQueue(ctx, (job, signal) => processUpload(ctx, job, signal))
   const closeSockets = serveSockets(ctx, http)
-  queue.start()
+  ctx.uploads.start()
   const metricsServer = metrics && (await serveMetrics(metrics, ctx))
   void ctx.health.problems().then((problems) => {
     for (const { code, message } of problems) log.warn({ code }, message)
@@ -101,8 +102,8 @@ export async function startServer(
     await Promise.all([
       closeListener(http, SHUTDOWN_GRACE_MS),
       metricsServer && closeListener(metricsServer, 0),
-      queue.stop(),
-      ctx.checker.close(),
+      ctx.uploads.stop(),
+      work.close(),
       upkeep,
     ])
     await store.close()
