@@ -103,6 +103,6 @@ export function mountApp(app: Express, ctx: Context): void {
     })
   )
   app.use('/moderation', backOffice(ctx))
-  app.use(webRouter(ctx.settings))
+  app.use(linkRouter(ctx), webRouter(ctx.settings))
   app.use(mediaErrors, jsonErrors(ctx.log))
 }

@@ -14,6 +14,7 @@ import { createLog } from './base/log'
 import { fileSender } from './base/send-file'
 import type { Settings } from './base/settings'
 import type { Context } from './context'
+import { prepareCards } from './features/files/cards'
 import { prepareCuts } from './features/files/cuts'
 import { announceChanges } from './features/live/announce'
 import { sendCues } from './features/live/cues'
@@ -80,7 +81,14 @@ export async function startServer(
     limits: new Limits(),
     sendFile: fileSender(settings),
   }
-  for (const listen of [prepareCuts, announceChanges, sendCues, sendNotices]) listen(ctx)
+  for (const listen of [
+    prepareCuts,
+    prepareCards,
+    announceChanges,
+    sendCues,
+    sendNotices,
+  ])
+    listen(ctx)
   mountApp(app, ctx)
   const closeSockets = serveSockets(ctx, http)
   ctx.uploads.start()

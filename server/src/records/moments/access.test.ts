@@ -101,7 +101,8 @@ const NO_WAY_TO_A_MOMENT = `
   POST /friend-requests/:id/accept, POST /friend-requests/:id/decline,
   DELETE /friend-requests/:id, POST /invites/:code, GET /blocks, POST /blocks,
   DELETE /blocks/:id, POST /reports, POST /moments, GET /theme/today,
-  GET /drafts/:key, DELETE /drafts/:key, GET /upload-progress, GET /notices/missed`
+  GET /drafts/:key, DELETE /drafts/:key, GET /upload-progress, GET /notices/missed, POST /auth/recovery,
+  POST /me/recovery-code, PUT /me/password, DELETE /me/other-sessions, POST /me/invite`
   .trim()
   .split(/,\s+/)
 
