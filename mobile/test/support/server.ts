@@ -23,7 +23,9 @@ export const friend = person('friend')
 export function photoBy(owner, fields) {
   const id = newId()
   const blanks = Object.fromEntries(
-    Object.keys(momentSchema.shape).map((name) => [name, null])
+    Object.entries(momentSchema.shape)
+      .filter(([, field]) => field.safeParse(null).success)
+      .map(([name]) => [name, null])
   )
   return momentSchema.parse({
     ...blanks,
@@ -31,6 +33,7 @@ export function photoBy(owner, fields) {
     owner,
     ownerId: owner.id,
     kind: 'photo',
+    audience: 'everyone',
     status: 'live',
     mediaKey: `${id}_photo.jpg`,
     thumbKey: `${id}_thumb.jpg`,
@@ -108,7 +111,9 @@ class FakeSocket {
     this.onmessage({ data: JSON.stringify(event) })
   }
   send(json) {
-    const type = { auth: 'ready', ping: 'pong' }[JSON.parse(json).type]
+    const message = JSON.parse(json)
+    if (message.type === 'watch') this.watched = message.momentIds
+    const type = { auth: 'ready', ping: 'pong' }[message.type]
     if (type) this.emit({ type, serverTime: iso() })
   }
   close() {}
