@@ -19,7 +19,7 @@ export function button(within: Page | Locator, name: string | RegExp): Locator {
 }
 
 export async function typeCredential(page: Page, handle: string | null): Promise<void> {
-  await page.getByRole('textbox', { name: 'Sign-in name' }).fill(`${handle}.login`)
+  await page.getByRole('textbox', { name: /^(Handle|Sign-in name)$/ }).fill(`${handle}`)
   await page.getByRole('textbox', { name: 'Password' }).fill(SAMPLE_PASSWORD)
 }
 

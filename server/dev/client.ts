@@ -24,18 +24,19 @@ export class Client {
   static async signUp(
     url: string,
     handle: string,
-    displayName = `Sample ${handle}`
+    displayName = `Sample ${handle}`,
+    birthDate = '2001-02-03'
   ): Promise<Client> {
     const { token }: Session = await new Client(url).ok('POST /auth/session', {
       provider: 'password',
-      credential: { login: `${handle}.login`, password: SAMPLE_PASSWORD },
+      credential: { login: handle, password: SAMPLE_PASSWORD },
       create: true,
-      birthDate: '2001-02-03',
+      birthDate,
     })
     return new Client(
       url,
       token,
-      await new Client(url, token).ok('PATCH /me', { handle, displayName })
+      await new Client(url, token).ok('PATCH /me', { displayName })
     )
   }
 

@@ -65,7 +65,7 @@ hoursAgo = 0
 console.log(
   `\nThe demo is at ${server.url}\nSample sign-ins, all with the password ${SAMPLE_PASSWORD}:`
 )
-for (const { user } of people) console.log(`  ${user.handle}.login`)
+for (const { user } of people) console.log(`  ${user.handle}`)
 await stopped
 await server.close()
 await rm(folder, { recursive: true })

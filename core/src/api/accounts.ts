@@ -1,8 +1,11 @@
 import * as z from 'zod'
 import { MAX_DISPLAY_NAME_LENGTH } from '../rules/limits'
-import { visibleLength } from '../rules/text'
+import { overflowsItsLine, showsSomething, toOwnLine, visibleLength } from '../rules/text'
 import { freeText, id, timestamp, typedName } from './fields'
+import { linkPreview } from './links'
 import type { RouteTable } from './route-spec'
+
+export * from './links'
 
 export const handle = typedName('Choose a handle.').regex(
   /^[a-z0-9_]{3,20}$/,
@@ -10,11 +13,13 @@ export const handle = typedName('Choose a handle.').regex(
 )
 
 export const displayName = freeText('The name', MAX_DISPLAY_NAME_LENGTH)
-  .overwrite((name) => name.replace(/[\n\t]+/g, ' '))
-  .refine((name) => /[^\p{Cf}\s]/u.test(name), 'Enter a name.')
+  .overwrite(toOwnLine)
+  .refine(showsSomething, 'Enter a name.')
+  .refine((name) => !overflowsItsLine(name), 'The name has too many marks on one letter.')
 
-export const login = typedName('Enter your sign-in name.')
-  .min(1, 'Enter your sign-in name.')
+/** A handle, or the name that the account was created with, which need not be one. */
+export const login = typedName('Enter your handle.')
+  .min(1, 'Enter your handle.')
   .max(254, 'A sign-in name can have at most 254 characters.')
   .refine(
     (name) => !/[\p{Cc}\p{Cs}]/u.test(name),
@@ -43,7 +48,18 @@ const oidcState = z
   .regex(/^(app|web)\.[\w-]{16,128}$/)
   .describe('Starts with "app." or "web.", which tells the callback where to return.')
 
-const signUp = { create: z.boolean().optional(), birthDate: birthDate.optional() }
+const signUp = {
+  create: z.boolean().optional(),
+  birthDate: birthDate.optional(),
+  inviteCode: z.string().max(100).optional().describe('Needed on an invite-only server.'),
+}
+
+const deviceKey = z
+  .string()
+  .max(100)
+  .describe(
+    "Keep it and send it with each sign-in: others' wrong guesses then never slow you."
+  )
 
 export const sessionBody = z.discriminatedUnion(
   'provider',
@@ -51,6 +67,7 @@ export const sessionBody = z.discriminatedUnion(
     z.object({
       provider: z.literal('password'),
       credential: passwordCredential,
+      deviceKey: deviceKey.optional(),
       ...signUp,
     }),
     z.object({
@@ -68,13 +85,25 @@ export const sessionBody = z.discriminatedUnion(
 )
 export type SessionBody = z.infer<typeof sessionBody>
 
+export const recoveryBody = z.object({
+  login,
+  code: z
+    .string('Enter your recovery code.')
+    .min(1, 'Enter your recovery code.')
+    .max(100),
+  password: newPassword,
+  deviceKey: deviceKey.optional(),
+})
+
+export const passwordChange = z.object({ password, newPassword })
+
 export const oidcStartBody = z.object({
   issuerId: z.string().max(100),
   state: oidcState,
   codeChallenge: z.string().regex(/^[\w-]{43}$/),
 })
 
-/** The signed-in user's own account. Handle and name are null until Profile setup. */
+/** The signed-in user's own account. Handle and name are null until it has chosen a handle. */
 export const user = z.object({
   id,
   handle: z.string().nullable(),
@@ -88,11 +117,17 @@ export const user = z.object({
   inviteCode: z.string(),
   inviteUrl: z.string(),
   friendsCount: z.int(),
+  hasPassword: z.boolean(),
+  hasRecoveryCode: z.boolean(),
   createdAt: timestamp,
 })
 export type User = z.infer<typeof user>
 
-export const session = z.object({ token: z.string(), user })
+export const session = z.object({
+  token: z.string(),
+  user,
+  deviceKey: deviceKey.optional(),
+})
 export type Session = z.infer<typeof session>
 
 export const profileFields = z.object({ handle, displayName })
@@ -100,6 +135,8 @@ export const profileFields = z.object({ handle, displayName })
 export const serverInfo = z.object({
   publicUrl: z.string(),
   issuers: z.array(z.object({ id: z.string(), name: z.string() })),
+  inviteOnly: z.boolean().describe('Whether a new account needs an invite code.'),
+  contact: z.string().nullable().describe('How to reach the operator.'),
   today: z.iso.date().describe("In the server's zone."),
   serverTime: timestamp,
 })
@@ -117,6 +154,12 @@ export const accountApi = {
     reply: session,
   },
   'DELETE /auth/session': { summary: 'Sign out: revoke this token and its media cookie' },
+  'POST /auth/recovery': {
+    summary: 'Set a new password with the recovery code, and end every other session',
+    public: true,
+    body: recoveryBody,
+    reply: session,
+  },
   'POST /auth/oidc/start': {
     summary: "The issuer's sign-in address",
     public: true,
@@ -128,6 +171,12 @@ export const accountApi = {
     public: true,
     raw: 'redirect',
   },
+  'GET /links': {
+    summary: "What a live moment's link or an invite link says before sign-in",
+    public: true,
+    query: z.object({ path: z.string().max(200).describe('/m/ID or /i/CODE') }),
+    reply: linkPreview,
+  },
   'GET /me': {
     summary: 'The signed-in account. Renews the media cookie',
     reply: user,
@@ -138,4 +187,16 @@ export const accountApi = {
     reply: user,
   },
   'DELETE /me': { summary: 'Delete the account', reply: user },
+  'PUT /me/password': {
+    summary: 'Change the password. Ends every other session, and the recovery code',
+    body: passwordChange,
+    reply: user,
+  },
+  'POST /me/recovery-code': {
+    summary: 'Make a one-time recovery code, which replaces any earlier one',
+    body: z.object({ password }),
+    reply: z.object({ code: z.string() }),
+  },
+  'DELETE /me/other-sessions': { summary: 'Sign out every other device' },
+  'POST /me/invite': { summary: 'Replace the invite link', reply: user },
 } as const satisfies RouteTable

@@ -22,6 +22,31 @@ test('free text refuses what cannot be shown or stored', () => {
   expect(displayName.safeParse('\u200b ').success).toBe(false)
 })
 
+test('a name shows something and stays in its own box', () => {
+  for (const blank of [
+    '\u3164',
+    '\u2800\u2800',
+    '\u115f\u1160',
+    '\ufe0f',
+    '\u0301',
+    '\u202e',
+  ])
+    expect(displayName.safeParse(blank).success, JSON.stringify(blank)).toBe(false)
+  expect(displayName.safeParse(`a${'\u0301'.repeat(12)}`).success).toBe(false)
+  expect(displayName.parse('\u202eSam\u2067\u2028ple')).toBe('Sam ple')
+  for (const name of [
+    'שָׁלוֹם',
+    'محمد\u200f',
+    'علی\u200cرضا',
+    'क्\u200dष',
+    'Việt',
+    '👩🏽‍🚀',
+    '❤️',
+    '🏴󠁧󠁢󠁷󠁬󠁳󠁿',
+  ])
+    expect(displayName.parse(name)).toBe(name)
+})
+
 test('a birth date is a real calendar date', () => {
   expect(birthDate.parse('2000-02-29')).toBe('2000-02-29')
   for (const bad of ['2001-02-29', '0099-01-01', '01/02/2000', '2000-01-01T00:00:00Z']) {

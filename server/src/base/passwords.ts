@@ -1,15 +1,22 @@
 import { randomBytes, scrypt, timingSafeEqual } from 'node:crypto'
+import PQueue from 'p-queue'
 
 /** scrypt's N, r and p. Each hash records its own, so they can be raised later. */
 const COST = '16384,8,5'
 
+/** scrypt runs on libuv's four threads, and files and pictures need the other two. */
+const hashing = new PQueue({ concurrency: 2 })
+
 function derive(password: string, salt: string, cost: string): Promise<Buffer> {
   const [N, r, p] = cost.split(',').map(Number)
-  return new Promise((resolve, reject) => {
-    scrypt(password, salt, 32, { N, r, p }, (error, key) =>
-      error ? reject(error) : resolve(key)
-    )
-  })
+  return hashing.add(
+    () =>
+      new Promise<Buffer>((resolve, reject) => {
+        scrypt(password, salt, 32, { N, r, p }, (error, key) =>
+          error ? reject(error) : resolve(key)
+        )
+      })
+  )
 }
 
 export async function hashPassword(password: string): Promise<string> {

@@ -26,7 +26,28 @@ export function removeAvatars(
   where: string,
   ...params: unknown[]
 ): Promise<void> {
-  return discardMedia(needs, () => eraseAvatars(needs.db, where, ...params))
+  return discardMedia(needs, () => {
+    const shownBy = needs.db.values<number>(
+      `SELECT DISTINCT owner FROM avatars WHERE status = 'approved' AND (${where})`,
+      ...params
+    )
+    for (const user of shownBy) needs.events.raise('profile.changed', { user })
+    return eraseAvatars(needs.db, where, ...params)
+  })
+}
+
+/** The files stay, so that approving it again undoes this. */
+export function takeDownAvatar({ db, events }: Records, id: string): void {
+  db.transaction(() => {
+    const user = db.value<number>(
+      "UPDATE avatars SET status = 'rejected' WHERE id = ? AND status = 'approved' RETURNING owner",
+      id
+    )
+    if (!user) return
+    refreshAvatarKey(db, user)
+    events.raise('account.changed', { user })
+    events.raise('profile.changed', { user })
+  })
 }
 
 const STATUS_AFTER = { approve: 'approved', hold: 'held', reject: 'rejected' } as const
@@ -47,6 +68,7 @@ export async function applyAvatarVerdict(
     db.run('UPDATE avatars SET status = ? WHERE id = ?', STATUS_AFTER[verdict], id)
     refreshAvatarKey(db, avatar.owner)
     events.raise('account.changed', { user: avatar.owner })
+    if (verdict === 'approve') events.raise('profile.changed', { user: avatar.owner })
   })
   if (verdict === 'approve')
     await removeAvatars(needs, 'owner = :owner AND pk < :pk', avatar)

@@ -1,11 +1,13 @@
-import { hash, randomBytes } from 'node:crypto'
 import type { IncomingMessage } from 'node:http'
 import { type BodyOf, DAY, HOUR } from '@moments/core'
 import type { Logger } from 'pino'
 import { bearerToken, cookieOf, MEDIA_COOKIE } from '../base/cookies'
+import type { Db } from '../base/db'
 import { ApiError, signedOut } from '../base/errors'
 import type { Viewer } from '../base/router'
+import { digest, randomSecret } from '../base/secrets'
 import type { Records } from './events'
+import { type OperatorContact, suspendedError } from './suspension'
 
 declare module './events' {
   interface RecordEvents {
@@ -19,22 +21,32 @@ const RECORD_USE_MS = HOUR
 export const SESSION_MS = 30 * DAY + RECORD_USE_MS
 
 type Scope = 'app' | 'moderation'
-export type SessionNeeds = Records & { log: Logger }
+export type SessionNeeds = Records & OperatorContact & { log: Logger }
 
-const digest = (secret: string): string => hash('sha256', secret, 'base64url')
 /** The media cookie's value. One-way, so it cannot be turned back into the token. */
 export const mediaSecret = (token: string): string => digest(`media:${token}`)
 
 export function openSession({ db, clock }: Records, user: number, scope: Scope): string {
-  const token = randomBytes(32).toString('base64url')
+  const token = randomSecret()
   const hashes = [token, mediaSecret(token)].map(digest)
   db.run('INSERT INTO sessions VALUES (?, ?, ?, ?, ?)', ...hashes, scope, user, clock())
   return token
 }
 
-export function revokeSessions({ db, events }: Records, user: number): void {
+export function forgetSessions(db: Db, user: number): void {
   db.run('DELETE FROM sessions WHERE user = ?', user)
+}
+
+export function revokeSessions({ db, events }: Records, user: number): void {
+  forgetSessions(db, user)
   events.raise('sessions.ended', { user })
+}
+
+export function revokeOtherSessions({ db, events }: Records, viewer: Viewer): void {
+  const sql =
+    'DELETE FROM sessions WHERE user = ? AND token_hash != ? RETURNING token_hash'
+  for (const tokenHash of db.values<string>(sql, viewer.pk, viewer.tokenHash))
+    events.raise('sessions.ended', { user: viewer.pk, tokenHash })
 }
 
 export function closeSession({ db, events }: Records, { pk, tokenHash }: Viewer): void {
@@ -100,6 +112,16 @@ export function isStillSignedIn(needs: SessionNeeds, viewer: Viewer): boolean {
   return findViewer(needs, BY_TOKEN, viewer.tokenHash) !== undefined
 }
 
+/** A suspended account's tokens open nothing, but are kept so that their holder learns why. */
+function refusalOf(needs: SessionNeeds, token = ''): ApiError {
+  const suspension = needs.db.get<{ reason: string | null }>(
+    `SELECT u.suspension_reason AS reason FROM sessions s JOIN users u ON u.pk = s.user
+     WHERE s.token_hash = ? AND u.suspended_at IS NOT NULL`,
+    digest(token)
+  )
+  return suspension ? suspendedError(needs, 401, suspension.reason) : signedOut()
+}
+
 export function authenticate(
   needs: SessionNeeds,
   req: IncomingMessage,
@@ -110,7 +132,7 @@ export function authenticate(
     ? viewerOfToken(needs, token)
     : acceptMediaCookie &&
       findViewer(needs, BY_COOKIE, digest(cookieOf(req, MEDIA_COOKIE)))
-  if (!viewer) throw signedOut()
+  if (!viewer) throw refusalOf(needs, token)
   return viewer
 }
 

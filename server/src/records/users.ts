@@ -1,28 +1,29 @@
-import { randomInt, randomUUID } from 'node:crypto'
+import { randomUUID } from 'node:crypto'
 import { type BodyOf, invitePath, type NotificationPrefs, type User } from '@moments/core'
 import { iso } from '../base/clock'
 import type { Db } from '../base/db'
 import { ApiError } from '../base/errors'
+import type { Viewer } from '../base/router'
+import { readableCode } from '../base/secrets'
 import { AVATAR, mediaKey } from '../media/keys'
+import { forgetDevices, forgetRecoveryCode, holdersOf } from './credentials'
 import type { Records } from './events'
 import { endEveryFriendship } from './friendships'
-import { revokeSessions } from './sessions'
+import { forgetSessions, revokeOtherSessions, revokeSessions } from './sessions'
 
 declare module './events' {
   interface RecordEvents {
     /** Something changed that the account's own apps show. */
     'account.changed': { user: number }
+    /** The handle, name or avatar that other people see. */
+    'profile.changed': { user: number }
     /** Deleted or suspended. */
     'account.closed': { user: number }
   }
 }
 
-/** No look-alike characters: people read these codes aloud. */
-const CODE_ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789'
-
 function freeInviteCode(db: Db): string {
-  const letter = (): string => CODE_ALPHABET.charAt(randomInt(CODE_ALPHABET.length))
-  const code = Array.from({ length: 8 }, letter).join('')
+  const code = readableCode(8)
   return inviterOf(db, code) ? freeInviteCode(db) : code
 }
 
@@ -30,30 +31,34 @@ export function inviterOf(db: Db, code: string): number | undefined {
   return db.value('SELECT pk FROM users WHERE invite_code = ?', code)
 }
 
+export function replaceInviteCode({ db, events }: Records, user: number): void {
+  db.run('UPDATE users SET invite_code = ? WHERE pk = ?', freeInviteCode(db), user)
+  events.raise('account.changed', { user })
+}
+
+/** The display name starts as the handle. */
 export function createAccount(
   { db, clock }: Records,
   subject: string,
   birthDate: string,
-  passwordHash: string | null
+  passwordHash: string | null,
+  handle: string | null = null
 ): number {
-  const pk = db.transaction(() =>
+  return db.transaction(() =>
     db.value<number>(
-      `INSERT INTO users (id, auth_subject, password_hash, birth_date, invite_code, created_at)
-       VALUES (:id, :subject, :passwordHash, :birthDate, :code, :now)
-       ON CONFLICT (auth_subject) DO NOTHING RETURNING pk`,
+      `INSERT INTO users (id, auth_subject, password_hash, handle, display_name, birth_date, invite_code, created_at)
+       VALUES (:id, :subject, :passwordHash, :handle, :handle, :birthDate, :code, :now) RETURNING pk`,
       {
         id: randomUUID(),
         subject,
         passwordHash,
+        handle,
         birthDate,
         code: freeInviteCode(db),
         now: clock(),
       }
     )
-  )
-  if (pk) return pk
-  const field = 'credential.login'
-  throw new ApiError(409, 'login_taken', 'That sign-in name is taken.', { field })
+  ) as number
 }
 
 export function ownAccount(
@@ -65,23 +70,40 @@ export function ownAccount(
        (SELECT iif(status = 'rejected', status, 'pending') FROM avatars
         WHERE owner = u.pk AND status != 'approved') AS avatarStatus,
        birth_date AS birthDate, invite_code AS inviteCode, friends_count AS friendsCount,
+       password_hash IS NOT NULL AS hasPassword,
+       EXISTS (SELECT 1 FROM recovery_codes WHERE user = u.pk) AS hasRecoveryCode,
        created_at AS createdAt
      FROM users u WHERE pk = ?`,
     pk
   ) as Omit<User, 'createdAt' | 'inviteUrl'> & { createdAt: number }
   const inviteUrl = publicUrl + invitePath(row.inviteCode)
-  return { ...row, createdAt: iso(row.createdAt), inviteUrl }
+  return {
+    ...row,
+    hasPassword: !!row.hasPassword,
+    hasRecoveryCode: !!row.hasRecoveryCode,
+    createdAt: iso(row.createdAt),
+    inviteUrl,
+  }
 }
 
-export function updateProfile(db: Db, pk: number, fields: BodyOf<'PATCH /me'>): void {
-  const changed = db.run(
-    `UPDATE OR IGNORE users SET handle = coalesce(:handle, handle),
+export function updateProfile(
+  { db, events }: Records,
+  { pk, handle: present }: Pick<Viewer, 'pk' | 'handle'>,
+  { handle, displayName }: BodyOf<'PATCH /me'>
+): void {
+  if (
+    handle &&
+    handle !== present &&
+    holdersOf(db, handle).some((holder) => holder.pk !== pk)
+  )
+    throw new ApiError(409, 'handle_taken', 'That handle is taken.', { field: 'handle' })
+  db.run(
+    `UPDATE users SET handle = coalesce(:handle, handle),
        display_name = coalesce(:displayName, display_name, :handle)
      WHERE pk = :pk`,
-    { handle: null, displayName: null, ...fields, pk }
+    { handle: handle ?? null, displayName: displayName ?? null, pk }
   )
-  if (!changed)
-    throw new ApiError(409, 'handle_taken', 'That handle is taken.', { field: 'handle' })
+  events.raise('profile.changed', { user: pk })
 }
 
 /** Shows the owner's newest approved avatar, or none. */
@@ -97,10 +119,19 @@ export function refreshAvatarKey(db: Db, user: number): void {
   )
 }
 
-export function replacePassword(records: Records, user: number, hash: string): void {
-  records.db.transaction(() => {
-    records.db.run('UPDATE users SET password_hash = ? WHERE pk = ?', hash, user)
-    revokeSessions(records, user)
+/** Ends every session but the one that asked, and the recovery code, which an intruder may have made. */
+export function replacePassword(
+  records: Records,
+  user: number,
+  hash: string,
+  asker?: Viewer
+): void {
+  const { db } = records
+  db.transaction(() => {
+    db.run('UPDATE users SET password_hash = ? WHERE pk = ?', hash, user)
+    forgetRecoveryCode(db, user)
+    if (asker) revokeOtherSessions(records, asker)
+    else revokeSessions(records, user)
   })
 }
 
@@ -124,32 +155,61 @@ export function savePrefs(db: Db, user: number, prefs: NotificationPrefs): void 
   )
 }
 
-/** Ends an account's tokens and sockets and takes its moments off every screen. */
+/** Ends an account's tokens and sockets and takes its moments off every screen. A suspended person is shown `reason`. */
 export function closeAccount(
   records: Records,
   user: number,
-  how: 'deleted' | 'suspended'
+  how: 'deleted' | 'suspended',
+  reason: string | null = null
 ): void {
   const { db, clock, events } = records
   db.transaction(() => {
-    db.run(`UPDATE users SET ${how}_at = ? WHERE pk = ?`, clock(), user)
-    revokeSessions(records, user)
-    if (how === 'deleted') endEveryFriendship(records, user)
+    db.run(
+      `UPDATE users SET ${how}_at = ?, suspension_reason = ? WHERE pk = ?`,
+      clock(),
+      reason,
+      user
+    )
+    if (how === 'deleted') {
+      forgetSessions(db, user)
+      forgetRecoveryCode(db, user)
+      forgetDevices(db, user)
+      endEveryFriendship(records, user)
+    }
+    events.raise('sessions.ended', { user })
     events.raise('account.closed', { user })
   })
 }
 
+/** The tokens from before the suspension stay ended. */
+export function liftSuspension({ db, events }: Records, user: number): void {
+  db.transaction(() => {
+    const sql = `UPDATE users SET suspended_at = NULL, suspension_reason = NULL
+      WHERE pk = ? AND suspended_at IS NOT NULL`
+    if (!db.run(sql, user)) return
+    forgetSessions(db, user)
+    events.raise('profile.changed', { user })
+  })
+}
+
+/** The tokens from before the suspension stay ended. */
 export function reinstateAccount(db: Db, id: string): boolean {
-  const sql =
-    'UPDATE users SET suspended_at = NULL WHERE id = ? AND suspended_at IS NOT NULL'
-  return db.run(sql, id) > 0
+  return db.transaction(() => {
+    const user = db.value<number>(
+      `UPDATE users SET suspended_at = NULL, suspension_reason = NULL
+       WHERE id = ? AND suspended_at IS NOT NULL RETURNING pk`,
+      id
+    )
+    if (user) forgetSessions(db, user)
+    return user !== undefined
+  })
 }
 
 /** The emptied row stays, so the time that the person gave stays too. */
 export function eraseAccount(db: Db, user: number): void {
   db.run(
     `UPDATE users SET auth_subject = NULL, password_hash = NULL, handle = NULL,
-       display_name = NULL, birth_date = NULL, invite_code = NULL
+       display_name = NULL, birth_date = NULL, invite_code = NULL, suspension_reason = NULL
      WHERE pk = ?`,
     user
   )

@@ -11,6 +11,7 @@ async function visitIssuer({ visitor }) {
     ...flow,
     codeChallenge: hash('sha256', codeVerifier, 'base64url'),
   })
+  expect(new URL(url).searchParams.get('prompt')).toBe('login')
   const cookies = []
   while (!url.startsWith('moments://oidc?')) {
     const { headers } = await fetch(url, {
@@ -36,7 +37,8 @@ test('OpenID Connect needs an explicit sign-up, the age, the verifier and a fres
   ])
   const tried = (body) => outcome(world.visitor, 'POST /auth/session', body)
 
-  expect(await tried(await visitIssuer(world))).toMatchObject({
+  const newcomer = await visitIssuer(world)
+  expect(await tried(newcomer)).toMatchObject({
     status: 401,
     code: 'no_account',
   })
@@ -46,10 +48,11 @@ test('OpenID Connect needs an explicit sign-up, the age, the verifier and a fres
   expect(world.ctx.db.value('SELECT count(*) FROM users')).toBe(0)
 
   const made = await world.visitor.ok('POST /auth/session', {
-    ...(await visitIssuer(world)),
+    ...newcomer,
     create: true,
     birthDate: '2000-01-01',
   })
+  expect(await tried(newcomer)).toMatchObject({ status: 401 })
   const again = await visitIssuer(world)
   expect((await world.visitor.ok('POST /auth/session', again)).user.id).toBe(made.user.id)
   expect(await tried(again)).toMatchObject({ status: 401 })

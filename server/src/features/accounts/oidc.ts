@@ -1,10 +1,19 @@
-import type { BodyOf, SessionBody } from '@moments/core'
+import { type BodyOf, MINUTE, type SessionBody } from '@moments/core'
+import { LRUCache } from 'lru-cache'
 import * as openid from 'openid-client'
 import type { Logger } from 'pino'
+import type { Clock } from '../../base/clock'
 import { ApiError, invalid } from '../../base/errors'
+import { digest } from '../../base/secrets'
 import type { Issuer, Settings } from '../../base/settings'
 
-export type OidcNeeds = { settings: Settings; publicUrl: string; log: Logger }
+export type OidcNeeds = {
+  settings: Settings
+  publicUrl: string
+  log: Logger
+  clock: Clock
+}
+type Credential = Extract<SessionBody, { provider: 'oidc' }>['credential']
 
 const discovered = new WeakMap<Issuer, openid.Configuration>()
 
@@ -46,6 +55,8 @@ export async function authorizationUrl(
   return openid.buildAuthorizationUrl(await configurationOf(needs, start.issuerId), {
     redirect_uri: callbackUrl(needs),
     scope: 'openid',
+    // The issuer's own session may be the last user's, on a device that people share.
+    prompt: 'login',
     state: start.state,
     code_challenge: start.codeChallenge,
     code_challenge_method: 'S256',
@@ -53,10 +64,7 @@ export async function authorizationUrl(
 }
 
 /** Redeems the issuer's code. Only the app that holds the PKCE verifier can. */
-export async function oidcSubject(
-  needs: OidcNeeds,
-  credential: Extract<SessionBody, { provider: 'oidc' }>['credential']
-): Promise<string> {
+async function redeem(needs: OidcNeeds, credential: Credential): Promise<string> {
   const configuration = await configurationOf(needs, credential.issuerId)
   const returned = new URL(callbackUrl(needs))
   returned.search = credential.callbackQuery
@@ -73,4 +81,26 @@ export async function oidcSubject(
   if (!claims)
     throw new ApiError(401, 'wrong_credential', 'That sign-in did not finish. Try again.')
   return `oidc:${claims.iss} ${claims.sub}`
+}
+
+const OFFER_MS = 15 * MINUTE
+const unused = new LRUCache<string, { subject: string; until: number }>({ max: 10_000 })
+
+/**
+ * Signs in whoever the issuer vouches for. Its code can be redeemed once, so if `signIn`
+ * refuses, the answer is kept for a while: a newcomer goes on to create an account with it.
+ */
+export async function withOidcSubject(
+  needs: OidcNeeds,
+  credential: Credential,
+  signIn: (subject: string) => Promise<number>
+): Promise<number> {
+  const key = digest(JSON.stringify(credential))
+  let answer = unused.get(key)
+  if (!answer || answer.until <= needs.clock())
+    answer = { subject: await redeem(needs, credential), until: needs.clock() + OFFER_MS }
+  unused.set(key, answer)
+  const user = await signIn(answer.subject)
+  unused.delete(key)
+  return user
 }

@@ -2,26 +2,17 @@ import { randomBytes } from 'node:crypto'
 import { normalizeName } from '@moments/core'
 import type { Db } from '../../base/db'
 import { hashPassword } from '../../base/passwords'
-import { passwordSubject } from '../../records/credentials'
 import { recordsOf } from '../../records/events'
 import { replacePassword, setModeratorRole } from '../../records/users'
 
-function passwordAccount(
-  db: Db,
-  typed: string
-): { pk: number; handle: string; login: string } {
+function passwordAccount(db: Db, typed: string): { pk: number; handle: string } {
   const handle = normalizeName(typed)
-  const account = db.get<{ pk: number; subject: string }>(
-    `SELECT pk, auth_subject AS subject FROM users
-     WHERE handle = ? AND deleted_at IS NULL AND password_hash IS NOT NULL`,
+  const pk = db.value<number>(
+    'SELECT pk FROM users WHERE handle = ? AND deleted_at IS NULL AND password_hash IS NOT NULL',
     handle
   )
-  if (!account) throw new Error(`No account with a password has the handle @${handle}.`)
-  return {
-    pk: account.pk,
-    handle,
-    login: account.subject.slice(passwordSubject('').length),
-  }
+  if (!pk) throw new Error(`No account with a password has the handle @${handle}.`)
+  return { pk, handle }
 }
 
 export function setModerator(db: Db, typedHandle: string, isModerator: boolean): string {
@@ -31,8 +22,8 @@ export function setModerator(db: Db, typedHandle: string, isModerator: boolean):
 }
 
 export async function resetPassword(db: Db, typedHandle: string): Promise<string> {
-  const { pk, login } = passwordAccount(db, typedHandle)
+  const { pk, handle } = passwordAccount(db, typedHandle)
   const password = randomBytes(12).toString('base64url')
   replacePassword(recordsOf(db), pk, await hashPassword(password))
-  return `Sign-in name: ${login}\nNew password: ${password}`
+  return `Sign-in name: ${handle}\nNew password: ${password}`
 }

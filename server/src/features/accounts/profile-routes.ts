@@ -1,8 +1,14 @@
 import { bearerToken } from '../../base/cookies'
 import type { Handlers } from '../../base/router'
 import type { Records } from '../../records/events'
-import { closeAccount, ownAccount, updateProfile } from '../../records/users'
+import {
+  closeAccount,
+  ownAccount,
+  replaceInviteCode,
+  updateProfile,
+} from '../../records/users'
 import { setMediaCookie } from './media-cookie'
+import { requireUnreserved } from './reserved-handles'
 
 export const profileRoutes = {
   'GET /me': (needs, { viewer, req, res }) => {
@@ -11,7 +17,14 @@ export const profileRoutes = {
   },
 
   'PATCH /me': (needs, { viewer, body }) => {
-    updateProfile(needs.db, viewer.pk, body)
+    if (body.handle && body.handle !== viewer.handle)
+      requireUnreserved(body.handle, 'handle')
+    updateProfile(needs, viewer, body)
+    return ownAccount(needs, viewer.pk)
+  },
+
+  'POST /me/invite': (needs, { viewer }) => {
+    replaceInviteCode(needs, viewer.pk)
     return ownAccount(needs, viewer.pk)
   },
 
