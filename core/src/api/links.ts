@@ -20,7 +20,11 @@ function roughly(ms: number): string {
 }
 
 /** What a link says before sign-in, in the server's page and on Welcome. */
-export function describeLink(preview: LinkPreview): { title: string; detail: string } {
+export function describeLink(preview: LinkPreview | null): {
+  title: string
+  detail: string
+} {
+  if (!preview) return { title: 'Moments', detail: 'Sign in to open your link.' }
   const { handle, displayName, expiresAt, serverTime } = preview
   const who =
     displayName && displayName !== handle ? `${displayName} (@${handle})` : `@${handle}`

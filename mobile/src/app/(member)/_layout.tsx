@@ -1,20 +1,18 @@
 import { Redirect, usePathname } from 'expo-router'
-import { type ReactNode, useEffect } from 'react'
+import { type ReactNode, useLayoutEffect, useState } from 'react'
 import { MemberShell } from '@/components/shell/MemberShell'
 import { useMe } from '@/hooks/useAccount'
-import { accountChanged } from '@/state/account/slice'
-import { useAppDispatch } from '@/state/store'
-
-const SHARED_LINK = /^\/[mi]\/[\w-]+$/
+import { rememberLink } from '@/lib/auth/pendingLink'
 
 export default function MemberLayout(): ReactNode {
-  const dispatch = useAppDispatch()
   const me = useMe()
   const path = usePathname()
-  const turnedAway = !me?.handle && SHARED_LINK.test(path)
-  useEffect(() => {
-    if (turnedAway) dispatch(accountChanged({ destination: path }))
-  }, [dispatch, turnedAway, path])
+  // Only someone who arrives without an account is after this screen. Someone who signs out
+  // on it is leaving it, and the next person must not be brought here.
+  const [wanted] = useState(me?.handle ? null : path)
+  useLayoutEffect(() => {
+    if (wanted) rememberLink(wanted)
+  }, [wanted])
   return me?.handle ? (
     <MemberShell key={me.id} />
   ) : (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react'
 import { NoticeSwitches } from '@/components/account/NoticeSwitches'
+import { SecurityRows } from '@/components/account/SecurityRows'
 import { confirm } from '@/components/sheets/confirm'
 import { Group } from '@/components/ui/layout'
 import { MenuRow } from '@/components/ui/MenuRow'
@@ -7,6 +8,14 @@ import { Screen, ScrollBody } from '@/components/ui/Screen'
 import { Heading } from '@/components/ui/Text'
 import { deleteAccount, signOut } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
+
+function Section({ children }: { children: string }): ReactNode {
+  return (
+    <Heading aria-level={2} size={14} tone="muted" mt={4} mb={-6}>
+      {children}
+    </Heading>
+  )
+}
 
 export default function Settings(): ReactNode {
   const dispatch = useAppDispatch()
@@ -20,13 +29,11 @@ export default function Settings(): ReactNode {
   return (
     <Screen title="Settings">
       <ScrollBody>
-        <Heading aria-level={2} size={14} tone="muted">
-          Notify me of
-        </Heading>
+        <Section>Notify me of</Section>
         <NoticeSwitches />
-        <Heading aria-level={2} size={14} tone="muted" mt={8}>
-          Account
-        </Heading>
+        <Section>Security</Section>
+        <SecurityRows />
+        <Section>Account</Section>
         <Group>
           <MenuRow icon="log-out" label="Sign out" onPress={() => dispatch(signOut())} />
           <MenuRow danger icon="trash-2" label="Delete account" onPress={askToDelete} />

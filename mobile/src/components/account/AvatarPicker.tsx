@@ -1,48 +1,61 @@
 import type { User } from '@moments/core'
+import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
 import { pickMedia } from '@/components/capture/pickMedia'
 import { Avatar } from '@/components/people/Avatar'
 import { Button } from '@/components/ui/Button'
 import { Centre, Row } from '@/components/ui/layout'
 import { ErrorText, Text } from '@/components/ui/Text'
-import { accountApi } from '@/state/account/api'
 
-export function AvatarPicker({ me }: { me: User }): ReactNode {
-  const [uploadAvatar] = accountApi.useUploadAvatarMutation()
-  const [removeAvatar] = accountApi.useRemoveAvatarMutation()
-  const checking = me.avatarStatus === 'pending'
-  // Profile setup has no socket yet to bring the verdict.
-  accountApi.useMeQuery(undefined, { skip: !checking, pollingInterval: 2000 })
+const SIZE = 104
+
+/** What Save will do with the avatar. */
+export type AvatarChoice = 'keep' | 'remove' | { uri: string }
+
+type Props = { me: User; choice: AvatarChoice; onChoose: (choice: AvatarChoice) => void }
+
+export function AvatarPicker({ me, choice, onChoose }: Props): ReactNode {
+  const picked = typeof choice === 'object' ? choice : null
+  const avatarKey = choice === 'keep' ? me.avatarKey : null
+  const status = choice === 'keep' ? me.avatarStatus : null
+  const hasPhoto = Boolean(picked || avatarKey || status === 'pending')
 
   async function choose(): Promise<void> {
-    const picked = await pickMedia(['photo'])
-    if (picked) await uploadAvatar(picked.uri).unwrap()
+    const photo = await pickMedia(['photo'])
+    if (photo) onChoose({ uri: photo.uri })
   }
 
   return (
     <Centre gap={12}>
-      <Avatar person={{ handle: me.handle ?? '', avatarKey: me.avatarKey }} size={104} />
-      {checking && (
+      {picked ? (
+        <Image
+          accessibilityLabel="Your new photo"
+          source={picked}
+          cachePolicy="none"
+          style={{ width: SIZE, height: SIZE, borderRadius: SIZE }}
+        />
+      ) : (
+        <Avatar person={{ handle: me.handle ?? '', avatarKey }} size={SIZE} />
+      )}
+      {status === 'pending' && (
         <Text size={14} tone="muted">
           Checking your photo…
         </Text>
       )}
-      {me.avatarStatus === 'rejected' && (
-        <ErrorText>That photo is against guidelines.</ErrorText>
-      )}
-      <Row gap={8}>
+      {status === 'rejected' && <ErrorText>That photo is against guidelines.</ErrorText>}
+      <Row gap={8} flexWrap="wrap" justify="center">
         <Button
           small
           look="quiet"
-          label={me.avatarKey ? 'Change photo' : 'Add a photo (optional)'}
+          label={hasPhoto ? 'Change photo' : 'Add a photo (optional)'}
           onPress={choose}
         />
-        {me.avatarKey && (
+        {hasPhoto && (
           <Button
             small
             look="quiet"
             label="Remove photo"
-            onPress={() => removeAvatar().unwrap()}
+            onPress={() => onChoose('remove')}
           />
         )}
       </Row>

@@ -1,51 +1,51 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import { newPassword, passwordCredential } from '@moments/core'
+import { handle, newPassword, passwordCredential } from '@moments/core'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
 import { Button } from '@/components/ui/Button'
 import { FormField, NO_AUTOCORRECT } from '@/components/ui/Field'
 import { ErrorText } from '@/components/ui/Text'
+import type { Newcomer } from '@/lib/auth/oidc'
 import { signIn } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
-import { showFormError } from './showFormError'
+import { PasswordField } from './PasswordField'
+import { useSubmit } from './useSubmit'
 
-const newCredential = passwordCredential.extend({ password: newPassword })
+const newCredential = passwordCredential.extend({ login: handle, password: newPassword })
 
-/** Signs in, or with a birth date creates an account. */
-export function CredentialForm({ birthDate }: { birthDate?: string }): ReactNode {
+/** Signs in, or for a newcomer creates an account. */
+export function CredentialForm({ newcomer }: { newcomer?: Newcomer }): ReactNode {
   const dispatch = useAppDispatch()
-  const create = birthDate !== undefined
+  const create = newcomer !== undefined
   const form = useForm({
     resolver: zodResolver(create ? newCredential : passwordCredential),
     defaultValues: { login: '', password: '' },
   })
-  const submit = form.handleSubmit((credential) =>
-    dispatch(signIn({ provider: 'password', credential, create, birthDate })).catch(
-      (error) => showFormError(form, error)
-    )
+  const submit = useSubmit(form, (credential) =>
+    dispatch(signIn({ provider: 'password', credential, create, ...newcomer }))
   )
   return (
     <>
       <FormField
         control={form.control}
         name="login"
-        label="Sign-in name"
-        hint={create ? 'Only you see this. You choose a handle next.' : undefined}
+        label="Handle"
+        hint={
+          create
+            ? 'Friends find you by it, and you sign in with it. 3 to 20 letters, digits or _.'
+            : 'An older sign-in name works too.'
+        }
         autoComplete="username"
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
         {...NO_AUTOCORRECT}
       />
-      <FormField
+      <PasswordField
         control={form.control}
         name="password"
         label="Password"
-        hint={create ? 'At least 8 characters.' : undefined}
-        secureTextEntry
-        autoComplete={create ? 'new-password' : 'current-password'}
-        returnKeyType="go"
-        onSubmitEditing={() => submit()}
-        {...NO_AUTOCORRECT}
+        isNew={create}
+        onSubmitEditing={submit}
       />
       <ErrorText>{form.formState.errors.root?.message}</ErrorText>
       <Button label={create ? 'Create account' : 'Sign in'} onPress={submit} />

@@ -1,39 +1,59 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { profileFields, type User } from '@moments/core'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { Button } from '@/components/ui/Button'
 import { FormField, NO_AUTOCORRECT } from '@/components/ui/Field'
 import { ScrollBody } from '@/components/ui/Screen'
 import { ErrorText } from '@/components/ui/Text'
 import { accountApi } from '@/state/account/api'
-import { AvatarPicker } from './AvatarPicker'
-import { showFormError } from './showFormError'
+import { type AvatarChoice, AvatarPicker } from './AvatarPicker'
+import { useSubmit } from './useSubmit'
 
-type Props = { me: User; onSaved?: () => void }
+type Props = { me: User; onSaved: () => void; children?: ReactNode }
 
-export function ProfileForm({ me, onSaved }: Props): ReactNode {
+/** Nothing changes before Save, which sends only what was edited: another device may have changed the rest. */
+export function ProfileForm({ me, onSaved, children }: Props): ReactNode {
   const [saveProfile] = accountApi.useSaveProfileMutation()
+  const [uploadAvatar] = accountApi.useUploadAvatarMutation()
+  const [removeAvatar] = accountApi.useRemoveAvatarMutation()
+  const [avatar, setAvatar] = useState<AvatarChoice>('keep')
   const form = useForm({
     resolver: zodResolver(profileFields),
-    defaultValues: { handle: me.handle ?? '', displayName: me.displayName ?? '' },
+    values: { handle: me.handle ?? '', displayName: me.displayName ?? '' },
+    resetOptions: { keepDirtyValues: true },
   })
-  const save = form.handleSubmit(async (body) => {
-    try {
-      await saveProfile({ body }).unwrap()
-      onSaved?.()
-    } catch (error) {
-      showFormError(form, error)
-    }
+  const { dirtyFields, errors } = form.formState
+
+  const save = useSubmit(form, async (values) => {
+    const edited = Object.entries(values).filter(([name]) => name in dirtyFields)
+    if (edited.length > 0)
+      await saveProfile({ body: Object.fromEntries(edited) }).unwrap()
+    if (avatar === 'remove') await removeAvatar().unwrap()
+    else if (avatar !== 'keep') await uploadAvatar(avatar.uri).unwrap()
+    onSaved()
   })
+
+  function typeHandle(handle: string): void {
+    const names = ['handle', 'displayName'] as const
+    const startsAsHandle =
+      !me.handle && form.getValues('displayName') === form.getValues('handle')
+    for (const name of startsAsHandle ? names : names.slice(0, 1))
+      form.setValue(name, handle, {
+        shouldDirty: true,
+        shouldValidate: form.formState.isSubmitted,
+      })
+  }
+
   return (
     <ScrollBody>
-      <AvatarPicker me={me} />
+      <AvatarPicker me={me} choice={avatar} onChoose={setAvatar} />
       <FormField
         control={form.control}
         name="handle"
         label="Handle"
         hint="Friends find you by this. 3 to 20 letters, digits or _."
+        onChangeText={typeHandle}
         {...NO_AUTOCORRECT}
       />
       <FormField
@@ -41,10 +61,11 @@ export function ProfileForm({ me, onSaved }: Props): ReactNode {
         name="displayName"
         label="Display name"
         autoComplete="name"
-        onSubmitEditing={() => save()}
+        onSubmitEditing={save}
       />
-      <ErrorText>{form.formState.errors.root?.message}</ErrorText>
+      <ErrorText>{errors.root?.message}</ErrorText>
       <Button label="Save profile" onPress={save} />
+      {children}
     </ScrollBody>
   )
 }

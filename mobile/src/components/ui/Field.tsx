@@ -6,6 +6,8 @@ import { Box } from './layout'
 import { ErrorText, Text } from './Text'
 
 type Props = TextInputProps & {
+  /** A control inside the field's right end. */
+  accessory?: ReactNode
   label: string
   hint?: string
   error?: string
@@ -14,31 +16,39 @@ type Props = TextInputProps & {
 }
 
 export function Field(props: Props): ReactNode {
-  const { label, hint, error, Input = TextInput, ...input } = props
+  const { label, hint, error, accessory, Input = TextInput, ...input } = props
   const palette = usePalette()
   return (
     <Box gap={6}>
       <Text size={14} bold aria-hidden>
         {label}
       </Text>
-      <Input
-        aria-label={label}
-        accessibilityHint={error ?? hint}
-        placeholderTextColor={palette.muted}
-        style={{
-          minHeight: 52,
-          padding: 14,
-          borderRadius: 14,
-          borderWidth: 1,
-          borderColor: error ? palette.danger : palette.line,
-          outlineColor: error ? palette.danger : palette.accent,
-          backgroundColor: palette.surface,
-          color: palette.color,
-          fontFamily: FONTS.regular,
-          fontSize: 16,
-        }}
-        {...input}
-      />
+      <Box justify="center">
+        <Input
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={palette.muted}
+          style={{
+            minHeight: 52,
+            padding: 14,
+            paddingRight: accessory ? 52 : 14,
+            borderRadius: 14,
+            borderWidth: 1,
+            borderColor: error ? palette.danger : palette.line,
+            outlineColor: error ? palette.danger : palette.accent,
+            backgroundColor: palette.surface,
+            color: palette.color,
+            fontFamily: FONTS.regular,
+            fontSize: 16,
+          }}
+          {...input}
+        />
+        {accessory && (
+          <Box position="absolute" right={4}>
+            {accessory}
+          </Box>
+        )}
+      </Box>
       <ErrorText>{error}</ErrorText>
       {hint && !error && (
         <Text size={13} tone="muted">
@@ -49,10 +59,10 @@ export function Field(props: Props): ReactNode {
   )
 }
 
-/** For handles, sign-in names and passwords, which a keyboard must not improve. */
+/** For handles, codes and passwords, which a keyboard must not improve. */
 export const NO_AUTOCORRECT = { autoCapitalize: 'none', autoCorrect: false } as const
 
-type BoundProps<Values extends FieldValues> = Props & {
+export type BoundProps<Values extends FieldValues> = Props & {
   control: Control<Values>
   name: Path<Values>
 }

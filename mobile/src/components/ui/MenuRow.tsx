@@ -9,18 +9,21 @@ export type MenuRowProps = {
   label: string
   icon: IconName
   onPress: Action
+  /** A word or two on how things stand. */
+  status?: string
   danger?: boolean
   chevron?: boolean
   height?: number
 }
 
 export function MenuRow(props: MenuRowProps): ReactNode {
-  const { label, icon, onPress, danger, chevron, height = 52 } = props
+  const { label, icon, onPress, status, danger, chevron, height = 52 } = props
   const [run, busy] = useAction(onPress)
   const tone = danger ? 'danger' : 'color'
   return (
     <Tap
       label={label}
+      accessibilityHint={status}
       onPress={run}
       style={{ minHeight: height, paddingHorizontal: 16, gap: 14 }}
     >
@@ -28,6 +31,11 @@ export function MenuRow(props: MenuRowProps): ReactNode {
       <Text flex={1} tone={tone}>
         {label}
       </Text>
+      {status && (
+        <Text size={13} tone="muted">
+          {status}
+        </Text>
+      )}
       {chevron && <Icon name="chevron-right" tone="muted" />}
     </Tap>
   )

@@ -13,3 +13,13 @@ export async function saveToken(next: string | null): Promise<void> {
     ? SecureStore.setItemAsync(KEY, next, OPTIONS)
     : SecureStore.deleteItemAsync(KEY, OPTIONS))
 }
+
+const ABANDONED = 'abandonedTokens'
+
+/** Tokens that were signed out with no connection, and that the server has yet to revoke. */
+export const readAbandonedTokens = (): string[] =>
+  JSON.parse(SecureStore.getItem(ABANDONED, OPTIONS) ?? '[]')
+
+export function saveAbandonedTokens(tokens: string[]): void {
+  SecureStore.setItem(ABANDONED, JSON.stringify(tokens), OPTIONS)
+}

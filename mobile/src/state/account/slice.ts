@@ -6,8 +6,8 @@ type AccountState = {
   user: User | null
   prefs: NotificationPrefs | null
   theme: Theme | null
-  /** The link to open once Sign-in and Profile setup are done. */
-  destination: string | null
+  /** A new account that has yet to pass Profile setup. */
+  settingUp: boolean
   hasGivenTic: boolean
 }
 
@@ -21,7 +21,7 @@ const initialState: AccountState = {
   user: null,
   prefs: null,
   theme: null,
-  destination: null,
+  settingUp: false,
   hasGivenTic: false,
 }
 
@@ -32,6 +32,8 @@ const { endpoints } = accountApi
 const userReplied = isAnyOf(
   endpoints.me.matchFulfilled,
   endpoints.saveProfile.matchFulfilled,
+  endpoints.changePassword.matchFulfilled,
+  endpoints.replaceInvite.matchFulfilled,
   endpoints.uploadAvatar.matchFulfilled,
   endpoints.removeAvatar.matchFulfilled
 )

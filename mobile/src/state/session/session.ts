@@ -1,19 +1,44 @@
-import { SECOND, type SessionBody } from '@moments/core'
+import { type BodyOf, SECOND, type Session, type SessionBody } from '@moments/core'
 import { Image } from 'expo-image'
+import { abandonToken, revokeAbandonedTokens } from '@/lib/auth/abandonedTokens'
+import { forgetLink, pendingLink } from '@/lib/auth/pendingLink'
 import { clearNotices } from '@/lib/notices/systemNotices'
 import { callApi } from '@/lib/server/http'
 import { clearDownloads } from '@/lib/sharing/sharing'
-import { saveToken } from '@/lib/storage/token'
+import { storage } from '@/lib/storage/storage'
+import { readToken, saveToken } from '@/lib/storage/token'
 import { accountChanged, signedOut } from '@/state/account/slice'
 import { api } from '@/state/base/api'
 import type { Thunk } from '@/state/base/types'
 import { discardDraft } from '@/state/posting/publish'
 
-export function signIn(body: SessionBody): Thunk {
+/** Says nothing of who signed in here, and so outlasts a sign-out. */
+const DEVICE_KEY = 'deviceKey'
+
+function startSession({ token, user, deviceKey }: Session, isNew = false): Thunk {
   return async (dispatch) => {
-    const { token, user } = await callApi('POST /auth/session', { body })
     await saveToken(token)
-    dispatch(accountChanged({ user }))
+    if (deviceKey) storage.set(DEVICE_KEY, deviceKey)
+    revokeAbandonedTokens()
+    // A moment's time is running, so whoever joined for one goes straight to it.
+    const settingUp = !user.handle || (isNew && pendingLink()?.kind !== 'moment')
+    dispatch(accountChanged({ user, settingUp }))
+  }
+}
+
+export function signIn(given: SessionBody): Thunk {
+  return async (dispatch) => {
+    const body = { ...given, deviceKey: storage.getString(DEVICE_KEY) }
+    await dispatch(
+      startSession(await callApi('POST /auth/session', { body }), given.create)
+    )
+  }
+}
+
+export function recoverAccount(given: BodyOf<'POST /auth/recovery'>): Thunk {
+  return async (dispatch) => {
+    const body = { ...given, deviceKey: storage.getString(DEVICE_KEY) }
+    await dispatch(startSession(await callApi('POST /auth/recovery', { body })))
   }
 }
 
@@ -21,6 +46,7 @@ export function signIn(body: SessionBody): Thunk {
 export function forgetSession(): Thunk {
   return async (dispatch) => {
     const erased = saveToken(null)
+    forgetLink()
     dispatch(signedOut())
     dispatch(api.util.resetApiState())
     clearDownloads()
@@ -29,10 +55,13 @@ export function forgetSession(): Thunk {
   }
 }
 
-/** Works offline too. The token is then forgotten here, and lapses on the server. */
+/** Works offline too. The token is then forgotten here, and revoked at the next contact. */
 export function signOut(): Thunk {
   return async (dispatch) => {
-    await callApi('DELETE /auth/session', { timeoutMs: 5 * SECOND }).catch(() => {})
+    const token = readToken()
+    await callApi('DELETE /auth/session', { timeoutMs: 5 * SECOND }).catch(
+      () => token && abandonToken(token)
+    )
     await dispatch(forgetSession())
   }
 }
