@@ -1,8 +1,8 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 
-/** A real OpenID provider on loopback, which signs everyone in as one sample subject. */
-export async function addIssuer(world) {
+/** A real OpenID provider on loopback, where `whoSignsIn` stands in for the sign-in form. */
+export async function addIssuer(world, whoSignsIn = () => 'sample-subject') {
   const { default: Provider } = await import('oidc-provider')
   const server = createServer()
   await once(server.listen(0, '127.0.0.1'), 'listening')
@@ -23,7 +23,7 @@ export async function addIssuer(world) {
   const serve = provider.callback()
   server.on('request', async (req, res) => {
     if (!req.url.startsWith('/interaction')) return serve(req, res)
-    const accountId = 'sample-subject'
+    const accountId = whoSignsIn()
     const grant = new provider.Grant({ accountId, clientId: 'moments' })
     grant.addOIDCScope('openid')
     await provider.interactionFinished(req, res, {

@@ -9,10 +9,10 @@ import { Heading } from '@/components/ui/Text'
 import { deleteAccount, signOut } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
 
-function Section({ children }: { children: string }): ReactNode {
+function Section({ title }: { title: string }): ReactNode {
   return (
     <Heading aria-level={2} size={14} tone="muted" mt={4} mb={-6}>
-      {children}
+      {title}
     </Heading>
   )
 }
@@ -29,11 +29,11 @@ export default function Settings(): ReactNode {
   return (
     <Screen title="Settings">
       <ScrollBody>
-        <Section>Notify me of</Section>
+        <Section title="Notify me of" />
         <NoticeSwitches />
-        <Section>Security</Section>
+        <Section title="Security" />
         <SecurityRows />
-        <Section>Account</Section>
+        <Section title="Account" />
         <Group>
           <MenuRow icon="log-out" label="Sign out" onPress={() => dispatch(signOut())} />
           <MenuRow danger icon="trash-2" label="Delete account" onPress={askToDelete} />

@@ -28,10 +28,12 @@ function Steps({
   )
 
   function checkAge(date: string): void {
-    if (isOldEnough(date, server.today)) return setBirthDate(date)
-    // Otherwise Back would give a fresh form, and the answer that gets through.
-    storage.set(REFUSED_UNTIL, serverNow() + DAY)
-    setRefused(true)
+    if (isOldEnough(date, server.today)) setBirthDate(date)
+    else {
+      // Otherwise Back would give a fresh form, and a second answer.
+      storage.set(REFUSED_UNTIL, serverNow() + DAY)
+      setRefused(true)
+    }
   }
 
   if (refused)

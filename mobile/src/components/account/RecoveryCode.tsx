@@ -1,8 +1,8 @@
-import Clipboard from '@react-native-clipboard/clipboard'
 import type { ReactNode } from 'react'
 import { Button } from '@/components/ui/Button'
 import { Group } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
+import { Clipboard } from '@/lib/ui/clipboard'
 import { goBack } from '@/lib/ui/navigation'
 import { showToast } from '@/lib/ui/toast'
 

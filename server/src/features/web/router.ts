@@ -1,15 +1,22 @@
-import { invitePath, momentPath } from '@moments/core'
-import { Router } from 'express'
+import { readFile } from 'node:fs/promises'
+import { invitePath, momentPath, parseLink } from '@moments/core'
+import { type RequestHandler, Router } from 'express'
 import staticCompressed from 'express-static-gzip'
+import type { Clock } from '../../base/clock'
+import type { Db } from '../../base/db'
 import { notFound } from '../../base/errors'
 import { packagePath } from '../../base/paths'
 import type { Settings } from '../../base/settings'
+import { previewOf } from '../../records/link-previews'
+import { linkPage } from './link-page'
 
-/** The app's web build, and the files that let its links open the phone app. */
-export function webRouter(settings: Settings): Router {
+type Needs = { settings: Settings; publicUrl: string; db: Db; clock: Clock }
+
+/** The app's web build, the pages of its links, and the files that let its links open the phone app. */
+export function webRouter(needs: Needs): Router {
   const router = Router()
   const root = packagePath('dist/web')
-  const { IOS_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256 } = settings
+  const { IOS_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256 } = needs.settings
 
   if (IOS_APP_ID) {
     const components = [{ '/': momentPath('*') }, { '/': invitePath('*') }]
@@ -28,18 +35,26 @@ export function webRouter(settings: Settings): Router {
     })
   }
 
-  const serveStatic = { immutable: true, maxAge: '1y' }
-  router.get(
-    /^\/(_expo\/|assets\/|favicon\.ico$)/,
+  router.get(/^\/[mi]\//, async (req, res, next) => {
+    const link = parseLink(req.path)
+    if (!link) return next()
+    res.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex, nofollow' })
+    if (link.path !== req.path) return res.redirect(link.path)
+    const shell = await readFile(`${root}/index.html`, 'utf8')
+    res.send(linkPage(shell, previewOf(needs, link.path), needs.publicUrl))
+  })
+
+  const files = (serveStatic: { immutable?: boolean; maxAge: string }): RequestHandler =>
     staticCompressed(root, {
       index: false,
       enableBrotli: true,
       orderPreference: ['br'],
       serveStatic,
     })
-  )
-  // Every screen is the same empty page, so a link shows nothing before sign-in.
-  router.get(/^[^.]*$/, (_req, res) => res.sendFile('index.html', { root }))
+  // These have their content's hash in their names. The others must be asked for each time.
+  router.get(/^\/(_expo|assets)\//, files({ immutable: true, maxAge: '1y' }))
+  router.get(/^\/[\w-]+\.\w+$/, files({ maxAge: '0' }))
+  router.get(/^\/(?!_)[^.]*$/, (_req, res) => res.sendFile('index.html', { root }))
   return router.use(() => {
     throw notFound()
   })
