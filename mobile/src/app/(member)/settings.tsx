@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react'
 import { NoticeSwitches } from '@/components/account/NoticeSwitches'
 import { SecurityRows } from '@/components/account/SecurityRows'
+import { DownloadDataRow } from '@/components/memories/DownloadDataRow'
 import { confirm } from '@/components/sheets/confirm'
 import { Group } from '@/components/ui/layout'
 import { MenuRow } from '@/components/ui/MenuRow'
 import { Screen, ScrollBody } from '@/components/ui/Screen'
 import { Heading } from '@/components/ui/Text'
+import { openPage } from '@/lib/ui/openPage'
 import { deleteAccount, signOut } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
 
@@ -33,8 +35,24 @@ export default function Settings(): ReactNode {
         <NoticeSwitches />
         <Section title="Security" />
         <SecurityRows />
+        <Section title="About" />
+        <Group>
+          <MenuRow
+            chevron
+            icon="book-open"
+            label="Guidelines"
+            onPress={() => openPage('/guidelines')}
+          />
+          <MenuRow
+            chevron
+            icon="shield"
+            label="Privacy"
+            onPress={() => openPage('/privacy')}
+          />
+        </Group>
         <Section title="Account" />
         <Group>
+          <DownloadDataRow />
           <MenuRow icon="log-out" label="Sign out" onPress={() => dispatch(signOut())} />
           <MenuRow danger icon="trash-2" label="Delete account" onPress={askToDelete} />
         </Group>

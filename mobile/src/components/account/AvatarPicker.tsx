@@ -3,6 +3,7 @@ import { Image } from 'expo-image'
 import type { ReactNode } from 'react'
 import { pickMedia } from '@/components/capture/pickMedia'
 import { Avatar } from '@/components/people/Avatar'
+import { PolicyLink } from '@/components/people/PolicyLink'
 import { Button } from '@/components/ui/Button'
 import { Centre, Row } from '@/components/ui/layout'
 import { ErrorText, Text } from '@/components/ui/Text'
@@ -42,7 +43,12 @@ export function AvatarPicker({ me, choice, onChoose }: Props): ReactNode {
           Checking your photo…
         </Text>
       )}
-      {status === 'rejected' && <ErrorText>That photo is against guidelines.</ErrorText>}
+      {status === 'rejected' && (
+        <Centre>
+          <ErrorText>That photo is against guidelines.</ErrorText>
+          <PolicyLink to="/guidelines" />
+        </Centre>
+      )}
       <Row gap={8} flexWrap="wrap" justify="center">
         <Button
           small

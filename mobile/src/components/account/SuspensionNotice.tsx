@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react'
+import { PolicyLink } from '@/components/people/PolicyLink'
 import { Banner } from '@/components/ui/Banner'
 import { Box } from '@/components/ui/layout'
 import { tokenRefused } from '@/lib/server/http'
@@ -18,6 +19,9 @@ export function SuspensionNotice(): ReactNode {
   return (
     <Box mx={-12} mt={8}>
       <Banner icon="slash" tone="danger" title="You were signed out" detail={message} />
+      <Box self="center">
+        <PolicyLink to="/guidelines" />
+      </Box>
     </Box>
   )
 }

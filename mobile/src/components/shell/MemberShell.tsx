@@ -1,8 +1,9 @@
-import { Stack } from 'expo-router'
 import { type ReactNode, useEffect, useRef } from 'react'
 import { closeSheet } from '@/components/sheets/sheet'
+import { RouteStack } from '@/components/ui/RouteStack'
 import { useSync } from '@/hooks/useSync'
 import { forgetLink } from '@/lib/auth/pendingLink'
+import { openPage } from '@/lib/ui/openPage'
 import { showToast } from '@/lib/ui/toast'
 import { useAppSelector } from '@/state/store'
 
@@ -12,7 +13,9 @@ function useAvatarVerdict(): void {
   const before = useRef(status)
   useEffect(() => {
     if (status === 'rejected' && before.current !== status)
-      showToast('Your profile photo is against guidelines, so it is not shown.')
+      showToast('Your profile photo is against guidelines, so it is not shown.', () =>
+        openPage('/guidelines')
+      )
     before.current = status
   }, [status])
 }
@@ -24,5 +27,5 @@ export function MemberShell(): ReactNode {
     forgetLink()
     return closeSheet
   }, [])
-  return <Stack screenOptions={{ headerShown: false }} />
+  return <RouteStack />
 }

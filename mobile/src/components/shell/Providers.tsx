@@ -27,8 +27,9 @@ export function Providers({ children }: { children: ReactNode }): ReactNode {
               self="center"
               backgroundColor="background"
             >
-              <PersistGate persistor={persistor}>{children}</PersistGate>
-              <SheetHost />
+              <SheetHost>
+                <PersistGate persistor={persistor}>{children}</PersistGate>
+              </SheetHost>
             </Box>
             <Toasts />
           </Box>

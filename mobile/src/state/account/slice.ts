@@ -8,7 +8,6 @@ type AccountState = {
   theme: Theme | null
   /** A new account that has yet to pass Profile setup. */
   settingUp: boolean
-  hasGivenTic: boolean
 }
 
 declare module '@/state/base/types' {
@@ -22,7 +21,6 @@ const initialState: AccountState = {
   prefs: null,
   theme: null,
   settingUp: false,
-  hasGivenTic: false,
 }
 
 /** Empties every slice but the drafts. */

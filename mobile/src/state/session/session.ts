@@ -7,6 +7,7 @@ import { callApi } from '@/lib/server/http'
 import { clearDownloads } from '@/lib/sharing/sharing'
 import { storage } from '@/lib/storage/storage'
 import { readToken, saveToken } from '@/lib/storage/token'
+import { clearToasts } from '@/lib/ui/toast'
 import { accountChanged, signedOut } from '@/state/account/slice'
 import { api } from '@/state/base/api'
 import type { Thunk } from '@/state/base/types'
@@ -47,6 +48,7 @@ export function forgetSession(): Thunk {
   return async (dispatch) => {
     const erased = saveToken(null)
     forgetLink()
+    clearToasts()
     dispatch(signedOut())
     dispatch(api.util.resetApiState())
     clearDownloads()

@@ -1,22 +1,15 @@
-import { readFile } from 'node:fs/promises'
-import { invitePath, momentPath, parseLink } from '@moments/core'
+import { invitePath, momentPath } from '@moments/core'
 import { type RequestHandler, Router } from 'express'
 import staticCompressed from 'express-static-gzip'
-import type { Clock } from '../../base/clock'
-import type { Db } from '../../base/db'
 import { notFound } from '../../base/errors'
 import { packagePath } from '../../base/paths'
 import type { Settings } from '../../base/settings'
-import { previewOf } from '../../records/link-previews'
-import { linkPage } from './link-page'
 
-type Needs = { settings: Settings; publicUrl: string; db: Db; clock: Clock }
-
-/** The app's web build, the pages of its links, and the files that let its links open the phone app. */
-export function webRouter(needs: Needs): Router {
+/** The app's web build, and the files that let its links open the phone app. */
+export function webRouter(settings: Settings): Router {
   const router = Router()
   const root = packagePath('dist/web')
-  const { IOS_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256 } = needs.settings
+  const { IOS_APP_ID, ANDROID_PACKAGE, ANDROID_CERT_SHA256 } = settings
 
   if (IOS_APP_ID) {
     const components = [{ '/': momentPath('*') }, { '/': invitePath('*') }]
@@ -34,15 +27,6 @@ export function webRouter(needs: Needs): Router {
       res.json([{ relation: ['delegate_permission/common.handle_all_urls'], target }])
     })
   }
-
-  router.get(/^\/[mi]\//, async (req, res, next) => {
-    const link = parseLink(req.path)
-    if (!link) return next()
-    res.set({ 'Cache-Control': 'no-store', 'X-Robots-Tag': 'noindex, nofollow' })
-    if (link.path !== req.path) return res.redirect(link.path)
-    const shell = await readFile(`${root}/index.html`, 'utf8')
-    res.send(linkPage(shell, previewOf(needs, link.path), needs.publicUrl))
-  })
 
   const files = (serveStatic: { immutable?: boolean; maxAge: string }): RequestHandler =>
     staticCompressed(root, {
