@@ -90,12 +90,14 @@ function findViewer(
   const now = clock()
   const viewer = db.get<Viewer>(sql, secretHash, scope, now - SESSION_MS)
   if (viewer && now - viewer.lastUsedAt >= RECORD_USE_MS)
-    db.grouped(() =>
-      db.run(
-        'UPDATE sessions SET last_used_at = ? WHERE token_hash = ?',
-        now,
-        viewer.tokenHash
-      )
+    db.grouped(
+      () =>
+        db.run(
+          'UPDATE sessions SET last_used_at = ? WHERE token_hash = ?',
+          now,
+          viewer.tokenHash
+        ),
+      { durable: false }
     ).catch((err) => log.error({ err }, 'could not renew a session'))
   return viewer
 }
