@@ -3,9 +3,9 @@ import type { Db } from '../base/db'
 import { ApiError } from '../base/errors'
 import type { Limits } from '../base/limits'
 import { passwordMatches } from '../base/passwords'
-import { digest, randomSecret, readableCode } from '../base/secrets'
 import type { Records } from './events'
 import { type Guesser, limitGuesses } from './guesses'
+import { digest, randomSecret, readableCode } from './secrets'
 import { type OperatorContact, suspendedError } from './suspension'
 
 export type Account = {

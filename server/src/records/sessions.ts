@@ -5,8 +5,8 @@ import { bearerToken, cookieOf, MEDIA_COOKIE } from '../base/cookies'
 import type { Db } from '../base/db'
 import { ApiError, signedOut } from '../base/errors'
 import type { Viewer } from '../base/router'
-import { digest, randomSecret } from '../base/secrets'
 import type { Records } from './events'
+import { digest, randomSecret } from './secrets'
 import { type OperatorContact, suspendedError } from './suspension'
 
 declare module './events' {

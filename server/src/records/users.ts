@@ -4,11 +4,11 @@ import { iso } from '../base/clock'
 import type { Db } from '../base/db'
 import { ApiError } from '../base/errors'
 import type { Viewer } from '../base/router'
-import { readableCode } from '../base/secrets'
 import { AVATAR, mediaKey } from '../media/keys'
 import { forgetDevices, forgetRecoveryCode, holdersOf } from './credentials'
 import type { Records } from './events'
 import { endEveryFriendship } from './friendships'
+import { readableCode } from './secrets'
 import { forgetSessions, revokeOtherSessions, revokeSessions } from './sessions'
 
 declare module './events' {

@@ -4,8 +4,8 @@ import * as openid from 'openid-client'
 import type { Logger } from 'pino'
 import type { Clock } from '../../base/clock'
 import { ApiError, invalid } from '../../base/errors'
-import { digest } from '../../base/secrets'
 import type { Issuer, Settings } from '../../base/settings'
+import { digest } from '../../records/secrets'
 
 export type OidcNeeds = {
   settings: Settings
