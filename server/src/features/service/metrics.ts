@@ -21,16 +21,18 @@ function gaugesOf({
   health,
 }: Needs): [name: string, help: string, read: () => unknown][] {
   const count = (rows: string) => (): unknown => db.value(`SELECT count(*) FROM ${rows}`)
-  const oldestSec = (): number => {
-    const since = db.value<number | null>(
-      `SELECT min(ifnull(m.created_at, a.created_at)) FROM upload_jobs j
-       LEFT JOIN moments m ON m.id = j.media_id LEFT JOIN avatars a ON a.id = j.media_id`
-    )
-    return since ? (clock() - since) / SECOND : 0
-  }
+  const waiting = 'upload_jobs WHERE set_aside_at IS NULL'
+  const oldestSec = (): number =>
+    (clock() - (db.value<number>(`SELECT min(created_at) FROM ${waiting}`) ?? clock())) /
+    SECOND
   return [
     ['sockets', 'Signed-in sockets', () => hub.connectionCount()],
-    ['queue_depth', 'Uploads waiting or being worked on', count('upload_jobs')],
+    ['queue_depth', 'Uploads waiting or being worked on', count(waiting)],
+    [
+      'uploads_set_aside',
+      'Uploads that kept failing',
+      count('upload_jobs WHERE set_aside_at IS NOT NULL'),
+    ],
     ['queue_oldest_seconds', 'The age of the oldest of them', oldestSec],
     [
       'held_uploads',
