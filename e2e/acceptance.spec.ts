@@ -148,6 +148,7 @@ test('9. on a Thursday one memory comes back for 24 hours, and a second does not
   const bringBack = button(page, 'Bring back for a day')
   await expect(bringBack).toHaveCount(2)
   await bringBack.first().click()
+  await button(page, 'Bring it back').click()
   await expect(bringBack).toHaveCount(1)
   await expect(bringBack).toBeDisabled()
   expect((await a.fetch('POST /revivals', { momentId: older.id })).status).toBe(409)
