@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config'
 import { withEntitlementsPlist } from 'expo/config-plugins'
+import { version } from './package.json'
 
 const appId = process.env.APP_ID ?? 'example.moments'
 const server = process.env.EXPO_PUBLIC_SERVER_URL ?? ''
@@ -15,7 +16,7 @@ const SAVING = 'Moments adds your photo or peek to your library when you save it
 const config: ExpoConfig = {
   name: 'Moments',
   slug: 'moments',
-  version: '0.1.0',
+  version,
   scheme: 'moments',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -1,7 +1,7 @@
 const { readdirSync } = require('node:fs')
 
 const UNTRANSFORMED =
-  'react-native|@react-native|expo|@expo|standard-navigation|@sentry|@shopify|@gorhom|@tamagui|@reduxjs|immer|react-redux|yoga-layout'
+  'react-native|@react-native|expo|@expo|standard-navigation|@sentry|@shopify|@gorhom|@tamagui|@reduxjs|immer|react-redux|yoga-layout|mediabunny'
 
 // One for each library with native code. Where it has a seam below its JavaScript, that is used.
 const STAND_INS = readdirSync(`${__dirname}/test/native`).map(
