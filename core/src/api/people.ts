@@ -18,6 +18,13 @@ export const acquaintance = person.extend({
 })
 export type Acquaintance = z.infer<typeof acquaintance>
 
+export const suggestion = acquaintance.extend({ mutualCount: z.int() })
+export type Suggestion = z.infer<typeof suggestion>
+
+export const MIN_SEARCH_LENGTH = 2
+/** How long a declined request cannot be sent again. */
+export const DECLINE_DAYS = 30
+
 export const handleSearch = pageQuery.extend({
   q: typedName('Type part of a handle.')
     .max(100, 'That is longer than any handle.')
@@ -41,7 +48,7 @@ const acquaintances = listOf(acquaintance)
 
 export const peopleApi = {
   'GET /users': {
-    summary: 'Search by handle',
+    summary: 'Search by 2 or more characters of a handle; under 18, by all of it',
     query: handleSearch,
     reply: acquaintances,
   },
@@ -52,6 +59,10 @@ export const peopleApi = {
     reply: acquaintances,
   },
   'DELETE /friends/:id': { summary: 'Remove a friend, by user id' },
+  'GET /friend-suggestions': {
+    summary: 'Up to 10 people with whom you have friends in common',
+    reply: listOf(suggestion),
+  },
   'GET /friend-requests': {
     summary: 'Open requests',
     query: requestsQuery,

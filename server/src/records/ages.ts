@@ -1,6 +1,12 @@
-import { isAdult } from '@moments/core'
+import { ADULT_AGE, isAdult } from '@moments/core'
 import { type Calendar, localNow } from '../base/clock'
 import type { Db } from '../base/db'
+
+/** Someone is an adult today if their birth date sorts at or before this text. */
+export function adultsBornBy(calendar: Calendar): string {
+  const today = localNow(calendar)
+  return `${today.year - ADULT_AGE}${today.toISODate().slice(4)}`
+}
 
 export function isAdultToday(needs: Calendar & { db: Db }, user: number): boolean {
   const birthDate = needs.db.value<string>(

@@ -5,6 +5,7 @@ import { endFriendship } from './friendships'
 declare module './events' {
   interface RecordEvents {
     'block.added': { users: [number, number] }
+    'block.removed': { users: [number, number] }
   }
 }
 
@@ -17,8 +18,13 @@ export function addBlock(records: Records, blocker: number, blocked: number): vo
   })
 }
 
-export function removeBlock(db: Db, blocker: number, blocked: number): void {
-  db.run('DELETE FROM blocks WHERE blocker = ? AND blocked = ?', blocker, blocked)
+export function removeBlock(
+  { db, events }: Records,
+  blocker: number,
+  blocked: number
+): void {
+  if (db.run('DELETE FROM blocks WHERE blocker = ? AND blocked = ?', blocker, blocked))
+    events.raise('block.removed', { users: [blocker, blocked] })
 }
 
 export function removeEveryBlock(db: Db, user: number): void {

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto'
-import { DAY, type FriendRequest } from '@moments/core'
+import { DAY, DECLINE_DAYS, type FriendRequest } from '@moments/core'
 import type { Db } from '../base/db'
-import { notFound } from '../base/errors'
+import { ApiError, notFound } from '../base/errors'
 import type { Records } from './events'
-import { requireAcquaintance } from './people'
-import { friendsOf } from './relations'
+import { PERSON_VISIBLE, requireAcquaintance } from './people'
+import { contactsOf } from './relations'
 
 declare module './events' {
   interface RecordEvents {
@@ -26,7 +26,7 @@ export function beginFriendship(db: Db, a: number, b: number): void {
   )
 }
 
-/** Also drops any request between the two. */
+/** Also drops any request between the two, but for a declined one: its 30 days stand. */
 export function endFriendship(
   { db, clock, events }: Records,
   a: number,
@@ -34,7 +34,10 @@ export function endFriendship(
 ): void {
   const changes = db.transaction(
     () =>
-      db.run(`DELETE FROM friend_requests WHERE ${BETWEEN}`, { a, b }) +
+      db.run(`DELETE FROM friend_requests WHERE ${BETWEEN} AND status != 'declined'`, {
+        a,
+        b,
+      }) +
       db.run(
         `UPDATE friend_spans SET until = :until, ended_at = :now
          WHERE ((user = :a AND friend = :b) OR (user = :b AND friend = :a)) AND until IS NULL`,
@@ -46,7 +49,7 @@ export function endFriendship(
 
 export function endEveryFriendship(records: Records, user: number): void {
   const { db } = records
-  for (const friend of friendsOf(db, user)) endFriendship(records, user, friend)
+  for (const other of contactsOf(db, user)) endFriendship(records, user, other)
   db.run('DELETE FROM friend_requests WHERE requester = ? OR addressee = ?', user, user)
 }
 
@@ -63,6 +66,14 @@ export function addRequest(records: Records, a: number, b: number): FriendReques
     { a, b }
   )
   if (standing) return standing
+  const declinedLately = db.value(
+    'SELECT 1 FROM friend_requests WHERE requester = :a AND addressee = :b AND declined_at > :since',
+    { a, b, since: clock() - DECLINE_DAYS * DAY }
+  )
+  if (declinedLately) {
+    const message = `You asked them recently. After a no, you can ask again in ${DECLINE_DAYS} days.`
+    throw new ApiError(409, 'declined_recently', message)
+  }
   const id = randomUUID()
   db.run(
     `REPLACE INTO friend_requests (id, requester, addressee, status, created_at)
@@ -74,7 +85,7 @@ export function addRequest(records: Records, a: number, b: number): FriendReques
 }
 
 export function answerRequest(
-  { db, events }: Records,
+  { db, clock, events }: Records,
   addressee: number,
   id: string,
   status: 'accepted' | 'declined'
@@ -87,11 +98,30 @@ export function answerRequest(
   requireAcquaintance(db, addressee, request.requester)
   if (request.status === 'pending')
     db.transaction(() => {
-      db.run('UPDATE friend_requests SET status = ? WHERE id = ?', status, id)
-      if (status === 'accepted') beginFriendship(db, addressee, request.requester)
+      db.run(
+        `UPDATE friend_requests SET status = :status,
+           declined_at = iif(:status = 'declined', :now, NULL) WHERE id = :id`,
+        { status, id, now: clock() }
+      )
+      if (status === 'accepted') {
+        const pair = { a: addressee, b: request.requester }
+        db.run(
+          `DELETE FROM friend_requests WHERE ${BETWEEN} AND status = 'declined'`,
+          pair
+        )
+        beginFriendship(db, pair.a, pair.b)
+      }
       events.raise('friendship.changed', { users: [addressee, request.requester] })
     })
   return { id, status }
+}
+
+export function countIncomingRequests(db: Db, viewer: number): number {
+  return db.value(
+    `SELECT count(*) FROM friend_requests r JOIN users u ON u.pk = r.requester
+     WHERE r.addressee = :viewer AND r.status = 'pending' AND ${PERSON_VISIBLE}`,
+    { viewer }
+  ) as number
 }
 
 export function cancelRequest(

@@ -21,3 +21,13 @@ export function blockedWith(db: Db, user: number): number[] {
 export function friendsOf(db: Db, user: number): number[] {
   return db.values('SELECT friend FROM friends WHERE user = ?', user)
 }
+
+/** Friends, and people with an open request to or from this user. */
+export function contactsOf(db: Db, user: number): number[] {
+  return db.values(
+    `SELECT friend FROM friends WHERE user = :user
+     UNION ALL SELECT addressee FROM friend_requests WHERE requester = :user AND status = 'pending'
+     UNION ALL SELECT requester FROM friend_requests WHERE addressee = :user AND status = 'pending'`,
+    { user }
+  )
+}

@@ -2,7 +2,8 @@ import type { Handlers } from '../../base/router'
 import type { RecordsAndMedia } from '../../records/media-folders'
 import { requireOwnMoment, requireVisibleMoment } from '../../records/moments/access'
 import { presentMoment } from '../../records/moments/present'
-import { deleteMoment } from '../../records/moments/write'
+import { deleteMoment, withdrawMoment } from '../../records/moments/write'
+import { hasOpenReport } from '../../records/reports'
 
 export const momentRoutes = {
   'GET /moments/:id': (needs, { viewer, params }) =>
@@ -10,7 +11,8 @@ export const momentRoutes = {
 
   'DELETE /moments/:id': async (needs, { viewer, params }) => {
     const record = requireOwnMoment(needs, viewer.pk, params.id)
-    await deleteMoment(needs, record.id)
+    if (hasOpenReport(needs.db, record.pk)) withdrawMoment(needs, record.id)
+    else await deleteMoment(needs, record.id)
     return presentMoment(needs, viewer.pk, {
       ...record,
       status: 'deleted',

@@ -30,6 +30,6 @@ export const blockRoutes = {
     addBlock(needs, viewer.pk, blocked)
   },
 
-  'DELETE /blocks/:id': ({ db }, { viewer, params }) =>
-    removeBlock(db, viewer.pk, userPk(db, params.id)),
+  'DELETE /blocks/:id': (needs, { viewer, params }) =>
+    removeBlock(needs, viewer.pk, userPk(needs.db, params.id)),
 } satisfies Handlers<Records>

@@ -2,12 +2,13 @@ import { DAY } from '@moments/core'
 import { removeAvatars } from '../../records/avatars'
 import { removeEveryBlock } from '../../records/blocks'
 import type { RecordsAndMedia } from '../../records/media-folders'
+import { eraseFromLog } from '../../records/moderation-log'
 import { deleteMoment } from '../../records/moments/write'
-import { eraseReportNotes } from '../../records/reports'
+import { eraseFromReports, RETENTION_DAYS } from '../../records/reports'
+import { markScrubDue, scrubDatabase } from '../../records/scrub'
 import { eraseAccount } from '../../records/users'
 
-/** How long moderators can still look at rejected media and at what a deleted account posted. */
-const RETENTION_MS = 7 * DAY
+const RETENTION_MS = RETENTION_DAYS * DAY
 
 async function deleteMoments(
   needs: RecordsAndMedia,
@@ -24,13 +25,20 @@ async function deleteMoments(
   }
 }
 
+/** What was kept only for moderators: rejected, removed, or deleted while it was reported. */
 export async function purgeRejected(
   needs: RecordsAndMedia,
   signal?: AbortSignal
 ): Promise<void> {
   const due = needs.clock() - RETENTION_MS
   await deleteMoments(needs, "status = 'rejected' AND rejected_at <= ?", due, signal)
-  await removeAvatars(needs, "status = 'rejected' AND created_at <= ?", due)
+  await deleteMoments(needs, 'withdrawn_at <= ?', due, signal)
+  await removeAvatars(
+    needs,
+    `status = 'rejected' AND created_at <= :due AND NOT EXISTS (
+       SELECT 1 FROM moderation_log WHERE subject_id = avatars.id AND created_at > :due)`,
+    { due }
+  )
 }
 
 export async function purgeDeletedAccounts(
@@ -43,12 +51,16 @@ export async function purgeDeletedAccounts(
     needs.clock() - RETENTION_MS
   )
   for (const user of due) {
-    await deleteMoments(needs, "owner = ? AND status != 'deleted'", user, signal)
+    const kept = "owner = ? AND (status != 'deleted' OR withdrawn_at IS NOT NULL)"
+    await deleteMoments(needs, kept, user, signal)
     await removeAvatars(needs, 'owner = ?', user)
     db.transaction(() => {
       removeEveryBlock(db, user)
-      eraseReportNotes(db, user)
+      eraseFromReports(needs, user)
+      eraseFromLog(db, user)
       eraseAccount(db, user)
+      markScrubDue(db)
     })
   }
+  scrubDatabase(needs)
 }

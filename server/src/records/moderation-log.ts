@@ -1,0 +1,56 @@
+import type { Db } from '../base/db'
+import type { Settings } from '../base/settings'
+import type { Records } from './events'
+
+declare module './events' {
+  interface RecordEvents {
+    'moderation.decided': Decision
+  }
+}
+
+export type Decision = {
+  moderator: number
+  action: string
+  subjectId: string
+  person: number
+  reason: string | null
+}
+
+/** Gives the entry's pk. */
+export function logDecision({ db, clock, events }: Records, decision: Decision): number {
+  const pk = db.value(
+    `INSERT INTO moderation_log (moderator, action, subject_id, person, reason, created_at)
+     VALUES (:moderator, :action, :subjectId, :person, :reason, :now) RETURNING pk`,
+    { ...decision, now: clock() }
+  ) as number
+  events.raise('moderation.decided', decision)
+  return pk
+}
+
+export function lastDecisionOn(
+  db: Db,
+  subjectId: string
+): { pk: number; action: string } | undefined {
+  return db.get(
+    'SELECT pk, action FROM moderation_log WHERE subject_id = ? ORDER BY pk DESC',
+    subjectId
+  )
+}
+
+export function eraseFromLog(db: Db, person: number): void {
+  db.run('UPDATE moderation_log SET reason = NULL WHERE person = ?', person)
+}
+
+/** What a suspended person is told: that they are, why, and whom to contact. */
+export function suspensionNotice(
+  { db, settings }: { db: Db; settings: Pick<Settings, 'OPERATOR_CONTACT'> },
+  user: number
+): string {
+  const reason = db.value<string | null>(
+    "SELECT reason FROM moderation_log WHERE person = ? AND action = 'suspend' ORDER BY pk DESC",
+    user
+  )
+  const why = (reason ?? 'Against guidelines').replace(/[.\s]+$/, '')
+  const contact = settings.OPERATOR_CONTACT ?? 'whoever runs this server'
+  return `This account is suspended. Reason: ${why}. If this is a mistake, contact ${contact}`
+}
