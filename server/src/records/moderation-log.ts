@@ -1,5 +1,4 @@
 import type { Db } from '../base/db'
-import type { Settings } from '../base/settings'
 import type { Records } from './events'
 
 declare module './events' {
@@ -39,18 +38,4 @@ export function lastDecisionOn(
 
 export function eraseFromLog(db: Db, person: number): void {
   db.run('UPDATE moderation_log SET reason = NULL WHERE person = ?', person)
-}
-
-/** What a suspended person is told: that they are, why, and whom to contact. */
-export function suspensionNotice(
-  { db, settings }: { db: Db; settings: Pick<Settings, 'OPERATOR_CONTACT'> },
-  user: number
-): string {
-  const reason = db.value<string | null>(
-    "SELECT reason FROM moderation_log WHERE person = ? AND action = 'suspend' ORDER BY pk DESC",
-    user
-  )
-  const why = (reason ?? 'Against guidelines').replace(/[.\s]+$/, '')
-  const contact = settings.OPERATOR_CONTACT ?? 'whoever runs this server'
-  return `This account is suspended. Reason: ${why}. If this is a mistake, contact ${contact}`
 }

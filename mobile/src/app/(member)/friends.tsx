@@ -1,8 +1,9 @@
-import { normalizeName } from '@moments/core'
+import { ADULT_AGE, MIN_SEARCH_LENGTH, normalizeName } from '@moments/core'
 import { type ReactNode, useState } from 'react'
 import { AcquaintanceRow } from '@/components/people/AcquaintanceRow'
 import { InviteButton } from '@/components/people/InviteButton'
 import { Requests } from '@/components/people/Requests'
+import { Suggestions } from '@/components/people/Suggestions'
 import { EmptyState } from '@/components/ui/EmptyState'
 import { Field, NO_AUTOCORRECT } from '@/components/ui/Field'
 import { Box } from '@/components/ui/layout'
@@ -12,16 +13,37 @@ import { SectionTitle } from '@/components/ui/Text'
 import { itemsOf } from '@/state/base/api'
 import { peopleApi } from '@/state/people/api'
 
+const EMPTY = {
+  friends: {
+    title: 'No friends yet',
+    detail: 'Search for a handle, or send your invite link.',
+  },
+  tooShort: {
+    title: 'Keep typing',
+    detail: `A search needs at least ${MIN_SEARCH_LENGTH} characters.`,
+  },
+  search: {
+    title: 'Nobody has that handle',
+    detail: `Someone under ${ADULT_AGE} shows up only when you type their whole handle.`,
+  },
+}
+
 export default function Friends(): ReactNode {
   const [typed, setTyped] = useState('')
   const q = normalizeName(typed)
-  const found = peopleApi.useHandleSearchInfiniteQuery({ query: { q } }, { skip: !q })
-  const friends = peopleApi.useFriendsInfiniteQuery(undefined, { skip: Boolean(q) })
-  const query = q ? found : friends
+  const isSearch = q.length >= MIN_SEARCH_LENGTH
+  const found = peopleApi.useHandleSearchInfiniteQuery(
+    { query: { q } },
+    { skip: !isSearch }
+  )
+  const friends = peopleApi.useFriendsInfiniteQuery({ query: { q } }, { skip: isSearch })
+  const query = isSearch ? found : friends
+  const empty = isSearch ? EMPTY.search : q ? EMPTY.tooShort : EMPTY.friends
   const requests = (
     <>
       <Requests direction="incoming" />
       <Requests direction="outgoing" />
+      <Suggestions />
       <SectionTitle>Your friends</SectionTitle>
     </>
   )
@@ -43,11 +65,7 @@ export default function Friends(): ReactNode {
         row={(person) => <AcquaintanceRow person={person} />}
         header={q ? undefined : requests}
         empty={
-          <EmptyState
-            icon="users"
-            title={q ? 'Nobody has that handle' : 'No friends yet'}
-            detail="Search for a handle, or send your invite link."
-          >
+          <EmptyState icon="users" {...empty}>
             <InviteButton small label="Invite friends" />
           </EmptyState>
         }

@@ -5,12 +5,14 @@ import { FriendActions } from './FriendActions'
 import { PersonMenuButton } from './PersonMenuButton'
 import { PersonRow } from './PersonRow'
 
-export function AcquaintanceRow({ person }: { person: Acquaintance }): ReactNode {
+type Props = { person: Acquaintance; detail?: string }
+
+export function AcquaintanceRow({ person, detail }: Props): ReactNode {
   const actions = <FriendActions person={person} />
   // A request's buttons would leave no room for the handle, so they get a line of their own.
   return (
     <>
-      <PersonRow person={person}>
+      <PersonRow person={person} detail={detail}>
         {!person.requestId && actions}
         <PersonMenuButton person={person} />
       </PersonRow>

@@ -31,6 +31,7 @@ export function PersonPage({ person, friendsCount, children }: Props): ReactNode
     (state) => selectListedMoments(state, query.currentData, 'live'),
     shallowEqual
   )
+  const liveCount = query.hasNextPage ? `${live.length}+` : live.length
   return (
     <MomentGrid
       query={query}
@@ -41,10 +42,7 @@ export function PersonPage({ person, friendsCount, children }: Props): ReactNode
           <Box px={16} pt={8} gap={16}>
             <Row gap={16}>
               <Avatar person={person} size={92} />
-              <Count
-                value={query.hasNextPage ? `${live.length}+` : live.length}
-                label="Live"
-              />
+              <Count value={query.currentData ? liveCount : '–'} label="Live" />
               {friendsCount !== undefined && (
                 <Count
                   value={friendsCount}

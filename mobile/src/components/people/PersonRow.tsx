@@ -6,10 +6,15 @@ import { Text } from '@/components/ui/Text'
 import { openPerson } from '@/lib/ui/navigation'
 import { Avatar } from './Avatar'
 
-/** `person` is null for someone who is blocked or gone. */
-type Props = { person: Person | null; onPress?: () => void; children?: ReactNode }
+/** `person` is null for someone who is blocked or gone. `detail` replaces their name. */
+type Props = {
+  person: Person | null
+  detail?: string
+  onPress?: () => void
+  children?: ReactNode
+}
 
-export function PersonRow({ person, onPress, children }: Props): ReactNode {
+export function PersonRow({ person, detail, onPress, children }: Props): ReactNode {
   const identity = (
     <Row flex={1} gap={12}>
       <Avatar person={person} size={45} />
@@ -19,7 +24,7 @@ export function PersonRow({ person, onPress, children }: Props): ReactNode {
         </Text>
         {person && (
           <Text size={13} tone="muted" oneLine>
-            {person.displayName}
+            {detail ?? person.displayName}
           </Text>
         )}
       </Box>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { REPORT_REASONS, type ReportBody, reportBody } from '@moments/core'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { SheetInput } from '@/components/sheets/SheetInput'
@@ -7,11 +8,12 @@ import { closeSheet } from '@/components/sheets/sheet'
 import { Button } from '@/components/ui/Button'
 import { FormField } from '@/components/ui/Field'
 import { Icon } from '@/components/ui/Icon'
-import { Box } from '@/components/ui/layout'
+import { Box, Row } from '@/components/ui/layout'
 import { Tap } from '@/components/ui/Tap'
 import { ErrorText, Text } from '@/components/ui/Text'
 import { showToast } from '@/lib/ui/toast'
 import { peopleApi } from '@/state/people/api'
+import { PolicyLink } from './PolicyLink'
 
 export function ReportForm(
   subject: Pick<ReportBody, 'targetUserId' | 'momentId'>
@@ -25,7 +27,9 @@ export function ReportForm(
   const send = handleSubmit(async (body) => {
     await sendReport({ body }).unwrap()
     closeSheet()
-    showToast('Report sent. A moderator will look at it.')
+    showToast('Report sent. A moderator will look at it.', () =>
+      router.navigate('/reports')
+    )
   })
   return (
     <Box px={16} gap={12}>
@@ -59,6 +63,12 @@ export function ReportForm(
         multiline
         Input={SheetInput}
       />
+      <Row>
+        <Text flex={1} size={13} tone="muted">
+          They are not told who reported them.
+        </Text>
+        <PolicyLink to="/guidelines" />
+      </Row>
       <Button label="Send report" onPress={send} />
     </Box>
   )

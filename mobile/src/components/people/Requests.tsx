@@ -1,28 +1,36 @@
 import type { ReactNode } from 'react'
-import { LoadState } from '@/components/ui/LoadState'
+import { Box, Row } from '@/components/ui/layout'
 import { MenuRow } from '@/components/ui/MenuRow'
 import { SectionTitle } from '@/components/ui/Text'
 import { itemsOf } from '@/state/base/api'
 import { peopleApi } from '@/state/people/api'
 import { AcquaintanceRow } from './AcquaintanceRow'
+import { Badge } from './Badge'
+import { LoadFailure } from './LoadFailure'
 
 const TITLES = { incoming: 'Requests for you', outgoing: 'Requests you sent' }
 
 export function Requests({ direction }: { direction: keyof typeof TITLES }): ReactNode {
   const query = peopleApi.useFriendRequestsInfiniteQuery({ query: { direction } })
+  const waiting = peopleApi.useWaitingQuery(undefined, { skip: direction === 'outgoing' })
   const people = itemsOf(query.currentData)
-  if (people.length === 0 && !query.error) return null
   return (
     <>
-      <SectionTitle>{TITLES[direction]}</SectionTitle>
+      {people.length > 0 && (
+        <Row>
+          <SectionTitle>{TITLES[direction]}</SectionTitle>
+          <Box mt={8} ml={-8}>
+            <Badge count={waiting.data?.friendRequests} />
+          </Box>
+        </Row>
+      )}
       {people.map((person) => (
         <AcquaintanceRow key={person.id} person={person} />
       ))}
-      <LoadState query={query}>
-        {query.hasNextPage && (
-          <MenuRow label="Show more" icon="chevron-down" onPress={query.fetchNextPage} />
-        )}
-      </LoadState>
+      {query.hasNextPage && (
+        <MenuRow label="Show more" icon="chevron-down" onPress={query.fetchNextPage} />
+      )}
+      <LoadFailure what={TITLES[direction]} query={query} />
     </>
   )
 }

@@ -6,11 +6,13 @@ import { ownerBlocked } from '@/state/moments/slice'
 /** Every reply that depends on how the user stands with someone. */
 export const PEOPLE_ROUTES: RouteName[] = [
   'GET /me',
+  'GET /me/waiting',
   'GET /users',
   'GET /users/:id',
   'GET /users/:id/moments',
   'GET /friends',
   'GET /friend-requests',
+  'GET /friend-suggestions',
   'GET /blocks',
   'GET /moments/:id/tics',
 ]
@@ -23,6 +25,9 @@ export const peopleApi = api.injectEndpoints({
     handleSearch: pagedQuery(build, 'GET /users'),
     friends: pagedQuery(build, 'GET /friends'),
     friendRequests: pagedQuery(build, 'GET /friend-requests'),
+    suggestions: query(build, 'GET /friend-suggestions'),
+    waiting: query(build, 'GET /me/waiting'),
+    ownReports: pagedQuery(build, 'GET /reports'),
     blockedPeople: pagedQuery(build, 'GET /blocks'),
     sendRequest: mutation(build, 'POST /friend-requests', PEOPLE_ROUTES),
     cancelRequest: mutation(build, 'DELETE /friend-requests/:id', PEOPLE_ROUTES),
@@ -31,7 +36,7 @@ export const peopleApi = api.injectEndpoints({
     removeFriend: mutation(build, 'DELETE /friends/:id', PEOPLE_ROUTES),
     block: mutation(build, 'POST /blocks', PEOPLE_ROUTES),
     unblock: mutation(build, 'DELETE /blocks/:id', PEOPLE_ROUTES),
-    sendReport: mutation(build, 'POST /reports'),
+    sendReport: mutation(build, 'POST /reports', ['GET /reports']),
   }),
 })
 

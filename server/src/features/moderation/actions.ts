@@ -19,7 +19,7 @@ import {
 } from '../../records/reports'
 import { closeAccount, liftSuspension } from '../../records/users'
 
-type Deed = (needs: RecordsAndMedia, id: string) => unknown
+type Deed = (needs: RecordsAndMedia, id: string, reason?: string | null) => unknown
 
 const caseOfMoment = (db: Db, id: string): Case & { moment: number } =>
   db.get('SELECT owner AS target, pk AS moment FROM moments WHERE id = ?', id) as never
@@ -64,10 +64,10 @@ export const ACTIONS = {
   },
 
   // Cases on the person's moments stay open: each moment still needs its own decision.
-  suspend: (needs, id) => {
+  suspend: (needs, id, reason = null) => {
     const target = userPk(needs.db, id)
     upholdCase(needs, { target, moment: null })
-    closeAccount(needs, target, 'suspended')
+    closeAccount(needs, target, 'suspended', reason)
   },
   reinstate: (needs, id) => liftSuspension(needs, userPk(needs.db, id)),
 } satisfies Record<string, Deed>
@@ -141,9 +141,10 @@ export async function act(needs: RecordsAndMedia, order: Order): Promise<number>
   if (action === 'suspend' && person === moderator)
     throw new ApiError(403, 'own_account', 'You cannot suspend your own account.')
   const reason = order.reason ?? reportedFor(db, id)
+  const deed: Deed = ACTIONS[action]
   const [entry, removingFiles] = db.transaction((): [number, unknown] => [
     logDecision(needs, { moderator, action, subjectId: id, person, reason }),
-    ACTIONS[action](needs, id),
+    deed(needs, id, reason),
   ])
   await removingFiles
   return entry

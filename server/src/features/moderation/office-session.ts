@@ -6,7 +6,7 @@ import * as z from 'zod'
 import { cookieOf, cookieOptions } from '../../base/cookies'
 import { ApiError, signedOut, toRefusal } from '../../base/errors'
 import type { Viewer } from '../../base/router'
-import { verifyPassword } from '../../records/credentials'
+import { type CredentialNeeds, verifyPassword } from '../../records/credentials'
 import { moderatorsOf } from '../../records/moderation-staff'
 import {
   closeSession,
@@ -20,8 +20,7 @@ import { signInPage } from './pages/forms'
 export const HOME = '/moderation'
 const COOKIE = 'moments_moderation'
 
-export type OfficeSessionNeeds = SessionNeeds &
-  Parameters<typeof verifyPassword>[0] & { publicUrl: string }
+export type OfficeSessionNeeds = SessionNeeds & CredentialNeeds & { publicUrl: string }
 
 const typed = z.object({ code: z.string().default(''), login: z.string().default('') })
 
@@ -50,7 +49,9 @@ export function officeSessions(needs: OfficeSessionNeeds): Router {
     const { code, login } = typed.parse(req.body)
     try {
       await needs.limits.spend('signInsPerAddress', req.ip ?? '')
-      const user = await verifyPassword(needs, passwordCredential.parse(req.body))
+      const user = await verifyPassword(needs, passwordCredential.parse(req.body), {
+        address: req.ip,
+      })
       if (code) acceptOffer(db, code, user)
       if (!moderatorsOf(db).includes(user))
         throw new ApiError(403, 'not_moderator', 'This account is not a moderator.')

@@ -1,4 +1,4 @@
-import { routes } from '@moments/core'
+import { DAY, routes } from '@moments/core'
 import { expect, test } from 'vitest'
 import {
   Client,
@@ -15,7 +15,7 @@ const relation = async (viewer, other) =>
 const ask = (from, to) => from.ok('POST /friend-requests', { userId: to.id })
 
 test('a request can be cancelled, declined and accepted, each by the right side only', async () => {
-  const { owner, friend, stranger } = await startCast()
+  const { world, owner, friend, stranger } = await startCast()
   const first = await ask(stranger, owner)
   expect(await ask(stranger, owner)).toEqual(first)
   expect(await everyItem(owner, '/friend-requests')).toMatchObject([
@@ -30,6 +30,9 @@ test('a request can be cancelled, declined and accepted, each by the right side 
 
   await owner.ok(`POST /friend-requests/${(await ask(stranger, owner)).id}/decline`)
   expect(await relation(stranger, owner)).toBe('none')
+  world.advance(30 * DAY - 1)
+  await Promise.all([owner, stranger].map((person) => person.ok('GET /me')))
+  world.advance(1)
   const accept = `POST /friend-requests/${(await ask(stranger, owner)).id}/accept`
   await Promise.all([owner.ok(accept), owner.ok(accept)])
   expect(await idsIn(owner, '/friends')).toEqual([friend.id, stranger.id])
@@ -113,7 +116,7 @@ test('a block works at once and both ways, and unblocking restores no friendship
 })
 
 test('replies about another person fit their schemas, and hold nothing private', async () => {
-  const { world, owner, stranger } = await startCast()
+  const { world, owner, friend, stranger } = await startCast()
   const other = await Client.signUp(world.url, 'other')
   await other.befriend(owner)
   await ask(other, stranger)
@@ -123,9 +126,9 @@ test('replies about another person fit their schemas, and hold nothing private',
   const blocker = world.person('blocker')
   await blocker.ok('POST /blocks', { userId: other.id })
 
-  for (const [viewer, route, id] of [
+  for (const [viewer, route, id, query = ''] of [
     [owner, 'GET /feed'],
-    [owner, 'GET /users'],
+    [owner, 'GET /users', '', '?q=ot'],
     [owner, 'GET /friends'],
     [owner, 'GET /users/:id', other.id],
     [owner, 'GET /users/:id/moments', other.id],
@@ -134,8 +137,9 @@ test('replies about another person fit their schemas, and hold nothing private',
     [owner, 'POST /invites/:code', other.user.inviteCode],
     [stranger, 'GET /friend-requests'],
     [blocker, 'GET /blocks'],
+    [friend, 'GET /friend-suggestions'],
   ]) {
-    const reply = await viewer.ok(route.replace(/:\w+/, id))
+    const reply = await viewer.ok(route.replace(/:\w+/, id) + query)
     expect(routes[route].reply.parse(reply), route).toEqual(reply)
     expect(JSON.stringify(reply), route).toContain(other.id)
     expect(JSON.stringify(reply), route).not.toMatch(

@@ -32,7 +32,8 @@ const DEEDS: Record<Action, string> = {
 export function entryView(office: Office, entry: Entry): Html {
   const { db } = office
   const { action, subjectId, reason } = entry
-  const undoing = lastDecisionOn(db, subjectId)?.pk === entry.pk && UNDOING[action]
+  const undoing =
+    lastDecisionOn(db, subjectId)?.pk === entry.pk && (UNDOING[action] ?? null)
   return html`<div class="entry"><div>
     <p>${DEEDS[action]} ${accountLink(db, entry.person)}</p>
     ${reason && html`<p dir="auto">${reason}</p>`}
