@@ -110,20 +110,3 @@ export async function finishPeek(work: Work, plan: EncodePlan): Promise<void> {
   )
   await store.remove(id, SOURCE)
 }
-
-export type MediaTools = {
-  store: Work['store']
-  checker: import('./check/checker').Checker
-}
-
-export async function convertPeek(
-  tools: MediaTools,
-  id: string,
-  plan: EncodePlan,
-  signal: AbortSignal
-): Promise<PeekOpening> {
-  const work = { ...tools, judge: tools.checker.judge, id, signal, onProgress: () => {} }
-  const opening = await openPeek(work, plan)
-  await finishPeek(work, plan)
-  return opening
-}

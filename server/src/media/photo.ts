@@ -1,5 +1,3 @@
-import { rm, writeFile } from 'node:fs/promises'
-import { join } from 'node:path'
 import { keptPhotoSize, type PictureSize } from '@moments/core'
 import { encode as blurhash } from 'blurhash'
 import PQueue from 'p-queue'
@@ -145,38 +143,5 @@ export function makeCard(work: Work): Promise<void> {
           .toFile(target)
       )
     )
-  )
-}
-
-export async function frameOf(image: Sharp): Promise<Buffer> {
-  return image.resize(FRAME_SIDE, FRAME_SIDE, { fit: 'fill' }).raw().toBuffer()
-}
-
-async function takeSource(folder: string, size?: PictureSize): Promise<Pixels> {
-  const photo = await readPhotoHeader(join(folder, SOURCE))
-  const kept = size ?? keptPhotoSize(photo.autoOrient.width, photo.autoOrient.height)
-  const pixels = await decodePhoto(photo, kept, new AbortController().signal)
-  await rm(photo.file)
-  return pixels
-}
-
-export async function renderPicture(
-  folder: string,
-  _kind: string,
-  onFrame: (frame: Buffer) => void
-): Promise<PictureInfo> {
-  const pixels = await takeSource(folder)
-  const { width, height } = pixels.raw
-  onFrame(await frameOf(imageOf(pixels)))
-  const thumb = imageOf(pixels).resize(keptPhotoSize(width, height, THUMB_SHARE))
-  await writeFile(join(folder, THUMB), await toJpeg(thumb))
-  await writeFile(join(folder, WHOLE.photo), await toJpeg(imageOf(pixels)))
-  return { width, height, placeholder: await placeholderOf(pixels) }
-}
-
-export async function renderAvatar(folder: string): Promise<void> {
-  await writeFile(
-    join(folder, AVATAR),
-    await toJpeg(imageOf(await takeSource(folder, AVATAR_SIZE)))
   )
 }

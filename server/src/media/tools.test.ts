@@ -96,7 +96,7 @@ test('an ffmpeg that goes on reporting but makes no progress is ended within a m
   const shell = `while echo "frame=$([ -e ${go} ] && echo 2 || echo 1)" >&3; do sleep 0.05; done; exit`
   vi.stubEnv('PATH', pathWithWrapped('ffmpeg', shell))
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] })
-  let reported
+  let reported = () => {}
   const progress = () => new Promise((resolve) => (reported = resolve))
   const ended = runTool('ffmpeg', [], { onFrames: (count) => reported(count) }).catch(
     (error) => error

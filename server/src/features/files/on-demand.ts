@@ -3,6 +3,7 @@ import { MINUTE } from '@moments/core'
 import { ApiError } from '../../base/errors'
 import type { MediaRunner, MediaTask } from '../../media/tasks'
 import type { RecordsAndMedia } from '../../records/media-folders'
+import { hurryJob } from '../../records/upload-jobs'
 
 export type MakerNeeds = RecordsAndMedia & { media: MediaRunner }
 
@@ -40,7 +41,9 @@ export async function untilEncoded(
   signal?: AbortSignal
 ): Promise<void> {
   for (let waited = 0; waited < LONGEST_WAIT_MS; waited += POLL_MS) {
-    if (!db.value('SELECT 1 FROM upload_jobs WHERE media_id = ?', id)) return
+    if (!db.value("SELECT 1 FROM upload_jobs WHERE media_id = ? AND lane = 'rests'", id))
+      return
+    if (waited === 0) hurryJob({ db }, id)
     await sleep(POLL_MS, undefined, { signal, ref: false })
   }
   throw new ApiError(503, 'still_encoding', 'The rest of this peek is on its way.', {
