@@ -30,8 +30,9 @@ test('a held upload waits for a moderator, who is told and can overturn a reject
   const { world, owner, friend, moderator, office } = await withOffice()
   const { heard } = await listen(moderator)
   world.judge = async () => 'hold'
-  const { id, mediaKey } = await owner.upload(photo)
+  const { id } = await owner.upload(photo)
   await eventually(async () => expect(await waitingFor(moderator)).toBe(1))
+  const { mediaKey } = await owner.moment({ id })
   expect([await waitingFor(owner), (await heard('me.changed')).length]).toEqual([null, 1])
   expect(await office.markup('?queue=held')).toContain(mediaKey)
   expect((await office.get(`/media/${mediaKey}`)).status).toBe(200)

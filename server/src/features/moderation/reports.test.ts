@@ -28,7 +28,7 @@ test("only three different people with profiles hide a moment, and one's repeats
     await report(reporter, moment)
   expect([ids.size, await isShown()]).toEqual([1, true])
   expect(await office.read()).toMatch(
-    /Visible, 24:00 left.*4 people reported.* One Two an account/
+    /Visible, 24:00 left.*4 people reported.*One Two @crowd_1/
   )
 
   await report(third, moment)
