@@ -32,7 +32,7 @@ export function spawnServer(
     for (const stream of [child.stdout, child.stderr]) {
       stream.on('data', (chunk: Buffer) => {
         output += chunk
-        const url = String(chunk).match(/ is at (http\S+)/)?.[1]
+        const url = String(chunk).match(/ is at (\S+)/)?.[1]
         if (url) resolve({ url, pid: child.pid ?? 0, output: () => output, stop })
       })
     }

@@ -22,6 +22,7 @@ export async function startMediaWork(
   if (VALKEY_URL) {
     const { RemoteRunner } = await import('./features/workers/remote-runner')
     const remote = new RemoteRunner(VALKEY_URL, parts)
+    await remote.start()
     return {
       media: remote,
       slots: () => remote.slots(),

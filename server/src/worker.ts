@@ -8,6 +8,7 @@ import { createChecker } from './media/check/checker'
 import { bucketOf } from './media/store/s3'
 import { MediaStore } from './media/store/store'
 import { localRunner } from './media/tasks'
+import { findVideoToolFault } from './media/tool-check'
 
 /** `moments worker`: converts and checks media for a server. It has no database and no port. */
 export async function startWorker(
@@ -22,6 +23,9 @@ export async function startWorker(
   const log = createLog(settings)
   const store = new MediaStore(scratch, bucketOf(settings))
   await store.recover()
+  const fault = await findVideoToolFault()
+  // It would take its share of the peeks, and fail each one.
+  if (fault) throw new Error(fault)
   const checker = createChecker(log)
   const tasks = serveTasks(VALKEY_URL, { media: localRunner({ store, checker }), log })
   console.log('The worker is at work')

@@ -1,7 +1,6 @@
 // The upload path of the real process, while its tools, disk and clock misbehave.
-import { execFileSync } from 'node:child_process'
 import { once } from 'node:events'
-import { readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs'
+import { readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { request } from 'node:http'
 import { join } from 'node:path'
 import { json } from 'node:stream/consumers'
@@ -9,7 +8,8 @@ import { HOUR } from '@moments/core'
 import { expect, onTestFinished, test } from 'vitest'
 import { announce, beginUpload, claim, sendChunk } from '../../../dev/resumable'
 import { clockClip, eventually, outcome, PEEK, photo, uploadForm } from '../../../test'
-import { startProcess, tempFolder } from '../../../test/real-process'
+import { wrapFfmpeg } from '../../../test/ffmpeg-wrapper'
+import { startProcess } from '../../../test/real-process'
 import { Db, databaseFile } from '../../base/db'
 import { mediaFolder } from '../../media/store/disk'
 import { MAX_FAILURES } from './process'
@@ -18,33 +18,21 @@ const clip = await clockClip(8)
 
 /** A server whose ffmpeg, free space and clock each follow a file that `set` writes. */
 async function startOnBadDay() {
-  const folder = tempFolder()
-  const ffmpeg = execFileSync('sh', ['-c', 'command -v ffmpeg']).toString().trim()
-  writeFileSync(
-    join(folder, 'ffmpeg'),
-    `#!/bin/sh
-case "$*" in */source*) [ -f "${folder}/encode" ] && . "${folder}/encode";; esac
-exec "${ffmpeg}" "$@"`,
-    { mode: 0o755 }
-  )
+  const { folder, set, PATH } = wrapFfmpeg()
   writeFileSync(
     join(folder, 'preload.cjs'),
     `const fs = require('node:fs')
      const given = (name) => Number(fs.readFileSync(__dirname + '/' + name, 'utf8'))
      const now = Date.now
      Date.now = () => now() + given('clock')
-     fs.statfsSync = () => ({ bavail: given('freeMb'), bsize: 2 ** 20 })
+     fs.statfsSync = () => ({ bavail: given('freeMb'), blocks: 1e6, bsize: 2 ** 20 })
      require('node:module').syncBuiltinESMExports()`
   )
-  function set(name, value) {
-    writeFileSync(join(folder, 'next'), `${value}`)
-    renameSync(join(folder, 'next'), join(folder, name))
-  }
   set('clock', 0)
   set('freeMb', 100_000)
   const server = await startProcess({
     env: {
-      PATH: `${folder}:${process.env.PATH}`,
+      PATH,
       NODE_OPTIONS: `--require "${folder}/preload.cjs"`,
     },
   })
@@ -147,7 +135,7 @@ test('emptying tmp/ breaks no upload, whether it is arriving, being encoded or s
   await eventually(() => expect(server.files()).toHaveLength(1))
   rmSync(tmp, { recursive: true, force: true })
 
-  set('encode', `rm -rf "${tmp}" "$(dirname "$0")/encode"`)
+  set('encode', `rm -rf "${tmp}"; : > "$(dirname "$0")/encode"`)
   const [reply] = await once(arriving.end(body.subarray(5000)), 'response')
   expect((await poster.verdictOn(await json(reply))).status).toBe('live')
   rmSync(tmp, { recursive: true, force: true })

@@ -21,7 +21,6 @@ import {
   removeJob,
   setJobAside,
 } from '../../records/upload-jobs'
-import { type Slots, slotsFor } from '../../records/upload-lanes'
 import { isOutage } from '../../records/upload-outage'
 
 export type Processing = RecordsAndMedia & { media: MediaRunner; log: Logger }
@@ -112,5 +111,3 @@ export async function attemptJob(
   }
   endTurn(needs.db, job)
 }
-
-export const processUpload = (..._unused: unknown[]): Slots => slotsFor(2)

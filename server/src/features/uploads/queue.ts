@@ -28,7 +28,7 @@ export class UploadQueue {
 
   constructor(
     private readonly needs: Needs,
-    private readonly slots: (job: Job, signal: AbortSignal) => Slots
+    private readonly slots: () => Slots
   ) {
     const { events, log } = needs
     events.on('job.added', (job) =>
@@ -91,7 +91,7 @@ export class UploadQueue {
   #fillLanes(): void {
     if (!this.#timer || performance.now() < this.#restingUntil) return
     try {
-      if (this.#hasRoom()) for (const lane of LANES) this.#fill(lane, (this.slots as () => Slots)()[lane])
+      if (this.#hasRoom()) for (const lane of LANES) this.#fill(lane, this.slots()[lane])
     } catch (err) {
       this.#rest(err)
     }

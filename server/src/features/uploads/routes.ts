@@ -13,7 +13,7 @@ import { type Posting, postResumable, postSource } from './post-moment'
 import type { UploadQueue } from './queue'
 import { malformed, readForm, receiveForm } from './receive'
 
-type Needs = Posting & { limits: Limits; uploads?: UploadQueue }
+type Needs = Posting & { limits: Limits; uploads: UploadQueue }
 
 function parseFields(form: URLSearchParams): UploadFields {
   // Ids hold no brackets, quotes or commas, so one split reads a JSON array and a plain list.
@@ -77,6 +77,6 @@ export const uploadRoutes = {
   },
 
   'GET /upload-progress': ({ uploads }, { viewer }) => ({
-    items: uploads?.progressOf(viewer.pk) ?? [],
+    items: uploads.progressOf(viewer.pk),
   }),
 } satisfies Handlers<Needs>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { once } from 'node:events'
 import { Queue, QueueEvents } from 'bullmq'
 import type { Redis } from 'ioredis'
 import type { Logger } from 'pino'
@@ -44,7 +45,7 @@ export class RemoteRunner implements MediaRunner {
     url: string,
     private readonly needs: { store: MediaStore; log: Logger }
   ) {
-    this.#valkey = connectValkey(url, 'prompt').on('ready', () => this.#callRoll())
+    this.#valkey = connectValkey(url, 'prompt')
     this.#listener = connectValkey(url, 'patient')
     const lines = QUEUES.map((name) => [name, this.#openLine(name)])
     this.#lines = Object.fromEntries(lines)
@@ -67,6 +68,13 @@ export class RemoteRunner implements MediaRunner {
     queue.on('error', () => {})
     events.on('error', () => {})
     return { queue, events }
+  }
+
+  /** Waits a moment for the first roll call. A Valkey that is away does not stop a start. */
+  async start(): Promise<void> {
+    const signal = AbortSignal.timeout(BEAT_MS)
+    await once(this.#valkey, 'ready', { signal }).catch(() => {})
+    await this.#callRoll()
   }
 
   async #callRoll(): Promise<void> {
