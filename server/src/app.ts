@@ -10,6 +10,7 @@ import { feedRoutes } from './features/feed/routes'
 import { mediaRoutes } from './features/files/routes'
 import { memoryRoutes } from './features/memories/routes'
 import { backOffice } from './features/moderation/back-office'
+import { policyPages } from './features/moderation/policies'
 import { reportRoutes } from './features/moderation/report-routes'
 import { momentRoutes } from './features/moments/routes'
 import { noticeRoutes } from './features/notices/routes'
@@ -104,6 +105,6 @@ export function mountApp(app: Express, ctx: Context): void {
     })
   )
   app.use('/moderation', backOffice(ctx))
-  app.use(linkRouter(ctx), webRouter(ctx.settings))
+  app.use(policyPages(ctx), linkRouter(ctx), webRouter(ctx.settings))
   app.use(mediaErrors, jsonErrors(ctx.log))
 }

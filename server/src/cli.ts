@@ -8,6 +8,7 @@ import { holdSpareSpace } from './base/disk-space'
 import { createLog } from './base/log'
 import { readSettings, type Settings } from './base/settings'
 import { resetPassword, setModerator } from './features/accounts/operator'
+import { firstModeratorOffer } from './features/moderation/first-moderator'
 import { backUp } from './features/upkeep/backup'
 import { retryUploads } from './features/uploads/upkeep'
 import { moveMediaToBucket } from './media/store/move'
@@ -69,6 +70,8 @@ async function serve(settings: Settings): Promise<RunningServer> {
   await holdSpareSpace(settings)
   const server = await startServer(settings, { log })
   console.log(`Moments is at ${server.url}`)
+  const offer = firstModeratorOffer(server.ctx)
+  if (offer) console.log(offer)
   return server
 }
 

@@ -102,7 +102,8 @@ const NO_WAY_TO_A_MOMENT = `
   DELETE /friend-requests/:id, POST /invites/:code, GET /blocks, POST /blocks,
   DELETE /blocks/:id, POST /reports, POST /moments, GET /theme/today,
   GET /drafts/:key, DELETE /drafts/:key, GET /upload-progress, GET /notices/missed, POST /auth/recovery,
-  POST /me/recovery-code, PUT /me/password, DELETE /me/other-sessions, POST /me/invite`
+  POST /me/recovery-code, PUT /me/password, DELETE /me/other-sessions, POST /me/invite,
+  GET /me/waiting, GET /reports, GET /friend-suggestions, GET /me/export, GET /links`
   .trim()
   .split(/,\s+/)
 
