@@ -292,7 +292,7 @@ test('tics missed while away are announced once on return, and open their moment
   await expect(toast(page)).toContainText('@user_b gave you +1 h')
   await button(toast(page), 'Open').click()
   await expect(text(page, '60 min in total')).toBeVisible()
-  await Promise.all([page.waitForResponse('**/api/notices*'), page.reload()])
+  await Promise.all([page.waitForResponse('**/api/notices/missed*'), page.reload()])
   await expect(text(page, '60 min in total')).toBeVisible()
   await expect(text(page, 'gave you')).toHaveCount(0)
 })

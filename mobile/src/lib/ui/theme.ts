@@ -37,7 +37,10 @@ const overMedia = {
   glow: '#FF3DA6',
 }
 
-const themes = { light: { ...light, ...overMedia }, dark: { ...dark, ...overMedia } }
+export const themes = {
+  light: { ...light, ...overMedia },
+  dark: { ...dark, ...overMedia },
+}
 export type Palette = typeof themes.light
 export type Tone = keyof Palette
 

@@ -1,6 +1,5 @@
 import type { Moment } from '@moments/core'
 import { createSelector } from '@reduxjs/toolkit'
-import { shallowEqual } from 'react-redux'
 import { cardPictureOf } from '@/lib/moments/cardPicture'
 import type { AppState } from '@/state/base/types'
 import { belongsInFeed, selectFeedIds } from '@/state/feed/rows'
@@ -11,7 +10,10 @@ const AHEAD = 5
 const picturesOf = (moment: Moment | undefined): (string | null)[] =>
   belongsInFeed(moment) ? [cardPictureOf(moment), moment.owner.avatarKey] : []
 
-/** The pictures worth having on the device: the next cards', then the offline page's. */
+/**
+ * The pictures worth having on the device: the next cards', then the offline page's. It is a
+ * new list whenever any moment changes, so one that was never in the feed is cleared up too.
+ */
 export const selectFeedPictures: (state: AppState) => string[] = createSelector(
   [
     selectFeedIds,
@@ -24,6 +26,5 @@ export const selectFeedPictures: (state: AppState) => string[] = createSelector(
     const near = ids.slice(Math.max(0, last - AHEAD), last + 1 + AHEAD)
     const keys = [...near, ...(top?.ids ?? [])].flatMap((id) => picturesOf(byId[id]))
     return [...new Set(keys)].filter((key) => key !== null)
-  },
-  { memoizeOptions: { resultEqualityCheck: shallowEqual } }
+  }
 )
