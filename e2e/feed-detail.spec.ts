@@ -17,11 +17,16 @@ test('detail shows a picture whole, scrolls a tall one, and zooms in full screen
   expect(width / height).toBeCloseTo(540 / 960)
   await expect(button(page, 'Give time')).toBeInViewport({ ratio: 1 })
 
+  await expect(page.locator('html')).toHaveJSProperty('scrollWidth', 390)
+
   await button(page, 'Full screen').click()
   const zoomed = page.getByTestId('zoomed')
   await expect.poll(() => widthOf(zoomed)).toBe(390)
-  await page.mouse.dblclick(195, 400)
-  await expect.poll(() => widthOf(zoomed)).toBe(4 * 390)
+  // Two taps make a double one only if the page is idle enough to see them close together.
+  await expect(async () => {
+    await page.mouse.dblclick(195, 400)
+    await expect.poll(() => widthOf(zoomed), { timeout: 3000 }).toBe(4 * 390)
+  }).toPass()
   await button(page, 'Close').click()
   await expect(zoomed).toHaveCount(0)
 

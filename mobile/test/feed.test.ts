@@ -114,6 +114,7 @@ test('a moment that ends on screen says so before it leaves, in the feed and in 
   await wait(4 * SECOND)
   expect(rows()).toEqual([second.id])
   await visit(`/m/${second.id}`)
+  server.replies[`GET /moments/${second.id}`] = () => ({ error: { status: 404 } })
   await wait(20 * SECOND)
   shows('@friend keeps it as a memory.')
   expect(screen.queryByTestId('media')).toBeNull()

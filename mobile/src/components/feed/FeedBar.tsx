@@ -1,5 +1,6 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
+import { ProfileButton } from '@/components/people/ProfileButton'
 import { IconButton } from '@/components/ui/IconButton'
 import { Row } from '@/components/ui/layout'
 import { Heading } from '@/components/ui/Text'
@@ -16,7 +17,7 @@ export function FeedBar(): ReactNode {
         icon="archive"
         onPress={() => router.push('/memories')}
       />
-      <IconButton label="Profile" icon="user" onPress={() => router.push('/profile')} />
+      <ProfileButton />
     </Row>
   )
 }

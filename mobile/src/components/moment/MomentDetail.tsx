@@ -1,6 +1,7 @@
 import type { Moment } from '@moments/core'
 import { type ReactNode, useState } from 'react'
 import { useWindowDimensions, View } from 'react-native'
+import { FriendOffer } from '@/components/people/FriendOffer'
 import { Practice } from '@/components/smiley/Practice'
 import { Box } from '@/components/ui/layout'
 import { OfflineBanner } from '@/components/ui/OfflineBanner'
@@ -70,7 +71,7 @@ export function MomentDetail({ moment, ended }: Props): ReactNode {
 
   return (
     <Screen>
-      <Box role="article" aria-label={titleOf(moment)} flex={1}>
+      <Box role="article" aria-label={titleOf(moment)} flex={1} overflow="hidden">
         <DetailBar moment={moment} />
         <OfflineBanner />
         {isMine && moment.publishedAt ? (
@@ -81,6 +82,7 @@ export function MomentDetail({ moment, ended }: Props): ReactNode {
               {!isMine && <Practice />}
               <Room draw={(room) => <Stage {...preview} room={room} />} />
               {(isFading || moment.myTicLevel) && !ended && <NextFading after={moment} />}
+              {!isMine && <FriendOffer moment={moment} />}
               {timeRow}
             </GoingOut>
           </Box>

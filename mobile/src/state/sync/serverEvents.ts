@@ -45,7 +45,7 @@ export function applyServerEvent(event: ServerEvent): Thunk<unknown> {
       case 'people.changed':
         return dispatch(invalidate([...PEOPLE_ROUTES, 'GET /feed', 'GET /feed/fading']))
       case 'me.changed':
-        return dispatch(invalidate(['GET /me']))
+        return dispatch(invalidate(['GET /me', 'GET /me/waiting', 'GET /reports']))
       case 'theme.revealed':
         return dispatch(invalidate(['GET /theme/today']))
     }
