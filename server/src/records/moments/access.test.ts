@@ -103,14 +103,14 @@ const NO_WAY_TO_A_MOMENT = `
   DELETE /blocks/:id, POST /reports, POST /moments, GET /theme/today,
   GET /drafts/:key, DELETE /drafts/:key, GET /upload-progress, GET /notices/missed, POST /auth/recovery,
   POST /me/recovery-code, PUT /me/password, DELETE /me/other-sessions, POST /me/invite,
-  GET /me/waiting, GET /reports, GET /friend-suggestions, GET /me/export, GET /links`
+  GET /me/waiting, GET /reports, GET /friend-suggestions, GET /me/export`
   .trim()
   .split(/,\s+/)
 
 test('every route is in this table, or named as no way to a moment', () => {
-  expect(new Set([...WAYS.map(({ route }) => route), ...NO_WAY_TO_A_MOMENT])).toEqual(
-    new Set(Object.keys(routes))
-  )
+  expect(
+    new Set([...WAYS.map(({ route }) => route), 'GET /links', ...NO_WAY_TO_A_MOMENT])
+  ).toEqual(new Set(Object.keys(routes)))
 })
 
 async function momentIn(state, { world, owner }) {
@@ -184,6 +184,14 @@ test.each(Object.keys(STATES))('who can reach a moment that is %s', async (state
       `socket, ${name}`
     ).toBe(facts.opens.includes(name))
   }
+
+  const link = await outcome(world.visitor, `GET /links?path=/m/${moment.id}`)
+  expect(link.status, 'the public link').toBe(facts.shown ? 200 : 404)
+  for (const route of NO_WAY_TO_A_MOMENT.filter((name) => name.startsWith('GET')))
+    for (const viewer of [friend, stranger, blocked]) {
+      const path = `${route.replace(/:\w+/, owner.id)}?since=2020-01-01T00:00:00Z`
+      expect(await (await viewer.fetch(path)).text(), route).not.toContain(moment.id)
+    }
 
   const missing = await outcome(stranger, `GET /moments/${randomUUID()}`)
   for (const { route, query = '', list, id = (m) => m.id, body, who, refusal } of WAYS) {
