@@ -7,6 +7,8 @@ import {
   compose,
   expect,
   photo,
+  pickFile,
+  playhead,
   post,
   signIn,
   test,
@@ -75,13 +77,27 @@ test('a long clip is trimmed, captioned and given a mention', async ({
   open,
 }) => {
   const page = await open(a)
-  await compose(page, await clockClip(80), 'video/quicktime')
+  const [clip, sent] = [await clockClip(80), []]
+  page.on('request', (request) => sent.push(request.headers()['upload-length']))
+  await compose(page, clip, 'video/quicktime')
+  const lastFrameIsDrawn = (canvas) =>
+    canvas.getContext('2d').getImageData(0, 0, 1, 1).data[3] === 255
+  await expect
+    .poll(() => page.getByTestId('frame').last().evaluate(lastFrameIsDrawn))
+    .toBe(true)
+  const strip = await page.getByTestId('frame').first().locator('..').boundingBox()
   const finger = await touch(page.getByRole('slider', { name: 'End' }))
-  await finger.slide(-150, 0)
+  await finger.slide((-30 / 80) * strip.width, 0)
+  await expect.poll(() => playhead(page)).toMatchObject({ at: 30, playing: false })
   await finger.lift()
-  for (let step = 0; step < 5; step++)
+  for (let step = 0; step < 15; step++)
     await page.getByRole('slider', { name: 'Start' }).press('ArrowRight')
-  await expect(text(page, /0:05 to 0:(19|20) · 15 s/)).toBeVisible()
+  await expect(text(page, '0:15 to 0:30 · 15 s')).toBeVisible()
+  await expect(text(page, 'Freezes at 0:18')).toBeVisible()
+  await expect.poll(() => playhead(page)).toMatchObject({ at: 15, muted: true })
+  for (const step of ['Turn sound on', 'Play the kept part'])
+    await button(page, step).click()
+  await expect.poll(() => playhead(page)).toMatchObject({ playing: true, muted: false })
   await button(page, 'Next').click()
 
   await page.getByLabel('Text on top').fill('👨‍👩‍👧'.repeat(121))
@@ -96,7 +112,9 @@ test('a long clip is trimmed, captioned and given a mention', async ({
 
   const [peek] = await feedOf(a)
   expect(peek).toMatchObject({ durationSec: 15, mentions: [b.id] })
-  expect((await readClock(await a.download(peek.mediaKey))).frames[0]).toBe(5 * 30)
+  const { frames, tones } = await readClock(await a.download(peek.mediaKey))
+  expect([frames[0], frames.at(-1), tones]).toEqual([15 * 30, 30 * 30 - 1, [3, 8, 13]])
+  expect(sent.find(Boolean) / clip.length).toBeLessThan(0.3)
   await page.getByRole('link', { name: '@user_b' }).click()
   await expect(text(page, 'Friends')).toBeVisible()
 })
@@ -125,45 +143,58 @@ test("a draft survives a closed page and a 401, and is only ever its maker's", a
 
   await signIn(page, 'user_b')
   await expect(text(page, 'No moments yet')).toBeVisible()
-  await expect(text(page, KEPT)).toHaveCount(0)
+  await expect(text(page, /draft|Waiting|Sending/)).toHaveCount(0)
   await page.goto(draftUrl)
   await expect(text(page, "This isn't available")).toBeVisible()
   await page.goto('/settings')
   await button(page, 'Sign out').click()
 
   await signIn(page, 'user_a')
-  await button(page, 'Open').click()
-  await button(page, 'Publish').click()
   await expect(card(page)).toContainText('24:00 left')
 })
 
-test('an upload is retried three times, and makes one moment though its replies are lost', async ({
-  cast: { a },
+test('a mention of a former friend is named and taken off, and the clip is not sent again', async ({
+  cast: { a, b },
   open,
 }) => {
   const page = await open(a)
-  let lost = 0
-  const network = await page.context().newCDPSession(page)
-  network.on('Fetch.requestPaused', ({ requestId }) => {
-    lost++
-    return network.send('Fetch.failRequest', {
-      requestId,
-      errorReason: 'ConnectionReset',
-    })
-  })
-  await network.send('Fetch.enable', {
-    patterns: [{ urlPattern: '*/api/moments', requestStage: 'Response' }],
-  })
-  await post(page, photo)
-  await expect(text(page, "Can't reach Moments")).toBeVisible()
-  expect(lost).toBe(4)
-
-  await network.send('Fetch.disable')
-  await button(page, 'Open').click()
+  const chunks = []
+  page.on('request', (request) => request.method() === 'PATCH' && chunks.push(request))
+  await compose(page, await clockClip(2), 'video/quicktime')
+  await page.getByLabel('Text on top').pressSequentially('With @us')
+  await button(page, 'Mention @user_b').click()
+  await expect(page.getByLabel('Text on top')).toHaveValue('With ')
+  await expect(page.getByTestId('draft-frame')).toContainText('@user_b')
+  await b.ok(`DELETE /friends/${a.id}`)
   await button(page, 'Publish').click()
-  await expect(card(page)).toContainText(/(24:00|23:59) left/)
-  await expect(page.getByRole('status')).toHaveCount(0)
-  expect(await feedOf(a)).toHaveLength(1)
+  await expect(text(page, 'You are no longer friends with @user_b')).toBeVisible()
+  for (const step of ['Open', 'Publish']) await button(page, step).click()
+  await expect
+    .poll(() => feedOf(a))
+    .toMatchObject([{ status: 'live', overlayText: 'With', mentions: [] }])
+  expect(chunks).toHaveLength(1)
+})
+
+test('a double tap on the shutter, Next or Discard acts once, and Back from Trim asks', async ({
+  cast: { a },
+  open,
+}) => {
+  const page = await open(a, null, { permissions: ['camera', 'microphone'] })
+  await button(page, 'Camera').click()
+  await button(page, 'Take photo').dblclick()
+  await expect(button(page, 'Publish')).toBeVisible()
+  await button(page, 'Back').click()
+  await button(page, 'Discard').dblclick()
+  await pickFile(page, 'Pick from library', await clockClip(62), 'video/quicktime')
+  await button(page, 'Next').dblclick()
+  await button(page, 'Trim again').click()
+  await expect(button(page, 'Next')).toBeVisible()
+  for (const step of ['Back', 'Discard']) await button(page, step).click()
+  await expect(button(page, 'Take photo')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(text(page, 'No moments yet')).toBeVisible()
+  await expect(text(page, /draft/)).toHaveCount(0)
+  expect(await feedOf(a)).toEqual([])
 })
 
 test('a file that is no photo is refused with its cause', async ({

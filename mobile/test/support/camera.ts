@@ -4,6 +4,7 @@ import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react
 /** What the user will say to each question. */
 export const answers = { camera: true, microphone: true }
 export const recordings = []
+let interruptRecording = null
 
 function usePermission(name) {
   const [answer, setAnswer] = useState(null)
@@ -34,6 +35,8 @@ export function Camera({ device, outputs: [output], isActive, ...on }) {
     return () => clearTimeout(timer)
   }, [device, output])
   useEffect(() => {
+    // On iOS a session that stops under a recording ends it with an error, and gives no file.
+    if (!isActive) interruptRecording?.(new Error('The session stopped.'))
     const timer = setTimeout(
       () => tell(isActive ? 'onStarted' : 'onStopped'),
       CAMERA_DELAY_MS
@@ -47,11 +50,12 @@ const photoOutput = {
   capturePhotoToFile: async () => ({ filePath: captured('shot.jpg') }),
 }
 
-const videoOutput = (enableAudio) => ({
+const videoOutput = (options) => ({
   async createRecorder({ maxDuration }) {
-    recordings.push({ enableAudio })
+    recordings.push(options)
     return {
-      async startRecording(onFinished) {
+      async startRecording(onFinished, onError) {
+        interruptRecording = onError
         const limit = setTimeout(() => this.stopRecording(), maxDuration * 1000)
         this.isRecording = true
         this.stopRecording = async () => {
@@ -67,5 +71,8 @@ export const useCameraDevice = (position) => useMemo(() => ({ position }), [posi
 export const useCameraPermission = () => usePermission('camera')
 export const useMicrophonePermission = () => usePermission('microphone')
 export const usePhotoOutput = () => photoOutput
-export const useVideoOutput = ({ enableAudio }) =>
-  useMemo(() => videoOutput(enableAudio), [enableAudio])
+export const useVideoOutput = ({ enableAudio, targetResolution, targetBitRate }) =>
+  useMemo(
+    () => videoOutput({ enableAudio, targetResolution, targetBitRate }),
+    [enableAudio, targetResolution, targetBitRate]
+  )

@@ -3,8 +3,9 @@ import { router } from 'expo-router'
 import { type ReactNode, useRef, useState } from 'react'
 import { ThemeSwitch } from '@/components/compose/ThemeSwitch'
 import { IconButton } from '@/components/ui/IconButton'
-import { Centre, Row } from '@/components/ui/layout'
+import { Centre, Layer, Row } from '@/components/ui/layout'
 import { Screen } from '@/components/ui/Screen'
+import { Spinner } from '@/components/ui/Spinner'
 import { useOpenTheme } from '@/hooks/useAccount'
 import { useAction } from '@/hooks/useAction'
 import { useIsScreenActive } from '@/hooks/useIsScreenActive'
@@ -29,17 +30,19 @@ export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
   const [answering, setAnswering] = useState(forTheme)
   const [seconds, record] = useRecording()
   const recording = seconds !== null
+  const [opening, setOpening] = useState(false)
 
   async function compose(captured: Captured | null): Promise<void> {
     if (!captured) return
+    setOpening(true)
     const draft = await dispatch(
       startDraft(captured, answering && theme ? theme.id : null)
-    )
+    ).finally(() => setOpening(false))
     // If the user has left meanwhile, the draft waits in the feed.
     if (camera.current) router.push(`/draft/${draft.id}${draft.trim ? '/trim' : ''}`)
   }
 
-  const [shoot] = useAction(async () => {
+  const [shoot, busy] = useAction(async () => {
     if (!camera.current) return
     await compose(
       kind === 'peek'
@@ -55,10 +58,16 @@ export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
           ref={camera}
           kind={kind}
           facing={front ? 'front' : 'back'}
-          active={useIsScreenActive()}
+          // iOS goes inactive for a mere banner, and stopping the camera would lose the clip.
+          active={useIsScreenActive() || recording}
           onState={setState}
         />
         <CameraNotice state={state} seconds={seconds} />
+        {opening && (
+          <Layer items="center" justify="center" backgroundColor="scrim">
+            <Spinner tone="snow" />
+          </Layer>
+        )}
       </Centre>
       <ThemeSwitch
         value={answering}
@@ -69,13 +78,15 @@ export function Capture({ forTheme }: { forTheme: boolean }): ReactNode {
         <IconButton
           label="Pick from library"
           icon="image"
-          disabled={recording}
+          disabled={busy}
           onPress={() => pickMedia(['photo', 'peek']).then(compose)}
         />
         <Shutter
           mode={recording ? 'recording' : kind}
           // A recording stopped at once, as by a double tap, would have no frames.
-          disabled={recording ? seconds < 1 : state !== 'ready' && state !== 'silent'}
+          disabled={
+            recording ? seconds < 1 : opening || (state !== 'ready' && state !== 'silent')
+          }
           onPress={recording ? () => camera.current?.stop() : shoot}
         />
         <IconButton

@@ -10,7 +10,7 @@ import {
   usePhotoOutput,
   useVideoOutput,
 } from 'react-native-vision-camera'
-import type { CameraStatus, ViewfinderProps } from './camera'
+import { type CameraStatus, RECORDING, type ViewfinderProps } from './camera'
 
 const asUri = (path: string): string => `file://${path}`
 
@@ -20,7 +20,11 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
   const microphone = useMicrophonePermission()
   const device = useCameraDevice(facing)
   const photos = usePhotoOutput({ containerFormat: 'jpeg' })
-  const videos = useVideoOutput({ enableAudio: microphone.hasPermission })
+  const videos = useVideoOutput({
+    enableAudio: microphone.hasPermission,
+    targetResolution: RECORDING.size,
+    targetBitRate: RECORDING.bitsPerSec,
+  })
   const recorder = useRef<Recorder>(null)
   const [session, setSession] = useState<CameraStatus>('starting')
   // A running session takes a while to change its output or its camera.

@@ -1,11 +1,11 @@
 import { MAX_PEEK_SEC, SECOND } from '@moments/core'
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react'
-import type { CameraStatus, ViewfinderProps } from './camera'
+import { type CameraStatus, RECORDING, type ViewfinderProps } from './camera'
 
 async function openCamera(facing: string, audio: boolean): Promise<MediaStream> {
   const video = {
     facingMode: facing === 'front' ? 'user' : 'environment',
-    width: { ideal: audio ? 1280 : 1920 },
+    width: { ideal: audio ? RECORDING.size.height : 1920 },
   }
   const { mediaDevices } = navigator
   // A refused microphone fails the whole request, so ask again without it.
@@ -61,7 +61,9 @@ export function Viewfinder(props: ViewfinderProps): ReactNode {
     },
     record: () =>
       new Promise((resolve, reject) => {
-        const started = new MediaRecorder(preview.current?.srcObject as MediaStream)
+        const started = new MediaRecorder(preview.current?.srcObject as MediaStream, {
+          videoBitsPerSecond: RECORDING.bitsPerSec,
+        })
         started.ondataavailable = ({ data }) => resolve(URL.createObjectURL(data))
         started.onerror = reject
         started.start()

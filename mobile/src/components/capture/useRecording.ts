@@ -1,5 +1,7 @@
 import { MAX_PEEK_SEC, SECOND } from '@moments/core'
 import { useState } from 'react'
+import { AppState } from 'react-native'
+import { whileAwake } from '@/lib/posting/awake'
 import type { Captured } from '@/lib/posting/captured'
 import type { CameraHandle } from './camera'
 
@@ -14,10 +16,16 @@ export function useRecording(): [
     const elapsed = (): number =>
       Math.min(MAX_PEEK_SEC, (performance.now() - startedAt) / SECOND)
     const timer = setInterval(() => setSeconds(Math.floor(elapsed())), SECOND / 4)
+    // The system takes the camera from an app in the background, so keep what there is.
+    const leaving = AppState.addEventListener(
+      'change',
+      (state) => state === 'background' && camera.stop()
+    )
     setSeconds(0)
     try {
-      return { kind: 'peek', uri: await camera.record(), seconds: elapsed() }
+      return { kind: 'peek', uri: await whileAwake(camera.record), seconds: elapsed() }
     } finally {
+      leaving.remove()
       clearInterval(timer)
       setSeconds(null)
     }

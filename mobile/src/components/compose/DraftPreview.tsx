@@ -1,56 +1,48 @@
-import { Image } from 'expo-image'
-import { type ReactNode, useMemo, useState } from 'react'
-import { StyleSheet } from 'react-native'
-import { Caption } from '@/components/media/Caption'
-import { Clip } from '@/components/peek/Clip'
-import { Centre } from '@/components/ui/layout'
+import { FREE_PEEK_SEC } from '@moments/core'
+import { type ReactNode, useState } from 'react'
+import { Icon } from '@/components/ui/Icon'
+import { Box, Pill, Row } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
-import { useDraftUri } from '@/hooks/useDraft'
-import { useIsScreenActive } from '@/hooks/useIsScreenActive'
 import type { Draft } from '@/state/posting/slice'
+import { keptSeconds } from './audience'
+import { DraftFrame } from './DraftFrame'
+import { LocalMedia } from './LocalMedia'
+import { SoundButton } from './SoundButton'
 
-/** A draft as it will look. A clip loops over the part that is kept. */
+const APOLOGY = "This device can't preview the file. You can still try to publish it."
+
+/** A draft as friends will see it, edge to edge. A clip says which of its seconds start locked. */
 export function DraftPreview({ draft }: { draft: Draft }): ReactNode {
-  const uri = useDraftUri(draft)
-  const screenActive = useIsScreenActive()
-  const [unreadable, setUnreadable] = useState(false)
-  const [loop, setLoop] = useState(0)
-  const { startSec = 0, endSec = Number.POSITIVE_INFINITY } = draft.trim ?? {}
-  const seekTo = useMemo(() => ({ sec: startSec, loop }), [startSec, loop])
-  const again = (): void => setLoop(loop + 1)
-  const onError = (): void => setUnreadable(true)
-
-  const media =
-    draft.kind === 'photo' ? (
-      <Image
-        accessibilityLabel="Your photo"
-        source={uri}
-        contentFit="contain"
-        style={StyleSheet.absoluteFill}
-        onError={onError}
-      />
-    ) : (
-      <Clip
-        source={uri ?? null}
-        seekTo={seekTo}
-        playing={screenActive}
-        muted
-        fit="contain"
-        onTime={(sec) => sec >= endSec && again()}
-        onEnd={again}
-        onError={onError}
-      />
-    )
+  const [muted, setMuted] = useState(true)
+  // Null until a clip has begun to play.
+  const [locked, setLocked] = useState<boolean | null>(null)
+  const freezes = (keptSeconds(draft) ?? 0) > FREE_PEEK_SEC
+  const freezeSec = (draft.trim?.startSec ?? 0) + FREE_PEEK_SEC
   return (
-    <Centre aspectRatio={1} rounded={14} overflow="hidden" backgroundColor="surface">
-      {unreadable ? (
-        <Text p={24} tone="muted" text="center">
-          This device can't preview the file. You can still try to publish it.
-        </Text>
-      ) : (
-        uri && media
+    <Box mx={-24}>
+      <DraftFrame draft={draft}>
+        <LocalMedia
+          draft={draft}
+          muted={muted}
+          apology={APOLOGY}
+          onTime={(sec) => setLocked(freezes && sec >= freezeSec)}
+        />
+      </DraftFrame>
+      {locked !== null && (
+        <Row position="absolute" l={12} r={4} b={4} justify="space-between">
+          <Pill shrink={1}>
+            <Icon
+              name={locked ? 'lock' : 'eye'}
+              size={14}
+              tone={locked ? 'amber' : 'snow'}
+            />
+            <Text size={13} tone="snow" shrink={1}>
+              {locked ? 'Locked until friends give time' : 'Friends see this at once'}
+            </Text>
+          </Pill>
+          <SoundButton muted={muted} onChange={setMuted} />
+        </Row>
       )}
-      <Caption {...draft} />
-    </Centre>
+    </Box>
   )
 }

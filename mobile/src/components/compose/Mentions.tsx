@@ -3,15 +3,18 @@ import type { ReactNode } from 'react'
 import { closeSheet, openSheet } from '@/components/sheets/sheet'
 import { Button } from '@/components/ui/Button'
 import { Row } from '@/components/ui/layout'
+import { FriendChip } from './FriendChip'
 import { FriendPicker } from './FriendPicker'
 
-type Props = { mentioned: Person[]; onChange: (mentioned: Person[]) => void }
+type Props = {
+  mentioned: Person[]
+  onAdd: (friend: Person) => void
+  onRemove: (friend: Person) => void
+}
 
-export function Mentions({ mentioned, onChange }: Props): ReactNode {
-  const without = (person: Person): Person[] =>
-    mentioned.filter(({ id }) => id !== person.id)
+export function Mentions({ mentioned, onAdd, onRemove }: Props): ReactNode {
   function add(friend: Person): void {
-    onChange([...without(friend), friend])
+    onAdd(friend)
     closeSheet()
   }
   return (
@@ -24,14 +27,8 @@ export function Mentions({ mentioned, onChange }: Props): ReactNode {
         disabled={mentioned.length >= MAX_MENTIONS}
         onPress={() => openSheet('Mention a friend', <FriendPicker onPick={add} />)}
       />
-      {mentioned.map((person) => (
-        <Button
-          key={person.id}
-          small
-          look="quiet"
-          label={`Remove @${person.handle}`}
-          onPress={() => onChange(without(person))}
-        />
+      {mentioned.map((friend) => (
+        <FriendChip key={friend.id} friend={friend} does="Remove" onPress={onRemove} />
       ))}
     </Row>
   )

@@ -30,11 +30,14 @@ export function TrimHandle(props: Props): ReactNode {
     .minDistance(1)
     .onBegin(({ absoluteX }) => {
       grabbed.current = { sec, x: absoluteX }
+      onMove(sec)
     })
     .onUpdate(({ absoluteX }) =>
       onMove(grabbed.current.sec + (absoluteX - grabbed.current.x) / pointsPerSec)
     )
-  const step = (name: string): void => onMove(sec + (STEPS[name] ?? 0))
+  function step(name: string): void {
+    if (STEPS[name]) onMove(sec + STEPS[name])
+  }
   const keyboard = {
     onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }): void =>
       step(nativeEvent.key),

@@ -1,10 +1,10 @@
 import fc from 'fast-check'
 import { moveTrim } from './moveTrim'
 
-test('any drags keep between a second and a minute of the clip', () => {
+test('any drags keep whole seconds, and between a second and a minute of the clip', () => {
   const drag = fc.tuple(
     fc.constantFrom('startSec', 'endSec'),
-    fc.integer({ min: -100, max: 1000 })
+    fc.double({ min: -100, max: 1000, noNaN: true })
   )
   fc.assert(
     fc.property(fc.integer({ min: 61, max: 900 }), fc.array(drag), (length, drags) => {
@@ -13,6 +13,7 @@ test('any drags keep between a second and a minute of the clip', () => {
         { startSec: 0, endSec: 60 }
       )
       return (
+        [startSec, endSec].every(Number.isInteger) &&
         startSec >= 0 &&
         endSec <= length &&
         endSec - startSec >= 1 &&

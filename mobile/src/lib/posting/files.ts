@@ -1,54 +1,71 @@
-import { Directory, File, Paths, UploadType } from 'expo-file-system'
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator'
-import type { RawReply } from '@/lib/server/http'
-import { type Captured, refuseOversize, type UploadRequest } from './captured'
-
-/** Half again the size that the server keeps: enough to stay sharp, and quick to send. */
-const UPLOAD_SIDE = 2160
+import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { type Bytes, refuseMissingFile, type WriteAt } from './captured'
 
 // Drafts are stored by name: iOS moves the documents folder when the app is updated.
 const draftFile = (name: string): File => new File(Paths.document, 'drafts', name)
 
-async function shrunk(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri)
-  const { width, height } = await context.renderAsync()
-  if (Math.max(width, height) > UPLOAD_SIDE)
-    context.resize(width > height ? { width: UPLOAD_SIDE } : { height: UPLOAD_SIDE })
-  const image = await context.renderAsync()
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.92 })).uri
-}
+/** Where the piece of a file that is being sent waits for the system. */
+export const pieceOf = (file: File): File => new File(`${file.uri}.piece`)
 
-/** Copies a capture out of the cache, which the system may empty. Gives its stored name. */
-export async function keepDraftFile(
-  id: string,
-  { kind, uri }: Captured
-): Promise<string> {
-  const file = new File(kind === 'photo' ? await shrunk(uri) : uri)
-  refuseOversize(kind, file.size)
-  const name = id + file.extension
-  new Directory(Paths.document, 'drafts').create({ idempotent: true })
-  await file.copy(draftFile(name))
-  return name
-}
-
-export async function draftFileUri(name: string): Promise<string> {
-  return draftFile(name).uri
-}
-
-export async function dropDraftFile(name: string): Promise<void> {
-  const file = draftFile(name)
+export function deleteIfThere(file: File): void {
   if (file.exists) file.delete()
 }
 
-/** Streams from disk. `fetch` would read the whole file into memory. */
-export function sendFile(uri: string, request: UploadRequest): Promise<RawReply> {
-  return new File(uri).upload(request.url, {
-    httpMethod: request.method,
-    uploadType: UploadType.MULTIPART,
-    fieldName: 'media',
-    headers: request.headers,
-    parameters: request.fields,
-    signal: request.signal,
-    onProgress: ({ bytesSent, totalBytes }) => request.onProgress(bytesSent / totalBytes),
-  })
+/** Moves a capture out of the cache, which the system may empty. Gives its stored name. */
+export async function keepDraftFile(id: string, uri: string): Promise<string> {
+  const file = new File(uri)
+  const name = id + file.extension
+  new Directory(Paths.document, 'drafts').create({ idempotent: true })
+  await file.move(draftFile(name))
+  return name
+}
+
+/** The camera, the picker and the resizer each give the app a copy of its own. */
+export function dropCapture(uri: string): void {
+  deleteIfThere(new File(uri))
+}
+
+export async function draftFileUri(name: string): Promise<string> {
+  const file = draftFile(name)
+  return file.exists ? file.uri : refuseMissingFile()
+}
+
+export async function dropDraftFile(name: string): Promise<void> {
+  deleteIfThere(draftFile(name))
+  deleteIfThere(pieceOf(draftFile(name)))
+}
+
+export async function openBytes(uri: string): Promise<Bytes> {
+  const file = new File(uri)
+  return {
+    size: file.size,
+    async read(start, end) {
+      const handle = file.open(FileMode.ReadOnly)
+      try {
+        handle.offset = start
+        return handle.readBytes(end - start)
+      } finally {
+        handle.close()
+      }
+    },
+  }
+}
+
+export async function fillFile(
+  file: File,
+  fill: (write: WriteAt) => Promise<void>
+): Promise<void> {
+  file.create({ overwrite: true })
+  const handle = file.open(FileMode.ReadWrite)
+  await fill((data, position) => {
+    handle.offset = position
+    handle.writeBytes(data)
+  }).finally(() => handle.close())
+}
+
+export function writeDraftFile(
+  name: string,
+  fill: (write: WriteAt) => Promise<void>
+): Promise<void> {
+  return fillFile(draftFile(name), fill)
 }

@@ -1,57 +1,60 @@
-import { MINUTE, type ReplyOf, SECOND } from '@moments/core'
-import {
-  apiUrl,
-  authHeaders,
-  type RawReply,
-  readReply,
-  toAppError,
-} from '@/lib/server/http'
+import type { Moment, User } from '@moments/core'
+import { AppError, apiUrl, authHeaders, readReply } from '@/lib/server/http'
 import { readToken } from '@/lib/storage/token'
-import type { UploadRequest } from './captured'
-import { sendFile } from './files'
+import { dropCapture } from './files'
+import { lightenPhoto } from './intake'
+import { untilStalled, withRetries } from './patience'
+import { putForm } from './putForm'
+import type { ResumableUpload } from './resumable'
 
-const RETRIES = 3
-const STALL_MS = 2 * MINUTE
-
-type UploadRoute = 'POST /moments' | 'PUT /me/avatar'
-type Options = Partial<Pick<UploadRequest, 'headers' | 'fields' | 'onProgress'>>
-
-function sendOnce(route: UploadRoute, uri: string, options: Options): Promise<RawReply> {
-  const { headers, fields = {}, onProgress } = options
-  const [method, path] = route.split(' ') as [UploadRequest['method'], string]
-  const stalled = new AbortController()
-  let timer: ReturnType<typeof setTimeout> | undefined
-  const progressed = (fraction: number): void => {
-    clearTimeout(timer)
-    timer = setTimeout(() => stalled.abort(), STALL_MS)
-    onProgress?.(fraction)
-  }
-  progressed(0)
-  return sendFile(uri, {
-    method,
-    url: apiUrl(path),
-    headers: { ...authHeaders(), ...headers },
-    fields,
-    signal: stalled.signal,
-    onProgress: progressed,
-  }).finally(() => clearTimeout(timer))
+/** Sends what the server does not have yet of a draft's file. */
+export function sendBytes(job: ResumableUpload): Promise<unknown> {
+  return readReply(() =>
+    untilStalled(async (signal, moved) => {
+      const onProgress = (fraction: number): void => {
+        moved()
+        job.onProgress(fraction)
+      }
+      return (await import('./resumable')).sendRest({ ...job, signal, onProgress })
+    }, job.signal)
+  )
 }
 
-/** Tries again when the network or the server failed, but not when the file was refused. */
-export async function upload<Route extends UploadRoute>(
-  route: Route,
-  uri: string,
-  options: Options = {}
-): Promise<ReplyOf<Route>> {
+/** Lets the server free an unfinished upload now. If it does not hear, the upload expires. */
+export function abandonUpload(uploadId: string): void {
+  const headers = { ...authHeaders(), 'Tus-Resumable': '1.0.0' }
+  fetch(apiUrl(`/uploads/${uploadId}`), { method: 'DELETE', headers }).catch(() => {})
+}
+
+/** Makes a moment of a finished upload. The same key gives the same moment. */
+export function claimUpload(
+  key: string,
+  fields: Record<string, string>,
+  cancelled: AbortSignal
+): Promise<Moment> {
+  const body = new FormData()
+  for (const [name, value] of Object.entries(fields)) body.append(name, value)
+  const headers = { ...authHeaders(), 'Idempotency-Key': key }
+  return readReply(() =>
+    untilStalled(async (signal) => {
+      const reply = await fetch(apiUrl('/moments'), {
+        method: 'POST',
+        headers,
+        body,
+        signal,
+      })
+      return { status: reply.status, body: await reply.text() }
+    }, cancelled)
+  )
+}
+
+/** Sends a picked photo as the avatar, and leaves no copy of it on the device. */
+export async function upload(route: 'PUT /me/avatar', picked: string): Promise<User> {
   const token = readToken()
-  for (let retry = 0; ; retry++) {
-    try {
-      return await readReply(() => sendOnce(route, uri, options))
-    } catch (error) {
-      const { status } = toAppError(error)
-      if (retry === RETRIES || (status >= 400 && status < 500)) throw error
-      await new Promise((resolve) => setTimeout(resolve, SECOND * 2 ** retry))
-      if (readToken() !== token) throw error
-    }
-  }
+  const { uri } = await lightenPhoto(picked)
+  const url = apiUrl(route.replace('PUT ', ''))
+  return withRetries(() => {
+    if (readToken() !== token) throw new AppError('Sign in to continue.', 401)
+    return readReply<User>(() => untilStalled((signal) => putForm(url, uri, signal)))
+  }).finally(() => dropCapture(uri))
 }

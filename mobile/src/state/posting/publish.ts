@@ -1,38 +1,36 @@
-import { MAX_PEEK_SEC, roundDuration } from '@moments/core'
+import type { Audience } from '@moments/core'
 import { nanoid } from '@reduxjs/toolkit'
 import type { Captured } from '@/lib/posting/captured'
-import { draftFileUri, dropDraftFile, keepDraftFile } from '@/lib/posting/files'
-import { upload } from '@/lib/posting/upload'
-import { toAppError } from '@/lib/server/http'
-import { showToast } from '@/lib/ui/toast'
+import { takeIn } from '@/lib/posting/intake'
 import type { Thunk } from '@/state/base/types'
 import { showFeedTop } from '@/state/feed/api'
-import { ownMomentListed } from '@/state/feed/slice'
-import { momentsReceived } from '@/state/moments/slice'
-import { offerNotices } from '@/state/notices/delivery'
+import { momentsGone } from '@/state/moments/slice'
+import { dropUpload } from './erase'
+import { advance, interrupt } from './outbox'
 import {
+  activityChanged,
   type Draft,
   draftAdded,
   draftEdited,
-  draftRemoved,
-  uploadProgressed,
+  newVersion,
+  selectOwnDraft,
 } from './slice'
+import { UNSENT } from './storage'
+
+export { eraseDraft as discardDraft } from './erase'
 
 export function startDraft(
   captured: Captured,
   themeId: string | null
 ): Thunk<Promise<Draft>> {
   return async (dispatch, getState) => {
-    const { kind, seconds } = captured
-    const isTooLong = roundDuration(seconds ?? 0) > MAX_PEEK_SEC
     const id = nanoid()
     const draft: Draft = {
+      ...UNSENT,
       id,
+      key: nanoid(),
       ownerId: getState().account.user?.id ?? '',
-      kind,
-      file: await keepDraftFile(id, captured),
-      seconds,
-      trim: isTooLong ? { startSec: 0, endSec: MAX_PEEK_SEC } : null,
+      ...(await takeIn(id, captured)),
       overlayText: '',
       mentioned: [],
       themeId,
@@ -43,52 +41,29 @@ export function startDraft(
   }
 }
 
-export function discardDraft({ id, file }: Draft): Thunk {
-  return async (dispatch) => {
-    dispatch(draftRemoved(id))
-    await dropDraftFile(file)
-  }
-}
-
-function formFields(draft: Draft): Record<string, string> {
-  const { kind, seconds, trim, overlayText, mentioned, themeId } = draft
-  return {
-    kind,
-    overlayText,
-    mentions: JSON.stringify(mentioned.map(({ id }) => id)),
-    themeId: themeId ?? '',
-    trimStartSec: String(trim?.startSec ?? ''),
-    // A recording stopped at the limit can run a little past it.
-    trimEndSec: String(trim?.endSec ?? (seconds ? MAX_PEEK_SEC : '')),
-  }
-}
-
-/** Uploads a draft. Whatever goes wrong, the draft stays, with the reason on it. */
-export function publishDraft(draft: Draft): Thunk {
+/** Changes a draft's intent. Asked twice, as by a double tap, the second time does nothing. */
+function redirect(id: string, from: Draft['intent'], change: Partial<Draft>): Thunk {
   return async (dispatch, getState) => {
-    const { id } = draft
-    if (getState().drafts.progress[id] !== undefined) return
-    dispatch(uploadProgressed({ id, percent: 0 }))
-    dispatch(draftEdited({ id, failure: null }))
-    dispatch(showFeedTop())
-    try {
-      const moment = await upload('POST /moments', await draftFileUri(draft.file), {
-        headers: { 'Idempotency-Key': id },
-        fields: formFields(draft),
-        onProgress: (fraction) =>
-          dispatch(uploadProgressed({ id, percent: Math.round(fraction * 100) })),
-      })
-      dispatch(momentsReceived([moment]))
-      dispatch(ownMomentListed(moment.id))
-      if (draft.themeId && !moment.themeId)
-        showToast('That theme has passed, so this goes out without its badge.')
-      await dispatch(discardDraft(draft))
-      await dispatch(offerNotices())
-    } catch (error) {
-      const { status, message } = toAppError(error)
-      dispatch(draftEdited({ id, failure: status === 401 ? null : message }))
-    } finally {
-      dispatch(uploadProgressed({ id }))
-    }
+    const draft = selectOwnDraft(getState(), id)
+    if (draft?.intent !== from) return
+    interrupt(id)
+    dispatch(draftEdited({ id, ...newVersion(draft), failure: null, ...change }))
+    dispatch(activityChanged({ id }))
+    if (draft.momentId) dispatch(momentsGone([draft.momentId]))
+    if (change.intent === 'publish') dispatch(showFeedTop())
+    else void dispatch(dropUpload(draft))
+    await dispatch(advance(id))
   }
 }
+
+/** Whatever goes wrong from here, the draft stays until its moment is live. */
+export const publishDraft = (id: string, audience: Audience): Thunk =>
+  redirect(id, 'edit', { intent: 'publish', audience })
+
+/** Takes back a post that is on its way, even if it has just arrived, and keeps the draft. */
+export const cancelPublishing = (id: string): Thunk =>
+  redirect(id, 'publish', { intent: 'edit' })
+
+/** The draft goes at once from sight, and from the device once nothing of it can be live. */
+export const throwAwayDraft = (id: string): Thunk =>
+  redirect(id, 'edit', { intent: 'discard' })
