@@ -8,7 +8,7 @@ export function ThemeBanner(): ReactNode {
   const theme = useOpenTheme()
   return (
     theme && (
-      <Banner icon="sun" tone="gift" title={theme.prompt} detail="Today's theme">
+      <Banner icon="sun" tone="link" title={theme.prompt} detail="Today's theme">
         <Button small label="Answer" onPress={answerTheme} />
       </Banner>
     )
