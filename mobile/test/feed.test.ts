@@ -67,6 +67,14 @@ test("a friend's post waits for a hold to end, and a restored one goes back to i
   expect(rows()).toEqual([fresh.id, held.id, restored.id])
 })
 
+test('a moment posted on another device appears once it is approved', async () => {
+  await launch([])
+  const moment = photoBy(me)
+  server.replies['GET /feed'] = page([moment])
+  await emit({ type: 'moment.approved', momentId: moment.id, moment })
+  expect(rows()).toEqual([moment.id])
+})
+
 test("within a minute, someone else's post raises the button, which leads past the mark", async () => {
   const [friends, others] = [photoBy(friend), photoBy({ ...friend, handle: 'other' })]
   await launch([friends])

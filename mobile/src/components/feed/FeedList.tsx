@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useFocusEffect } from 'expo-router'
+import { useIsFocused } from 'expo-router'
 import {
   type ReactElement,
   type ReactNode,
@@ -46,20 +46,21 @@ export function FeedList(): ReactNode {
   const reporters = useFeedScroll(list)
   const [refreshing, setRefreshing] = useState(false)
   const wasLeft = useRef(false)
+  const isFocused = useIsFocused()
+  const startedAt = useRef(resetCount)
   // The list holds the reader's card in place by its key. New keys let go of it.
   const keyOf = useCallback((id: string) => `${resetCount}:${id}`, [resetCount])
 
-  useFocusEffect(
-    useCallback(() => {
-      if (wasLeft.current) void dispatch(refreshFeed())
-      return () => {
-        wasLeft.current = true
-      }
-    }, [dispatch])
-  )
   useEffect(() => {
-    if (resetCount && list.current) scrollToStart(list.current)
-  }, [resetCount])
+    if (isFocused && wasLeft.current) void dispatch(refreshFeed())
+    wasLeft.current = !isFocused
+  }, [dispatch, isFocused])
+  // A phone takes a covered screen out of its window, so a new start is applied again on return.
+  useEffect(() => {
+    if (resetCount === startedAt.current || !list.current) return
+    scrollToStart(list.current)
+    if (isFocused) startedAt.current = resetCount
+  }, [resetCount, isFocused])
 
   async function refresh(): Promise<void> {
     setRefreshing(true)

@@ -10,7 +10,7 @@ import { useIsMe } from '@/hooks/useAccount'
 import { useIsFading } from '@/hooks/useIsFading'
 import { trueRatio } from '@/lib/moments/cardRatio'
 import type { Size } from '@/lib/moments/fit'
-import { COLUMN_WIDTH } from '@/lib/ui/theme'
+import { COLUMN_WIDTH, MAX_FONT_SCALE } from '@/lib/ui/theme'
 import { AskForTime } from './AskForTime'
 import { DetailBar } from './DetailBar'
 import { Givers } from './Givers'
@@ -25,6 +25,8 @@ import { useGiftPreview } from './useGiftPreview'
 const OWNERS_SHARE = 200
 /** The bar above and the time row below, until they have been measured. */
 const BARS = 128
+/** On a lower screen, counting large text, the practice would leave nothing for the media. */
+const ROOM_TO_PRACTISE = 400
 
 /** Takes all the room that is left, and tells `draw` how much that is. */
 function Room({ draw }: { draw: (room: Size) => ReactNode }): ReactNode {
@@ -47,6 +49,9 @@ type Props = { moment: Moment; ended?: Moment }
 export function MomentDetail({ moment, ended }: Props): ReactNode {
   const isMine = useIsMe(moment.ownerId)
   const isFading = useIsFading(moment)
+  const screen = useWindowDimensions()
+  const hasRoomToPractise =
+    screen.height / Math.min(screen.fontScale, MAX_FONT_SCALE) >= ROOM_TO_PRACTISE
   const [preview, onPreview] = useGiftPreview(moment)
   const timeRow = <TimeRow {...preview} onPreview={onPreview} inFeed={false} />
 
@@ -79,7 +84,7 @@ export function MomentDetail({ moment, ended }: Props): ReactNode {
         ) : (
           <Box flex={1}>
             <GoingOut isOut={ended !== undefined} ended={ended}>
-              {!isMine && <Practice />}
+              {!isMine && hasRoomToPractise && <Practice />}
               <Room draw={(room) => <Stage {...preview} room={room} />} />
               {(isFading || moment.myTicLevel) && !ended && <NextFading after={moment} />}
               {!isMine && <FriendOffer moment={moment} />}

@@ -1,6 +1,6 @@
-import { Text as BaseText, type TextProps } from '@tamagui/core'
+import { Text as BaseText, isWeb, type TextProps } from '@tamagui/core'
 import type { ReactNode } from 'react'
-import type { Tone } from '@/lib/ui/theme'
+import { MAX_FONT_SCALE, type Tone } from '@/lib/ui/theme'
 
 type Props = TextProps & { size?: number; bold?: boolean; tone?: Tone; oneLine?: boolean }
 
@@ -19,6 +19,7 @@ export function Text(props: Props): ReactNode {
       lineHeight={`${Math.round(size * 1.35)}px`}
       letterSpacing={size >= 20 ? -0.5 : 0}
       color={tone}
+      {...(!isWeb && { maxFontSizeMultiplier: MAX_FONT_SCALE })}
       {...(oneLine && ONE_LINE)}
       {...rest}
     />

@@ -68,6 +68,8 @@ export function avatarColour(handle: string): (typeof AVATAR_COLOURS)[number] {
 }
 
 export const COLUMN_WIDTH = 480
+/** Text grows with the system's setting up to twice its size, past which controls leave the screen. */
+export const MAX_FONT_SCALE = 2
 
 const family = (name: string): string => (isWeb ? `${name}, system-ui, sans-serif` : name)
 export const FONTS = {

@@ -38,6 +38,15 @@ export function receiveFriendsPost(moment: Moment): Thunk<void> {
   }
 }
 
+/** A live one that the feed lacks was posted or revived on another device. */
+export function receiveOwnChange(moment: Moment): Thunk<void> {
+  return (dispatch, getState) => {
+    dispatch(momentsReceived([moment]))
+    if (moment.status === 'live' && !selectLoadedIds(getState()).includes(moment.id))
+      dispatch(invalidate(['GET /feed']))
+  }
+}
+
 /** Asks which friends' moments have begun to fade, and whether anyone else has posted. */
 export function checkForNews(): Thunk {
   return async (dispatch, getState) => {

@@ -1,7 +1,7 @@
 import type { ServerEvent } from '@moments/core'
 import { invalidate } from '@/state/base/api'
 import type { Thunk } from '@/state/base/types'
-import { receiveFriendsPost } from '@/state/feed/news'
+import { receiveFriendsPost, receiveOwnChange } from '@/state/feed/news'
 import { OWN_LISTS } from '@/state/moments/expiry'
 import {
   expiryExtended,
@@ -25,7 +25,7 @@ export function applyServerEvent(event: ServerEvent): Thunk<unknown> {
         return dispatch(momentsGone(event.goneIds))
       case 'moment.approved':
       case 'moment.changed':
-        dispatch(momentsReceived([event.moment]))
+        dispatch(receiveOwnChange(event.moment))
         return dispatch(invalidate(OWN_LISTS))
       case 'moment.posted':
         dispatch(receiveFriendsPost(event.moment))
