@@ -4,12 +4,14 @@ import { invalidate } from '@/state/base/api'
 import { feedApi } from '@/state/feed/api'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 import { startSync } from '@/state/sync/startSync'
+import { useOutbox } from './useOutbox'
 import { useServerTime } from './useServerTime'
 
 /** Runs for as long as someone is signed in. */
 export function useSync(): void {
   const dispatch = useAppDispatch()
   useEffect(() => dispatch(startSync()), [dispatch])
+  useOutbox()
   // Fetched once the socket listens, these miss no change and need no second fetch.
   const launch = { skip: useAppSelector((state) => state.device.reachable === null) }
   feedApi.useFeedTopQuery(undefined, launch)

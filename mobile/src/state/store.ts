@@ -19,6 +19,7 @@ import { feed } from './feed/slice'
 import { type MomentsState, moments } from './moments/slice'
 import { notices } from './notices/slice'
 import { drafts } from './posting/slice'
+import { DRAFT_STORAGE } from './posting/storage'
 import { forgetSession } from './session/session'
 import { isKeptOffline } from './sync/dropUnusedMoments'
 import { selectFeedPictures } from './sync/feedPictures'
@@ -64,7 +65,7 @@ const reducer: Reducer<AppState> = combineReducers({
     transforms: [offlineCopy],
   }),
   tics: persisted('tics', resetOnSignOut(tics.reducer), { whitelist: ['knowsTheHold'] }),
-  drafts: persisted('drafts', drafts.reducer, { whitelist: ['byId'] }),
+  drafts: persisted('drafts', drafts.reducer, DRAFT_STORAGE),
 })
 
 export const store = configureStore({

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { Pressable, StyleSheet } from 'react-native'
+import { PendingMedia } from '@/components/compose/PendingMedia'
 import { Caption } from '@/components/media/Caption'
 import { Fade, type GiftPreview } from '@/components/media/Fade'
 import { Peek } from '@/components/peek/Peek'
 import { Cheers } from '@/components/smiley/Cheers'
-import { Icon } from '@/components/ui/Icon'
 import { Centre } from '@/components/ui/layout'
 import { Picture } from '@/components/ui/Picture'
 import { ThemeBadge } from '@/components/ui/ThemeBadge'
@@ -31,7 +31,7 @@ export function MomentMedia({ ratio, inFeed, onEnlarge, ...preview }: Props): Re
       overflow="hidden"
       backgroundColor="raised"
     >
-      {!mediaKey && <Icon name="film" size={40} tone="muted" />}
+      {!mediaKey && <PendingMedia moment={moment} />}
       {mediaKey && kind === 'peek' && (
         <Peek key={id} {...preview} mediaKey={mediaKey} fit="cover" inFeed={inFeed} />
       )}
