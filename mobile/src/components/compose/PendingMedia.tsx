@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/Icon'
 import { Pill } from '@/components/ui/layout'
 import { Text } from '@/components/ui/Text'
 import { progressApi } from '@/state/posting/progress'
-import { selectOwnDrafts } from '@/state/posting/slice'
+import { selectDraftOf } from '@/state/posting/slice'
 import { useAppSelector } from '@/state/store'
 import { LocalMedia } from './LocalMedia'
 import { ProgressBar } from './ProgressBar'
@@ -17,9 +17,7 @@ function describe({ state, percent }: UploadProgress): string {
 
 /** Stands in for media that the server has yet to make: the draft's picture, and how far it is. */
 export function PendingMedia({ moment }: { moment: Moment }): ReactNode {
-  const draft = useAppSelector((state) =>
-    selectOwnDrafts(state).find(({ momentId }) => momentId === moment.id)
-  )
+  const draft = useAppSelector((state) => selectDraftOf(state, moment.id))
   const isInQueue = moment.status === 'pending' && !moment.held
   const { data } = progressApi.useUploadProgressQuery(undefined, { skip: !isInQueue })
   const progress = isInQueue ? data?.[moment.id] : undefined

@@ -78,3 +78,6 @@ export const selectOwnDrafts = ({ drafts, account }: AppState): Draft[] =>
 
 export const selectOwnDraft = (state: AppState, id: string): Draft | undefined =>
   selectOwnDrafts(state).find((draft) => draft.id === id)
+
+export const selectDraftOf = (state: AppState, momentId: string): Draft | undefined =>
+  selectOwnDrafts(state).find((draft) => draft.momentId === momentId)
