@@ -10,7 +10,7 @@ const LOOK = `
   const top = videos.at(-1)
   const fade = document.querySelector('[data-testid=fade]')
   return {
-    text: document.body.innerText,
+    text: document.body.innerText.replace(/\\s+/g, " "),
     frost: document.querySelector('[data-testid=frost]') !== null,
     saturation: fade && Number(getComputedStyle(fade).filter.match(/[\\d.]+/)?.[0]),
     players: videos.length,

@@ -93,6 +93,25 @@ test('sliding off says that it will cancel, and sliding back goes on', async () 
   expect(sent('/tics')).toMatchObject([{ body: { level: 2 } }])
 })
 
+test.each([
+  [0, -70, 1],
+  [-50, 50, 1],
+  [-55, -55, 0],
+])(
+  'the reach is round: a drift of %i, %i shows it and gives %i',
+  async (dx, dy, count) => {
+    await launchWithPhoto()
+    const thumb = await holdFor(500)
+    const reach = () =>
+      getAnimatedStyle(screen.getAllByTestId('reach', { hidden: true }).at(-1))
+    expect(reach().opacity).toBe(0)
+    await thumb.slide(dx, dy)
+    expect(reach().opacity).toBe(1)
+    await thumb.release()
+    expect(sent('/tics')).toHaveLength(count)
+  }
+)
+
 test('an expiry mid-hold gives nothing', async () => {
   await launchWithPhoto(undefined, 3000)
   await (await holdFor(4000)).release()
