@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { DAY } from '@moments/core'
+import { ffmpegOutput } from '../server/dev/clips'
 import { clockClip, readClock } from '../server/test/clips'
 import {
   button,
@@ -12,6 +13,18 @@ import {
   text,
   touch,
 } from './support'
+
+/** From now on, notes the earliest second that any player shows. */
+const noteEarliest = (page) =>
+  page.evaluate(() => {
+    window.earliest = Number.POSITIVE_INFINITY
+    setInterval(() => {
+      for (const video of document.querySelectorAll('video'))
+        if (video.parentElement.style.opacity === '1')
+          window.earliest = Math.min(window.earliest, video.currentTime)
+    }, 20)
+  })
+const earliest = (page) => page.evaluate(() => window.earliest)
 
 test('a hold previews its seconds, and the peek goes on with no restart or blank frame', async ({
   cast: { a, b },
@@ -34,6 +47,10 @@ test('a hold previews its seconds, and the peek goes on with no restart or blank
   })
   const finger = await touch(button(page, 'Give time'))
   await expect(card(page)).toContainText('This tic opens 30 s more')
+  await expect(page.getByTestId('frost')).toHaveCSS('opacity', '0')
+  const bubble = await page.getByTestId('hold-bubble').boundingBox()
+  const words = await text(page, 'This tic opens').boundingBox()
+  expect(bubble.y + bubble.height).toBeLessThan(words.y + words.height)
   await finger.lift()
   await expect.poll(async () => (await playhead(page)).at).toBeGreaterThan(4)
   await expect(page.getByTestId('frost')).toHaveCount(0)
@@ -129,4 +146,72 @@ test('the owner watches all of it, saves it, shares only its start, and keeps it
   await page.getByRole('link', { name: 'Open the peek' }).click()
   await expect(text(page, 'A memory from')).toBeVisible()
   await expect.poll(() => playhead(page)).toMatchObject({ length: 6, playing: true })
+})
+
+test('a longer cut says when it is slow, goes on after a failure, and keeps its place in detail', async ({
+  cast: { a, b },
+  open,
+}) => {
+  await a.publish(await clockClip(20), PEEK)
+  const page = await open(b, null, { permissions: ['clipboard-read', 'clipboard-write'] })
+  await expect(card(page)).toContainText('One 😍 opens the rest')
+  await expect(page.getByTestId('frost')).toBeVisible()
+  const longer = new Promise((resolve) => page.route(/\.mp4$/, resolve, { times: 1 }))
+  await button(page, 'Give time').press('Enter')
+  await button(page, 'Thumbs-up, +30 min').press('Enter')
+  await expect(card(page)).toContainText('Loading…')
+  await (await longer).fulfill({ status: 500 })
+  await expect(card(page)).toContainText("Can't play this")
+
+  await noteEarliest(page)
+  await button(card(page), 'Try again').click()
+  await expect.poll(() => playhead(page)).toMatchObject({ at: 8, playing: false })
+  expect(await earliest(page)).toBeGreaterThan(2.9)
+
+  await noteEarliest(page)
+  await button(page, 'Open peek').click()
+  await expect(page).toHaveURL(/\/m\//)
+  await button(page, 'Ask a friend').click()
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain(new URL(page.url()).pathname)
+  expect(await earliest(page)).toBeGreaterThan(7.4)
+})
+
+test('120 characters and 10 mentions leave the controls free at every ratio', async ({
+  world,
+  cast: { a, b },
+  open,
+}) => {
+  const friends = world.crowd(10, 'a_rather_long_name')
+  for (const friend of friends) await a.befriend(friend)
+  const fields = {
+    ...PEEK,
+    overlayText: 'We walked all the way round the lake before sunrise. '
+      .repeat(3)
+      .slice(0, 120),
+    mentions: friends.map(({ id }) => id).join(),
+  }
+  const page = await open(b, null, { viewport: { width: 360, height: 640 } })
+  for (const size of ['192x80', '192x108', '160x160', '108x192']) {
+    const clip = await ffmpegOutput(`-f lavfi -i testsrc=s=${size}:d=5 -pix_fmt yuv420p`)
+    const { id } = await a.publish(clip, fields)
+    for (const path of [`/m/${id}`, '/']) {
+      await page.goto(path)
+      const peek = card(page).first()
+      await button(peek, 'Replay').click()
+      const [caption, footer, sound] = await Promise.all(
+        [
+          peek.getByTestId('caption'),
+          peek.getByTestId('peek-footer'),
+          button(peek, 'Turn sound on'),
+        ].map((part) => part.boundingBox())
+      )
+      expect(caption.y).toBeGreaterThanOrEqual(sound.y + sound.height)
+      expect(caption.y + caption.height).toBeLessThanOrEqual(footer.y + 1)
+      await page.screenshot({ path: test.info().outputPath(`${size}${path.length}.png`) })
+      await button(peek, /all mentions/).click()
+      await expect(page.getByRole('button', { name: /^@a_rather/ })).toHaveCount(10)
+    }
+  }
 })

@@ -1,6 +1,6 @@
 import { MINUTE, type Moment, TICS } from '@moments/core'
 import { useEffect, useState } from 'react'
-import { useAppSelector } from '@/state/store'
+import { useMyTic } from './useMyTic'
 import { useEndMs } from './useRemainingMs'
 
 export const GAIN_MS = 2200
@@ -17,16 +17,18 @@ export type Gain = {
 export function useGain(moment: Moment): Gain | null {
   const { id } = moment
   const endMs = useEndMs(moment)
-  const byMe = useAppSelector((state) => id in state.moments.pendingTics)
-  const [seen, setSeen] = useState({ id, endMs, gain: null as Gain | null })
+  const { level } = useMyTic(moment)
+  const [seen, setSeen] = useState({ id, endMs, level, gain: null as Gain | null })
 
-  if (seen.id !== id || seen.endMs !== endMs) {
+  if (seen.id !== id || seen.endMs !== endMs || seen.level !== level) {
+    const byMe = level !== null && seen.level === null
     const minutes = Math.round((endMs - seen.endMs) / MINUTE)
     const gained = seen.id === id && seen.endMs > 0 && minutes >= TICS[1].minutes
     // A gain that is showing runs to its end, however many tics follow it.
     setSeen({
       id,
       endMs,
+      level,
       gain: gained ? keep(seen.gain, { minutes, endMs, byMe }) : null,
     })
   }
