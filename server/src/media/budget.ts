@@ -4,6 +4,9 @@ const BUDGET_MB = 800
 const LIGHT_MB = 64
 const LIGHT_BUDGET_MB = 160
 
+/** Long encodes get only this much of the budget, so that a new upload finds room beside them. */
+const LONG_WORK_MB = 460
+
 type Claim = { megabytes: number; start: () => void }
 
 /** Starts work in order of arrival, as its memory fits. Work over the whole budget runs alone. */
@@ -49,7 +52,11 @@ export class MemoryBudget {
   }
 }
 
-const [light, heavy] = [new MemoryBudget(LIGHT_BUDGET_MB), new MemoryBudget(BUDGET_MB)]
+const light = new MemoryBudget(LIGHT_BUDGET_MB)
+const heavy = new MemoryBudget(BUDGET_MB)
+const long = new MemoryBudget(LONG_WORK_MB)
+
+export const isHeavy = (megabytes: number): boolean => megabytes > LIGHT_MB
 
 /** Runs work that needs about this much memory, when its turn comes. Never call it from such work. */
 export function withMemory<Result>(
@@ -57,5 +64,13 @@ export function withMemory<Result>(
   signal: AbortSignal,
   work: () => Promise<Result>
 ): Promise<Result> {
-  return (megabytes <= LIGHT_MB ? light : heavy).run(megabytes, signal, work)
+  const inTurn = (): Promise<Result> =>
+    (isHeavy(megabytes) ? heavy : light).run(megabytes, signal, work)
+  // What cannot fit beside long work waits for it in that line, and so holds up nothing smaller.
+  const excess = megabytes - (BUDGET_MB - LONG_WORK_MB)
+  return excess > 0 ? long.run(excess, signal, inTurn) : inTurn()
 }
+
+/** The same, for work that takes tens of seconds. */
+export const withMemoryForLong: typeof withMemory = (megabytes, signal, work) =>
+  long.run(megabytes, signal, () => heavy.run(megabytes, signal, work))

@@ -3,13 +3,12 @@ import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { keptPhotoSize, type MomentKind, type PictureSize } from '@moments/core'
 import PQueue from 'p-queue'
-import { withMemory } from './budget'
+import { withMemoryForLong } from './budget'
 import { drawLettering, type Lettering } from './caption'
 import { cutName, WHOLE } from './keys'
-import { ffmpegMegabytes } from './peek'
 import { toJpeg, withPhoto } from './photo'
 import { decodePhoto, imageOf } from './pixels'
-import { cutPeek, overlayPeek } from './video'
+import { cutPeek, encodingMegabytes, overlayPeek } from './video'
 import { makeOnce, type Work } from './work'
 
 export type Copy = Lettering & {
@@ -21,7 +20,7 @@ export type Copy = Lettering & {
   seconds: number | null
 }
 
-/** One at a time, so that a row of saves leaves memory for publishing. */
+/** One at a time, so that a row of saves does not hold up the rest of a live peek. */
 const peekCopies = new PQueue({ concurrency: 1 })
 
 async function copyPhoto(work: Work, copy: Copy, target: string): Promise<void> {
@@ -46,7 +45,7 @@ async function copyPeek(
   await store.withFile(id, isStored ? cutName(seconds) : WHOLE.peek, async (peek) => {
     const mustCut = seconds !== null && !isStored
     if (mustCut) await cutPeek(peek, cut, seconds, signal)
-    await withMemory(ffmpegMegabytes(size.width * size.height), signal, () =>
+    await withMemoryForLong(encodingMegabytes(size.width * size.height), signal, () =>
       overlayPeek(mustCut ? cut : peek, overlay, target, signal)
     )
   })

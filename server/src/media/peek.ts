@@ -1,7 +1,7 @@
 import { join } from 'node:path'
 import { FREE_PEEK_SEC, freezePoints, roundDuration } from '@moments/core'
 import { animationAsVideo, readAnimation } from './animation'
-import { withMemory } from './budget'
+import { withMemory, withMemoryForLong } from './budget'
 import { FrameChooser } from './check/frame-chooser'
 import { Judgement } from './check/judgement'
 import type { Verdict } from './check/verdict'
@@ -9,33 +9,50 @@ import { OPENING, SOURCE, WHOLE } from './keys'
 import { describePicture, type PictureInfo } from './photo'
 import { decodePhoto, readPhotoHeader } from './pixels'
 import { type EncodePlan, probeVideo } from './probe'
-import { type Clip, encodePeek, FPS, firstFrame, frameCount, readFrames } from './video'
+import {
+  type Clip,
+  encodePeek,
+  encodingMegabytes,
+  FPS,
+  firstFrame,
+  frameCount,
+  readFrames,
+  readingMegabytes,
+} from './video'
 import { makeOnce, together, type Work } from './work'
 
 export type PeekInfo = PictureInfo & { durationSec: number }
 /** `whole` says that nothing is left to encode. */
 export type PeekOpening = { info: PeekInfo; verdict: Verdict; whole: boolean }
 
-/** What one ffmpeg holds, for frames of this many pixels. */
-export const ffmpegMegabytes = (pixels: number): number => 130 + (pixels * 50) / 1e6
+type InTurn = <Result>(
+  pixels: number,
+  signal: AbortSignal,
+  work: () => Promise<Result>
+) => Promise<Result>
 
-/** Lends `use` the upload as a clip, once there is memory for that many ffmpegs on it. */
+const toOpen: InTurn = (pixels, signal, work) =>
+  withMemory(readingMegabytes(pixels) + encodingMegabytes(pixels), signal, work)
+const toFinish: InTurn = (pixels, signal, work) =>
+  withMemoryForLong(encodingMegabytes(pixels), signal, work)
+
+/** Lends `use` the upload as a clip, once there is memory for the work. */
 function withClip<Result>(
   { store, id, signal }: Work,
   name: string,
   { startSec, seconds }: EncodePlan,
-  ffmpegs: number,
+  inTurn: InTurn,
   use: (clip: Clip) => Promise<Result>
 ): Promise<Result> {
-  const inTurn = (pixels: number, work: () => Promise<Result>): Promise<Result> =>
-    withMemory(ffmpegs * ffmpegMegabytes(pixels), signal, work)
   return store.withFile(id, name, async (file) => {
     const animation = await readAnimation(file)
     if (!animation) {
       const facts = await probeVideo(file)
-      return inTurn(facts.pixels, () => use({ ...facts, file, startSec, seconds }))
+      return inTurn(facts.pixels, signal, () =>
+        use({ ...facts, file, startSec, seconds })
+      )
     }
-    return inTurn(animation.width * animation.height, () =>
+    return inTurn(animation.width * animation.height, signal, () =>
       store.inWorkspace(async (folder) => {
         const plan = { startSec, seconds }
         const video = await animationAsVideo(file, animation, plan, folder, signal)
@@ -83,7 +100,7 @@ export async function openPeek(work: Work, plan: EncodePlan): Promise<PeekOpenin
   const [name, part] = isEncoded ? [WHOLE.peek, { ...plan, startSec: 0 }] : [SOURCE, plan]
 
   const judgement = new Judgement(work.judge, signal)
-  const [, picture] = await withClip(work, name, part, 2, (clip) =>
+  const [, picture] = await withClip(work, name, part, toOpen, (clip) =>
     // The check comes first: only its failure can show that the file is to blame.
     together([
       checkClip(work, clip, judgement),
@@ -104,7 +121,7 @@ export async function finishPeek(work: Work, plan: EncodePlan): Promise<void> {
   const { store, id, signal } = work
   const onFrames = (count: number): void => work.onProgress(count / frameCount(plan))
   await makeOnce(work, WHOLE.peek, (target) =>
-    withClip(work, SOURCE, plan, 1, (clip) =>
+    withClip(work, SOURCE, plan, toFinish, (clip) =>
       encodePeek(clip, target, { signal, background: true, onFrames })
     )
   )

@@ -45,6 +45,10 @@ export function fitTo720p(colour: VideoColour): string {
   return `${scaleToBt709(size, colour)},setsar=1,format=yuv420p`
 }
 
+/** What ffmpeg holds while it reads, or encodes, frames of this many pixels. */
+export const readingMegabytes = (pixels: number): number => 70 + (pixels * 20) / 1e6
+export const encodingMegabytes = (pixels: number): number => 180 + (pixels * 22) / 1e6
+
 export const frameCount = ({ seconds }: { seconds: number }): number =>
   Math.round(seconds * FPS)
 

@@ -3,8 +3,8 @@ import { FRAME_SIDE } from './frame'
 
 /** A frame's look is the mean colour of each cell of a grid this many cells wide. */
 const GRID = 8
-/** One pixel in this many, each way, counts towards its cell. */
-const STRIDE = 6
+/** Each way, this many pixels stand for a cell. */
+const POINTS_A_CELL = 6
 /** A look this far from every checked one, in mean levels out of 255, is a new scene. */
 const NEW_SCENE = 20
 const MAX_SCENES_A_SECOND = 3
@@ -13,22 +13,27 @@ type Look = Float32Array
 /** `novelty` is the distance to the nearest frame that has been chosen. */
 type Candidate = { frame: Buffer; look: Look; novelty: number }
 
-const CELL_SIDE = Math.floor(FRAME_SIDE / GRID / STRIDE)
+const POINTS = GRID * POINTS_A_CELL
+const pixelAt = (point: number): number =>
+  Math.floor(((point + 0.5) * FRAME_SIDE) / POINTS)
+const cellAt = (point: number): number => Math.floor(point / POINTS_A_CELL)
+/** For each byte of a frame that counts, where it is and where in the look it goes. */
+const SAMPLES = Array.from({ length: POINTS * POINTS * 3 }, (_, at) => {
+  const [channel, x, y] = [
+    at % 3,
+    Math.floor(at / 3) % POINTS,
+    Math.floor(at / 3 / POINTS),
+  ]
+  return {
+    from: (pixelAt(y) * FRAME_SIDE + pixelAt(x)) * 3 + channel,
+    to: (cellAt(y) * GRID + cellAt(x)) * 3 + channel,
+  }
+})
 
 function lookOf(frame: Buffer): Look {
   const look = new Float32Array(GRID * GRID * 3)
-  const points = GRID * CELL_SIDE
-  const pixelAt = (point: number): number =>
-    Math.floor(((point + 0.5) * FRAME_SIDE) / points)
-  for (let y = 0; y < points; y++)
-    for (let x = 0; x < points; x++) {
-      const cell = (Math.floor(y / CELL_SIDE) * GRID + Math.floor(x / CELL_SIDE)) * 3
-      const pixel = (pixelAt(y) * FRAME_SIDE + pixelAt(x)) * 3
-      for (let channel = 0; channel < 3; channel++)
-        look[cell + channel] =
-          (look[cell + channel] as number) +
-          (frame[pixel + channel] as number) / CELL_SIDE ** 2
-    }
+  for (const { from, to } of SAMPLES)
+    look[to] = (look[to] as number) + (frame[from] as number) / POINTS_A_CELL ** 2
   return look
 }
 
