@@ -23,7 +23,7 @@ export function FriendActions({ person }: { person: Acquaintance }): ReactNode {
       return <Button small look="quiet" label="Cancel request" onPress={answer(cancel)} />
     case 'incoming':
       return (
-        <Row gap={8}>
+        <Row gap={8} shrink={1} flexWrap="wrap">
           <Button small label="Accept" onPress={answer(accept)} />
           <Button small look="quiet" label="Decline" onPress={answer(decline)} />
         </Row>

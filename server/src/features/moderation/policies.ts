@@ -16,7 +16,7 @@ const list = (items: Item[]): Html =>
 const guidelines = html`
 <p>Moments is for sharing your day with people you like. These are not allowed:</p>
 ${list(Object.values(GUIDELINES))}
-<h2>How they are kept</h2>
+<h2>What happens</h2>
 <p>Software looks at every photo, peek and avatar for nudity before it is published. When it is unsure, a person looks. It makes mistakes, and a moderator can overturn it.</p>
 <p>You can report or block anyone from the menu beside their name. They are not told who did. When ${REPORTERS_TO_HIDE} people report a moment, it is hidden until a moderator decides, and it gets that time back if it was fine.</p>
 <p>Moderators can remove a moment or an avatar, and suspend an account.</p>
@@ -25,19 +25,19 @@ ${list(Object.values(GUIDELINES))}
 const KEPT: Item[] = [
   {
     title: 'Your account',
-    text: 'Your handle, name, avatar, birth date, invite link and notification choices; a scrambled form of your password and recovery code, or your id at the service that you sign in with. Kept until you delete the account.',
+    text: 'Your handle, the name that you signed up with, your display name, avatar, birth date, invite link and notification choices; a scrambled form of your password and recovery code, or your id at the service that you sign in with. Kept until you delete the account.',
   },
   {
     title: 'Your moments',
-    text: 'Each photo or peek with its text and mentions, kept as a memory until you delete it. The file that you sent is dropped once it has been converted, and its location and camera details with it.',
+    text: 'Each photo or peek with its text and mentions, kept as a memory until you delete it. The file that you sent is dropped once it has been converted, and its location and camera details with it. An upload that you never finish goes after a day.',
   },
   {
     title: 'Tics, friends and blocks',
-    text: 'Who gave time to which moment and when, for as long as that moment is kept. Your friends, requests and blocks, until you end them or delete the account.',
+    text: 'Who gave time to which moment and when, for as long as that moment is kept. Your friends, requests and blocks, until you end them or delete the account. A declined request is remembered, so that it cannot be sent again at once.',
   },
   {
     title: 'Rejected and removed uploads',
-    text: `Kept for ${DAYS}, in case the decision was wrong. A moment that you delete while it is reported is gone for everyone at once, but moderators keep it until they decide, for ${DAYS} at most.`,
+    text: `Kept for ${DAYS}, in case the decision was wrong, as is a file that the server failed to convert. A moment that you delete while it is reported is gone for everyone at once, but moderators keep it until they decide, for ${DAYS} at most.`,
   },
   {
     title: 'Reports and decisions',
@@ -45,7 +45,7 @@ const KEPT: Item[] = [
   },
   {
     title: 'Devices',
-    text: 'One record for each device that is signed in, until you sign out or 30 days after its last use. Cookies only keep you signed in. Your network address is held in memory to slow down abuse, and is not stored.',
+    text: 'One record for each device that is signed in, until you sign out or 30 days after its last use. A random key for each of the last 20 devices that you signed in on, so that someone guessing your password cannot lock you out. Cookies only keep you signed in. Your network address is held in memory to slow down abuse, and is not stored.',
   },
 ]
 
@@ -60,7 +60,7 @@ const SEEN: Item[] = [
   },
   {
     title: 'Moderators',
-    text: `Whether you are under ${ADULT_AGE}, your live moments, uploads that were held or rejected, and reports by and about you. They see a memory only if someone who could see it reports it within ${DAYS} of its end.`,
+    text: `Whether you are under ${ADULT_AGE}, your live moments, uploads that were held or rejected, and reports by and about you. They see a memory only if someone who could see it reports it, at most ${DAYS} after its end.`,
   },
   {
     title: 'Whoever runs this server',

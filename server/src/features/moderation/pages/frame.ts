@@ -18,13 +18,17 @@ a { color: var(--link); font-weight: 600; text-decoration: none }
 a:hover, p a { text-decoration: underline }
 :is(h2, h3) a, header a, footer a, .more { display: inline-flex; align-items: center; min-height: 44px }
 small { color: var(--muted); font-size: .85rem; font-weight: 400 }
-header, footer, nav, .row { display: flex; flex-wrap: wrap; gap: .5rem; align-items: center }
+header, footer, .row { display: flex; flex-wrap: wrap; gap: .5rem; align-items: center }
 header { justify-content: space-between }
 footer { gap: 1.25rem; margin-top: 2rem; border-top: 1px solid var(--line) }
-nav { margin: .5rem 0 }
+nav { display: grid; grid-template-columns: repeat(auto-fit, minmax(6rem, 1fr)); gap: .5rem; margin: .5rem 0 }
 nav a, button, .button { display: inline-flex; gap: .4rem; align-items: center; justify-content: center;
   min-height: 44px; padding: 0 .9rem; border: 0; border-radius: 14px; cursor: pointer;
   background: var(--raised); color: var(--ink); font: inherit; font-size: .9rem; font-weight: 600 }
+nav a { padding: 0 .4rem }
+/* The second half of a double tap must not press what the next page puts under the finger. */
+button { animation: settle .5s }
+@keyframes settle { from, to { pointer-events: none } }
 :is(nav a, button, .button):active { opacity: .6 }
 nav a[aria-current] { background: var(--ink); color: var(--paper) }
 .primary { background: var(--link); color: var(--paper) }
@@ -35,6 +39,7 @@ nav b { min-width: 1.25rem; padding: 0 .35rem; border-radius: 1rem; font-size: .
 article { margin: .75rem 0; padding: .5rem 1rem 1rem; border: 1px solid var(--line); border-radius: 14px }
 article > .row:last-child { margin-top: .75rem }
 [role=status], [role=alert] { margin: .75rem 0; padding: .5rem 1rem; border-radius: 14px; background: var(--surface) }
+[role=status] button { background: var(--ink); color: var(--paper) }
 [role=alert] { color: var(--danger) }
 .entry { display: flex; gap: .75rem; align-items: center; justify-content: space-between; padding: .5rem 0 }
 .entry + .entry { border-top: 1px solid var(--line) }
@@ -51,7 +56,8 @@ input:not([type=radio]), textarea { display: block; width: 100%; min-height: 44p
 [role=search] { flex-wrap: nowrap }
 [role=search] button { flex: none }
 label, legend { display: block; margin: .75rem 0; font-weight: 600 }
-fieldset { margin: 0; padding: 0; border: 0 }
+fieldset, legend { margin: 0; padding: 0; border: 0 }
+fieldset { margin-top: 1rem }
 fieldset label { display: flex; gap: .75rem; align-items: center; min-height: 44px; margin: 0; font-weight: 400 }
 [type=radio] { width: 1.25rem; height: 1.25rem; margin: 0; accent-color: var(--link) }
 dt { margin-top: .9rem; font-weight: 600 }

@@ -107,7 +107,7 @@ export function momentView({ db, clock }: Office, id: string): Html {
   const source = `/moderation/media/${mediaKey(id, WHOLE[moment.kind])}`
   const media =
     moment.kind === 'photo'
-      ? html`<img loading="lazy" src="${source}" alt="The photo">`
+      ? html`<a href="${source}"><img loading="lazy" src="${source}" alt="The photo. Opens at full size"></a>`
       : html`<video controls playsinline preload="metadata" src="${source}" aria-label="The peek"></video>`
   return html`<div class="row">${stateTag(moment, clock())}
     ${tag(moment.audience === 'friends' ? 'For friends' : 'For everyone')}</div>
