@@ -290,3 +290,8 @@ export function deleteMoment(needs: RecordsAndMedia, id: string): Promise<void> 
     return [id]
   })
 }
+
+/** A key is text that the owner's client chose, so it goes when the account is erased. */
+export function forgetIdempotencyKeys({ db }: Records, owner: number): void {
+  db.run('UPDATE moments SET idempotency_key = NULL WHERE owner = ?', owner)
+}
