@@ -88,15 +88,15 @@ test("within a minute, someone else's post raises the button, which leads past t
 })
 
 test('an off-screen card is checked before its end, and stays if it was rescued', async () => {
-  const last = photoBy(friend, { expiresAt: iso(MINUTE) })
+  const last = photoBy(friend, { expiresAt: iso(15 * SECOND) })
   await launch([...Array.from({ length: 10 }, () => photoBy(friend)), last], {
     'GET /feed/fading': page([]),
   })
-  await wait(50 * SECOND)
+  await wait(SECOND)
   expect(server.sockets.at(-1).watched).toContain(last.id)
   const rescued = { ...last, expiresAt: iso(4 * HOUR), totalTicMinutes: 240 }
   await emit({ type: 'watching', moments: [rescued], goneIds: [] })
-  await wait(MINUTE)
+  await wait(20 * SECOND)
   expect(rows()).toContain(last.id)
   expect(server.sockets.at(-1).watched).not.toContain(last.id)
 })
@@ -113,17 +113,17 @@ test('a moment joins the Fading row as it crosses 3 h, with no request', async (
 })
 
 test('a moment that ends on screen says so before it leaves, in the feed and in detail', async () => {
-  const [first, second] = [10, 30].map((sec) =>
+  const [first, second] = [3, 10].map((sec) =>
     photoBy(friend, { expiresAt: iso(sec * SECOND) })
   )
   await launch([first, second])
-  await wait(10 * SECOND)
+  await wait(3 * SECOND)
   shows('Its time ran out')
   await wait(4 * SECOND)
   expect(rows()).toEqual([second.id])
   await visit(`/m/${second.id}`)
   server.replies[`GET /moments/${second.id}`] = () => ({ error: { status: 404 } })
-  await wait(20 * SECOND)
+  await wait(5 * SECOND)
   shows('@friend keeps it as a memory.')
   expect(screen.queryByTestId('media')).toBeNull()
 })

@@ -11,6 +11,8 @@ import {
   selectNextCursor,
 } from '@/state/feed/api'
 import { selectFeedRows } from '@/state/feed/rows'
+import { isOnItsWay } from '@/state/posting/outbox'
+import { selectOwnDrafts } from '@/state/posting/slice'
 import { useAppDispatch, useAppSelector } from '@/state/store'
 import { NoMoments } from './NoMoments'
 
@@ -24,6 +26,7 @@ export function FeedEnd(): ReactNode {
   const outage = useAppSelector(selectOutage)
   const nextCursor = useAppSelector(selectNextCursor)
   const isEmpty = useAppSelector((state) => selectFeedRows(state).length === 0)
+  const isPosting = useAppSelector((state) => selectOwnDrafts(state).some(isOnItsWay))
   // Only the server can say that there are no moments.
   const topError = isEmpty && (top.error ?? (outage && NO_ANSWER))
   const query = {
@@ -33,15 +36,13 @@ export function FeedEnd(): ReactNode {
   }
   return (
     <LoadState query={query}>
-      {isEmpty ? (
-        <NoMoments />
-      ) : (
-        !nextCursor && (
-          <Text p={32} size={14} tone="muted" text="center">
-            That's everything for now.
-          </Text>
-        )
-      )}
+      {isEmpty
+        ? !isPosting && <NoMoments />
+        : !nextCursor && (
+            <Text p={32} size={14} tone="muted" text="center">
+              That's everything for now.
+            </Text>
+          )}
     </LoadState>
   )
 }

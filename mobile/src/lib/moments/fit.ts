@@ -5,8 +5,8 @@ export type Size = { width: number; height: number }
 
 /** A phone's screenshot is still shown whole. Taller photos scroll. */
 const TALLEST_WHOLE = 9 / 21
-/** What a peek's caption and controls need. A narrower one is cropped to this. */
-const NARROWEST_PEEK = 300
+/** What a peek's caption and controls need. A narrower or lower one is cropped to this. */
+const SMALLEST_PEEK: Size = { width: 300, height: 190 }
 
 /** How large to draw a moment's media in a room. A tall photo comes out taller than the room. */
 export function sizeToShow(moment: Moment, room: Size): Size {
@@ -14,8 +14,8 @@ export function sizeToShow(moment: Moment, room: Size): Size {
   const whole = Math.min(room.width, room.height * ratio)
   if (moment.kind === 'peek')
     return {
-      width: Math.max(whole, Math.min(room.width, NARROWEST_PEEK)),
-      height: whole / ratio,
+      width: Math.max(whole, Math.min(room.width, SMALLEST_PEEK.width)),
+      height: Math.max(whole / ratio, Math.min(room.height, SMALLEST_PEEK.height)),
     }
   const width = ratio < TALLEST_WHOLE ? room.width : whole
   return { width, height: width / ratio }
