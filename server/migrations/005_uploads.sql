@@ -28,7 +28,7 @@ CREATE INDEX upload_charges_by_owner ON upload_charges (owner, created_at);
 ALTER TABLE upload_jobs ADD COLUMN owner INTEGER REFERENCES users;
 -- A peek's job moves from 'openings' to 'rests' as the peek goes live.
 ALTER TABLE upload_jobs ADD COLUMN lane TEXT NOT NULL DEFAULT 'pictures'
-  CHECK (lane IN ('pictures', 'openings', 'rests'));
+  CHECK (lane IN ('pictures', 'heavyPictures', 'openings', 'rests'));
 -- Its place in the line. An account's jobs go to the back when one of them has had a turn.
 ALTER TABLE upload_jobs ADD COLUMN place INTEGER NOT NULL DEFAULT 0;
 -- Somebody is waiting to watch what it will make.

@@ -23,6 +23,8 @@ export type Job = {
   failures: number
 }
 
+export type NewJob = Pick<Job, 'mediaId' | 'kind'> & Partial<Pick<Job, 'lane' | 'plan'>>
+
 const MAX_BACK_OFF_MS = MINUTE
 const BACK_OF_THE_LINE = '(SELECT ifnull(max(place), 0) + 1 FROM upload_jobs)'
 /** Nothing of a closed account is published, but what is live already is finished. */
@@ -32,7 +34,7 @@ const IS_WANTED = `set_aside_at IS NULL
 /** Call inside the transaction that creates the upload's row. */
 export function addJob(
   { db, clock, events }: Records,
-  { mediaId, kind, plan }: Pick<Job, 'mediaId' | 'kind'> & { plan?: EncodePlan }
+  { mediaId, kind, lane = 'pictures', plan }: NewJob
 ): void {
   const owner = db.value<number>(
     `SELECT owner FROM ${kind === 'avatar' ? 'avatars' : 'moments'} WHERE id = ?`,
@@ -40,9 +42,9 @@ export function addJob(
   ) as number
   db.run(
     `INSERT INTO upload_jobs (media_id, kind, owner, lane, plan, place, run_at, created_at)
-     VALUES (:mediaId, :kind, :owner, iif(:kind = 'peek', 'openings', 'pictures'), :plan,
+     VALUES (:mediaId, :kind, :owner, :lane, :plan,
        ${BACK_OF_THE_LINE}, 0, :now)`,
-    { mediaId, kind, owner, plan: JSON.stringify(plan ?? null), now: clock() }
+    { mediaId, kind, owner, lane, plan: JSON.stringify(plan ?? null), now: clock() }
   )
   events.raise('job.added', { mediaId, kind, owner })
 }

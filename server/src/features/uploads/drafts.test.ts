@@ -69,6 +69,19 @@ test('discarding a draft takes down the moment that it made', async () => {
   expect([await idsIn(friend, '/feed'), world.files()]).toEqual([[], []])
 })
 
+test('discarding a draft hides no reported moment from moderators', async () => {
+  const { world, owner, friend } = await startCast()
+  const { id } = await owner.verdictOn(await owner.upload(photo, {}, KEY))
+  await friend.ok('POST /reports', {
+    targetUserId: owner.id,
+    momentId: id,
+    reason: 'spam',
+  })
+  for (const _ of [1, 2]) await owner.ok('DELETE /drafts/draft-1')
+  expect(await idsIn(friend, '/feed')).toEqual([])
+  expect(await world.ctx.store.list(id)).toContain('photo.jpg')
+})
+
 test('a request that is under way cannot post a draft that was discarded', async () => {
   const { world, owner } = await startCast()
   const finish = await almostPost(world, owner)

@@ -4,11 +4,11 @@ import type { DraftOutcome, UploadFields } from '@moments/core'
 import type { Db } from '../../base/db'
 import { ApiError, invalid } from '../../base/errors'
 import type { Handlers } from '../../base/router'
+import { deleteByOwner } from '../../records/deleting'
 import type { Records } from '../../records/events'
 import type { RecordsAndMedia } from '../../records/media-folders'
 import { presentMoment } from '../../records/moments/present'
 import { findMoment, type MomentRecord } from '../../records/moments/read'
-import { deleteMoment } from '../../records/moments/write'
 import { historyOfKey, recordKey } from '../../records/upload-keys'
 
 const MAX_KEY_LENGTH = 200
@@ -68,7 +68,8 @@ export const draftRoutes = {
     const key = checkedKey(params.key)
     recordKey(needs, owner, key, null)
     const { momentId } = historyOfKey(needs.db, owner, key)
-    if (momentId) await deleteMoment(needs, momentId)
+    const record = momentId && findMoment(needs.db, owner, momentId)
+    if (record && record.status !== 'deleted') await deleteByOwner(needs, record)
     return outcomeOf(needs, owner, key)
   },
 } satisfies Handlers<RecordsAndMedia>

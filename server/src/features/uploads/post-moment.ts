@@ -14,7 +14,7 @@ import { adoptMedia, type RecordsAndMedia } from '../../records/media-folders'
 import { findMoment, type MomentRecord } from '../../records/moments/read'
 import { createMoment } from '../../records/moments/write'
 import { isOpenTheme } from '../../records/themes'
-import { addJob } from '../../records/upload-jobs'
+import { addJob, type NewJob } from '../../records/upload-jobs'
 import { recordKey } from '../../records/upload-keys'
 import { eraseResumable } from '../../records/upload-resumables'
 import { digestOf, earlierMoment } from './drafts'
@@ -39,6 +39,15 @@ export function requireOpenAccount(db: Db, owner: number): void {
   if (!db.value('SELECT active FROM users WHERE pk = ?', owner)) throw signedOut()
 }
 
+async function inspect(
+  source: string,
+  fields: UploadFields
+): Promise<Pick<NewJob, 'lane' | 'plan'>> {
+  if (fields.kind === 'peek')
+    return { lane: 'openings', plan: await inspectClip(source, fields) }
+  return { lane: (await inspectPhoto(source)).isHeavy ? 'heavyPictures' : 'pictures' }
+}
+
 /** Posts the source in a folder, unless the same request gets there first. */
 export async function postSource(
   needs: Posting,
@@ -61,9 +70,7 @@ export async function postSource(
     height: null,
     placeholder: null,
   }
-  const source = join(folder, SOURCE)
-  if (kind === 'photo') await inspectPhoto(source)
-  const plan = kind === 'peek' ? await inspectClip(source, fields) : undefined
+  const work = await inspect(join(folder, SOURCE), fields)
 
   let moment: MomentRecord | undefined
   await adoptMedia(needs, folder, (id) => {
@@ -73,7 +80,7 @@ export async function postSource(
     if (uploadId && !eraseResumable(db, uploadId)) throw uploadNotFound()
     createMoment(needs, id, row)
     if (key) recordKey(needs, owner, key, digestOf(fields))
-    addJob(needs, { mediaId: id, kind, plan })
+    addJob(needs, { mediaId: id, kind, ...work })
     moment = findMoment(db, owner, id)
     return true
   })

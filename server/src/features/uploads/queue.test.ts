@@ -86,7 +86,7 @@ test("nobody's job waits for more than one turn of each other account", () => {
       for (const step of [...script, ...script.map(() => 'work')]) {
         if (step !== 'work') {
           createMoment(records, `${++count}`, { ...row, owner: step })
-          addJob(records, { mediaId: `${count}`, kind: 'peek' })
+          addJob(records, { mediaId: `${count}`, kind: 'peek', lane: 'openings' })
           continue
         }
         const job = nextJob(records, 'openings', [], 1)
@@ -134,11 +134,16 @@ test("a clip does not wait behind a stranger's, whose owner hears how far theirs
   expect(held[0].signal.aborted).toBe(true)
 })
 
-test('a HEIC is answered before it is decoded, and then published', async () => {
+test('HEICs are answered before they are decoded, and no JPEG waits behind them', async () => {
   const { world, owner } = await startCast()
   const held = holdTasks(world, 'photo')
-  const pending = await owner.upload(await asHeic(photo, 300, 200))
+  const heic = await asHeic(photo, 300, 200)
+  const pending = await owner.upload(heic)
   expect(pending).toMatchObject({ status: 'pending', width: null })
+  for (const other of world.crowd(availableParallelism() + 1)) await other.upload(heic)
+  const jpeg = await owner.upload(photo)
+  held.find(({ id }) => id === jpeg.id).go()
+  expect(await owner.verdictOn(jpeg)).toMatchObject({ status: 'live' })
   held[0].go()
   expect(await owner.verdictOn(pending)).toMatchObject({ status: 'live', width: 300 })
 })

@@ -4,11 +4,11 @@ import { SECOND } from '@moments/core'
 import { Redis, type RedisOptions } from 'ioredis'
 import { FileFault, MediaGone, Outage } from '../../media/faults'
 import type { MediaTask } from '../../media/tasks'
-import { LANES, slotsFor } from '../../records/upload-lanes'
+import { slotsFor } from '../../records/upload-lanes'
 import { isOutage } from '../../records/upload-outage'
 
 export const PREFIX = 'moments'
-export const QUEUES = [...LANES, 'copies'] as const
+export const QUEUES = ['pictures', 'openings', 'rests', 'copies'] as const
 export type QueueName = (typeof QUEUES)[number]
 
 export const QUEUE_OF: Record<MediaTask['type'], QueueName> = {
@@ -22,8 +22,8 @@ export const QUEUE_OF: Record<MediaTask['type'], QueueName> = {
 }
 
 export function concurrencyFor(cores: number): Record<QueueName, number> {
-  const slots = slotsFor(cores)
-  return { ...slots, copies: slots.openings }
+  const { pictures, heavyPictures, openings, rests } = slotsFor(cores)
+  return { pictures: pictures + heavyPictures, openings, rests, copies: openings }
 }
 
 /** How often each side shows that it is there, and how long it may be silent. */

@@ -94,7 +94,7 @@ export class RemoteRunner implements MediaRunner {
 
   /** Only this many jobs go to Valkey at once, so the order of the rest stays SQLite's to decide. */
   slots(): Slots {
-    const slots = { pictures: 0, openings: 0, rests: 0 }
+    const slots = { pictures: 0, heavyPictures: 0, openings: 0, rests: 0 }
     for (const cores of this.#workers ?? [])
       for (const lane of LANES) slots[lane] += slotsFor(cores)[lane]
     return slots
