@@ -39,3 +39,8 @@ export function recordKey(
 export function forgetOldKeys({ db, clock }: Records): void {
   db.run('DELETE FROM upload_keys WHERE created_at <= ?', clock() - KEPT_MS)
 }
+
+/** A key is the client's own text, so it goes when its account is erased. */
+export function forgetKeysOf(db: Db, owner: number): void {
+  db.run('DELETE FROM upload_keys WHERE owner = ?', owner)
+}
