@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto'
 import { DAY, HOUR, routes } from '@moments/core'
 import { expect, test } from 'vitest'
-import { clockClip, listen, MONDAY, outcome, PEEK, photo, startCast } from '../../../test'
+import {
+  clockClip,
+  eventually,
+  listen,
+  MONDAY,
+  outcome,
+  PEEK,
+  photo,
+  startCast,
+} from '../../../test'
 import { ACTIONS } from '../../features/moderation/actions'
 
 const EVERYONE = ['owner', 'friend', 'stranger']
@@ -75,8 +84,10 @@ const WAYS = [
   { route: 'GET /moments/:id/tics', who: ownerUnlessDeleted },
   {
     route: 'GET /moments/:id/story',
-    who: ({ state, opens, audience }) =>
-      opens.slice(0, audience || state === 'byMinor' ? 1 : 2),
+    who: ({ state, opens, audience, shown }) =>
+      !shown && state !== 'expired'
+        ? []
+        : opens.slice(0, audience || state === 'byMinor' ? 1 : 2),
     refusal: ({ opens }, name) => opens.includes(name) && 'story_not_allowed',
   },
   { route: 'GET /moments/:id/export', who: ownerUnlessDeleted },
@@ -119,7 +130,11 @@ async function momentIn(state, { world, owner }) {
   if (state === 'byMinor')
     world.ctx.db.run("UPDATE users SET birth_date = '2009-03-05' WHERE pk = ?", owner.pk)
   world.judge = async () => verdict
-  if (state === 'pending') return owner.upload(photo)
+  if (state === 'pending') {
+    const upload = await owner.upload(photo)
+    await eventually(async () => expect((await owner.moment(upload)).held).toBe(true))
+    return owner.moment(upload)
+  }
   const seconds = { locked: 30, friendsUnlocked: 6 }[state]
   const moment = await (seconds
     ? owner.publish(await clockClip(seconds), { ...PEEK, ...fields })
