@@ -62,16 +62,14 @@ function OpenSheet({ sheet }: { sheet: Sheet }): ReactNode {
 }
 
 /** Android has no modal views, so what lies behind a sheet is hidden from screen readers. */
-export function SheetHost({ children }: { children?: ReactNode }): ReactNode {
+export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const [sheet, setSheet] = useState<Sheet | null>(null)
   useEffect(() => sheetChanges.on(setSheet), [])
   return (
     <>
-      {children && (
-        <View collapsable={false} aria-hidden={sheet !== null} style={{ flex: 1 }}>
-          {children}
-        </View>
-      )}
+      <View collapsable={false} aria-hidden={sheet !== null} style={{ flex: 1 }}>
+        {children}
+      </View>
       {sheet && <OpenSheet sheet={sheet} />}
     </>
   )

@@ -44,7 +44,7 @@ function renderToast({ toast, index, handleClose }: ToastItemRenderProps): React
 /** Toasts sit below the header, so they cover neither its buttons nor the smiley. */
 export function Toasts(): ReactNode {
   return (
-    <Toast position="top-center" visibleToasts={3} duration={5000}>
+    <Toast expand position="top-center" visibleToasts={3}>
       <Toast.Viewport
         // A browser's sheet is outside the app's root, and would cover a toast inside it.
         portalToRoot={isWeb}
