@@ -17,10 +17,10 @@ const MB = 1_000_000
 const LIVE = /(24:00|23:5\d) left/
 
 const test = base.extend({
-  async proxy({ world }, use) {
-    const proxy = await startProxy(world.url)
-    await use(proxy)
-    proxy.close()
+  async network({ world }, use) {
+    const network = await startProxy(world.url)
+    await use(network)
+    network.close()
   },
 })
 
@@ -54,16 +54,16 @@ async function loseReplies(page) {
 test('a 300 MB clip is published once through a capped proxy that cuts it five times', async ({
   cast: { a },
   open,
-  proxy,
+  network,
 }) => {
-  proxy.cutAt = [25, 80, 135, 190, 245].map((megabytes) => megabytes * MB)
-  const page = await open(a, null, { baseURL: proxy.url })
+  network.cutAt = [25, 80, 135, 190, 245].map((megabytes) => megabytes * MB)
+  const page = await open(a, null, { baseURL: network.url })
   const size = await publishRawClip(page, 73)
   await expect(sending(page).getByRole('progressbar')).toBeVisible()
   await expect(card(page)).toContainText(LIVE, { timeout: 150_000 })
   expect(size).toBeGreaterThan(300 * MB)
-  expect(proxy.cutAt).toEqual([])
-  expect(proxy.bytes / size).toBeLessThanOrEqual(1.2)
+  expect(network.cutAt).toEqual([])
+  expect(network.bytes / size).toBeLessThanOrEqual(1.2)
   expect(await feedOf(a)).toMatchObject([{ kind: 'peek', status: 'live' }])
 })
 
@@ -71,21 +71,21 @@ test('an upload goes on after a closed app, a new sign-in and a restarted server
   world,
   cast: { a },
   open,
-  proxy,
+  network,
 }) => {
-  const page = await open(a, null, { baseURL: proxy.url })
+  const page = await open(a, null, { baseURL: network.url })
   const created = []
   page.on(
     'request',
     (request) => request.url().endsWith('/uploads') && created.push(request)
   )
   async function sendUpTo(megabytes) {
-    proxy.holdAt = megabytes * MB
+    network.holdAt = megabytes * MB
     await expect
-      .poll(() => proxy.bytes, { timeout: 60_000 })
-      .toBeGreaterThanOrEqual(proxy.holdAt)
+      .poll(() => network.bytes, { timeout: 60_000 })
+      .toBeGreaterThanOrEqual(network.holdAt)
   }
-  proxy.holdAt = 0
+  network.holdAt = 0
   const size = await publishRawClip(page, 10)
 
   await sendUpTo(10)
@@ -96,11 +96,11 @@ test('an upload goes on after a closed app, a new sign-in and a restarted server
   await expect(sending(page)).toBeVisible()
   await sendUpTo(30)
   await world.restart()
-  proxy.holdAt = Number.POSITIVE_INFINITY
+  network.holdAt = Number.POSITIVE_INFINITY
 
   await expect(card(page)).toContainText(LIVE, { timeout: 90_000 })
   expect(created).toHaveLength(1)
-  expect(proxy.bytes / size).toBeLessThanOrEqual(1.2)
+  expect(network.bytes / size).toBeLessThanOrEqual(1.2)
   expect(await feedOf(a)).toHaveLength(1)
 })
 
