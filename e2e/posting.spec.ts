@@ -25,7 +25,13 @@ test('the camera takes a photo and records a peek', async ({ cast: { a }, open }
     await button(page, step).click()
   await page.getByRole('radio', { name: 'peek' }).click()
   await button(page, 'Start recording').click()
-  await expect(page.getByRole('timer')).toContainText(/0:0[2-9] \/ 1:00/)
+  await expect(page.getByRole('timer')).toContainText(/0:(0[2-9]|[1-5]\d) \/ 1:00/)
+  const framesShown = (video) => video.getVideoPlaybackQuality().totalVideoFrames
+  const before = await page.locator('video').evaluate(framesShown)
+  await expect
+    .poll(() => page.locator('video').evaluate(framesShown))
+    .toBeGreaterThan(before + 10)
+  expect(await page.locator('video').evaluate(({ videoWidth }) => videoWidth)).toBe(1280)
   await button(page, 'Stop recording').click()
   await button(page, 'Publish').click()
   await expect

@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system'
 import { tags as keptAwake } from 'expo-keep-awake'
-import { upload } from '@/lib/posting/upload'
+import { uploadAvatar } from '@/lib/posting/upload'
 import { after, emit, press, screen, setAppState, setOnline, wait } from './support/app'
 import { cachedFiles, draftFiles, openCamera, pick } from './support/posting'
 import { holdChunks, network } from './support/uploads'
@@ -156,7 +156,7 @@ test('an avatar is shrunk, sent in a session that fails when offline, and then d
   File.prototype.upload.mockImplementation(async function (_, { sessionType }) {
     return { status: 200, body: JSON.stringify({ sessionType, sent: this.textSync() }) }
   })
-  expect(await upload('PUT /me/avatar', picked.uri)).toEqual({
+  expect(await uploadAvatar(picked.uri)).toEqual({
     sessionType: 'foreground',
     sent: '1080x1440 jpeg',
   })

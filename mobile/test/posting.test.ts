@@ -35,7 +35,7 @@ const VIDEO = { type: 'video', duration: 95_000 }
 async function nudge(handle, actionName, times = 1) {
   for (let time = 0; time < times; time++)
     await after(() =>
-      fireEvent(screen.getByLabelText(handle), 'accessibilityAction', {
+      fireEvent(screen.getByRole('adjustable', { name: handle }), 'accessibilityAction', {
         nativeEvent: { actionName },
       })
     )

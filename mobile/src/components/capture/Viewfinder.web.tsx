@@ -2,10 +2,17 @@ import { MAX_PEEK_SEC, SECOND } from '@moments/core'
 import { type ReactNode, useEffect, useImperativeHandle, useRef } from 'react'
 import { type CameraStatus, RECORDING, type ViewfinderProps } from './camera'
 
+const LONG_SIDE = RECORDING.size.height
+/** A mere ideal is passed over while the camera is still open at a photo's size. */
+const PEEK_SIZE = {
+  width: { ideal: LONG_SIDE, max: LONG_SIDE },
+  height: { max: LONG_SIDE },
+}
+
 async function openCamera(facing: string, audio: boolean): Promise<MediaStream> {
   const video = {
     facingMode: facing === 'front' ? 'user' : 'environment',
-    width: { ideal: audio ? RECORDING.size.height : 1920 },
+    ...(audio ? PEEK_SIZE : { width: { ideal: 1920 } }),
   }
   const { mediaDevices } = navigator
   // A refused microphone fails the whole request, so ask again without it.

@@ -47,7 +47,8 @@ export function TrimHandle(props: Props): ReactNode {
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // iOS gives no trait for the role "slider". The web build turns this into it.
+        accessibilityRole="adjustable"
         tabIndex={0}
         aria-label={isStart ? 'Start' : 'End'}
         aria-valuemin={0}

@@ -49,10 +49,13 @@ export function claimUpload(
 }
 
 /** Sends a picked photo as the avatar, and leaves no copy of it on the device. */
-export async function upload(route: 'PUT /me/avatar', picked: string): Promise<User> {
+export const upload = (_: 'PUT /me/avatar', uri: string): Promise<User> =>
+  uploadAvatar(uri)
+
+export async function uploadAvatar(picked: string): Promise<User> {
   const token = readToken()
   const { uri } = await lightenPhoto(picked)
-  const url = apiUrl(route.replace('PUT ', ''))
+  const url = apiUrl('/me/avatar')
   return withRetries(() => {
     if (readToken() !== token) throw new AppError('Sign in to continue.', 401)
     return readReply<User>(() => untilStalled((signal) => putForm(url, uri, signal)))
