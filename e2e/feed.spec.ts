@@ -158,6 +158,7 @@ test('the Fading row follows the clock, and leads from one rescue to the next', 
   world.advance(20 * HOUR)
   await syncClock(page)
   await expect(row.getByRole('link')).toHaveText([/user_a/])
+  await expect(row).toBeInViewport({ ratio: 1 })
   world.advance(1.5 * HOUR)
   await syncClock(page)
   await expect(row.getByRole('link')).toHaveText([/\d min\s*user_a/, /other_friend/])

@@ -1,6 +1,7 @@
 import { SECOND } from '@moments/core'
 import type { FlashListRef } from '@shopify/flash-list'
 import { type RefObject, useCallback, useEffect, useRef } from 'react'
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
 import { shallowEqual } from 'react-redux'
 import { clockTicks } from '@/lib/server/serverClock'
 import type { AppState, Thunk } from '@/state/base/types'
@@ -20,6 +21,7 @@ type List = FlashListRef<string>
 type CardInView = { id: string; share: number; isCutByTop: boolean }
 
 function cardsInView(list: List): CardInView[] {
+  if (!list.getLayout(0)) return []
   const top = list.getAbsoluteLastScrollOffset() - list.getFirstItemOffset()
   const bottom = top + list.getWindowSize().height
   const { startIndex, endIndex } = list.computeVisibleIndices()
@@ -43,11 +45,10 @@ function peekMostInView(cards: CardInView[], { moments }: AppState): string | nu
   return peeks.sort((a, b) => b.share - a.share)[0]?.id ?? null
 }
 
-function notePosition(list: List): Thunk<void> {
+function notePosition(list: List, atTop: boolean): Thunk<void> {
   return (dispatch, getState) => {
     const state = getState()
     const cards = cardsInView(list)
-    const atTop = list.getAbsoluteLastScrollOffset() < TOP_SLACK
     const peekInView = peekMostInView(cards, state)
     const { inView } = state.feed
     const entered = cards
@@ -80,25 +81,34 @@ function releaseCards(list: List, lastPresentAt: Map<string, number>): Thunk<voi
   }
 }
 
-type Reporters = { onScroll: () => void; onCommitLayoutEffect: () => void }
+type Reporters = {
+  onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void
+  onCommitLayoutEffect: () => void
+}
 
 /** Keeps the store told of where the feed stands: at its top, on which cards, and on which peek. */
 export function useFeedScroll(list: RefObject<List | null>): Reporters {
   const dispatch = useAppDispatch()
   const movedAt = useRef(0)
+  // The list's own figure counts a header that has grown as scrolling.
+  const offset = useRef(0)
   useEffect(() => {
     const lastPresentAt = new Map<string, number>()
     return clockTicks.on(() => {
-      if (list.current?.getLayout(0) && performance.now() - movedAt.current > AT_REST_MS)
+      if (list.current && performance.now() - movedAt.current > AT_REST_MS)
         dispatch(releaseCards(list.current, lastPresentAt))
     })
   }, [dispatch, list])
   const onCommitLayoutEffect = useCallback(() => {
-    if (list.current?.getLayout(0)) dispatch(notePosition(list.current))
+    if (list.current) dispatch(notePosition(list.current, offset.current < TOP_SLACK))
   }, [dispatch, list])
-  const onScroll = useCallback(() => {
-    movedAt.current = performance.now()
-    onCommitLayoutEffect()
-  }, [onCommitLayoutEffect])
+  const onScroll = useCallback<Reporters['onScroll']>(
+    ({ nativeEvent }) => {
+      offset.current = nativeEvent.contentOffset.y
+      movedAt.current = performance.now()
+      onCommitLayoutEffect()
+    },
+    [onCommitLayoutEffect]
+  )
   return { onScroll, onCommitLayoutEffect }
 }
