@@ -7,7 +7,7 @@ import { AccessibilityInfo, AppState } from 'react-native'
 import { setUpTests } from 'react-native-reanimated'
 import '@/background'
 import { device, deviceChanged } from '@/state/device/slice'
-import { discardDraft } from '@/state/posting/publish'
+import { eraseDraft } from '@/state/posting/erase'
 import { forgetSession, signIn } from '@/state/session/session'
 import { store } from '@/state/store'
 import { resetServer, server } from './server'
@@ -60,7 +60,7 @@ export const lastToast = () =>
 
 afterEach(async () => {
   for (const draft of Object.values(store.getState().drafts.byId))
-    await after(() => store.dispatch(discardDraft(draft)))
+    await after(() => store.dispatch(eraseDraft(draft)))
   await after(() => store.dispatch(forgetSession()))
   await after(() => store.dispatch(deviceChanged(device.getInitialState())))
   jest.clearAllMocks()
