@@ -3,7 +3,7 @@ import { encode as blurhash } from 'blurhash'
 import PQueue from 'p-queue'
 import type { Sharp } from 'sharp'
 import { withMemory } from './budget'
-import { FRAME_SIDE } from './check/frame'
+import { AS_FRAME } from './check/frame'
 import { Judgement } from './check/judgement'
 import { framesOfPicture, isLong } from './check/picture-frames'
 import type { Verdict } from './check/verdict'
@@ -64,6 +64,10 @@ export function withPhoto<Result>(
   })
 }
 
+async function showPicture(judgement: Judgement, { data, raw }: Pixels): Promise<void> {
+  judgement.add(...(await framesOfPicture(data, raw)))
+}
+
 /** The upload, or the file that an earlier run has made of it. */
 const sourceOr = async ({ store, id }: Work, made: string): Promise<string> =>
   (await store.has(id, made)) ? made : SOURCE
@@ -77,20 +81,18 @@ export async function publishPhoto(
 ): Promise<{ info: PictureInfo; verdict: Verdict }> {
   const { store, id, signal } = work
   const judgement = new Judgement(work.judge, signal)
-  const show = async ({ data, raw }: Pixels): Promise<void> =>
-    judgement.add(...(await framesOfPicture(data, raw)))
   const name = await sourceOr(work, WHOLE.photo)
   const info = await withPhoto(work, name, keptPhotoSize, async (photo, size) => {
     const early = hasQuickPreview(photo)
-    const preview = keptPhotoSize(size.width, size.height, FRAME_SIDE / CARD_WIDTH)
     const [pixels] = await together([
       decodePhoto(photo, size, signal),
-      early && decodePhoto(photo, preview, signal).then(show),
+      early &&
+        decodePhoto(photo, AS_FRAME, signal).then(({ data }) => judgement.add(data)),
     ])
     const [info, jpeg] = await together([
       describePicture(work, pixels),
       toJpeg(imageOf(pixels)),
-      !early && show(pixels),
+      !early && showPicture(judgement, pixels),
     ])
     await keepOnce(work, WHOLE.photo, jpeg)
     return info
@@ -109,7 +111,7 @@ export async function publishAvatar(work: Work): Promise<{ verdict: Verdict }> {
     () => AVATAR_SIZE,
     async (photo, size) => {
       const pixels = await decodePhoto(photo, size, signal)
-      judgement.add(...(await framesOfPicture(pixels.data, pixels.raw)))
+      await showPicture(judgement, pixels)
       await keepOnce(work, AVATAR, await toJpeg(imageOf(pixels)))
     }
   )

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_PIXELS, type PictureSize } from '@moments/core'
-import sharp, { type Metadata, type Raw, type Sharp } from 'sharp'
+import sharp, { type Metadata, type Raw, type ResizeOptions, type Sharp } from 'sharp'
 import { readCodedColour, toSrgb } from './coded-colour'
 import { blameDamage, FileFault } from './faults'
 import { heicAsPng } from './heic'
@@ -49,10 +49,10 @@ export function photoMegabytes(photo: Photo, { width, height }: PictureSize): nu
   return 16 + (photo.width * photo.height * bytesHeld(photo) + width * height * 12) / 1e6
 }
 
-/** Upright and opaque, at exactly this size, cropped about the centre if its shape differs. */
+/** Upright and opaque, at exactly this size, by default cropped about the centre if its shape differs. */
 export async function decodePhoto(
   photo: Photo,
-  size: PictureSize,
+  size: PictureSize & ResizeOptions,
   signal: AbortSignal
 ): Promise<Pixels> {
   const { file, format, compression, icc } = photo

@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises'
+import { readFileSync } from 'node:fs'
 import { buffer } from 'node:stream/consumers'
 import type { Request, Response } from 'express'
 import { LRUCache } from 'lru-cache'
@@ -9,27 +9,31 @@ import { findMoment, NO_VIEWER } from '../../records/moments/read'
 import { ensureStored, type MakerNeeds, makeStored } from './on-demand'
 
 /** Some 250 cards. Feeds show the newest moments, so most requests are for a few. */
-export const CARD_CACHE_BYTES = 32 * 1024 * 1024
+const CARD_CACHE_BYTES = 32 * 1024 * 1024
 
 export const ensureCard = (needs: MakerNeeds, id: string): Promise<void> =>
   ensureStored(needs, CARD, { type: 'card', id })
 
 async function readCard({ store }: MakerNeeds, id: string): Promise<Buffer> {
   const file = await store.locate(id, CARD)
-  return 'path' in file ? readFile(file.path) : buffer(await store.read(id, CARD))
+  // A file this small is read in less time than four trips through the thread pool take.
+  return 'path' in file ? readFileSync(file.path) : buffer(await store.read(id, CARD))
 }
 
 /** A card's bytes never change, and access is decided before this is asked. */
-const recentCards = new LRUCache<string, Buffer, MakerNeeds>({
+const recentCards = new LRUCache<string, Buffer>({
   maxSize: CARD_CACHE_BYTES,
   sizeCalculation: (card) => card.length,
-  ignoreFetchAbort: true,
-  fetchMethod: (id, _stale, { context: needs }) =>
-    readCard(needs, id).catch(async () => {
-      await ensureCard(needs, id)
-      return readCard(needs, id)
-    }),
 })
+
+async function loadCard(needs: MakerNeeds, id: string): Promise<Buffer> {
+  const card = await readCard(needs, id).catch(async () => {
+    await ensureCard(needs, id)
+    return readCard(needs, id)
+  })
+  recentCards.set(id, card)
+  return card
+}
 
 /** The busiest request of all, so it is answered in one write, from memory where it can be. */
 export async function sendCard(
@@ -38,8 +42,7 @@ export async function sendCard(
   { req, res }: { req: Request; res: Response },
   headers: Record<string, string>
 ): Promise<void> {
-  const card =
-    recentCards.get(id) ?? (await recentCards.forceFetch(id, { context: needs }))
+  const card = recentCards.get(id) ?? (await loadCard(needs, id))
   const ETag = `"${id}"`
   if (req.headers['if-none-match'] === ETag)
     res.writeHead(304, { ...headers, ETag }).end()

@@ -1,7 +1,7 @@
 import type { PictureSize } from '@moments/core'
 import sharp, { type Raw, type Region } from 'sharp'
 
-import { FRAME_SIDE } from './frame'
+import { AS_FRAME, FRAME_SIDE } from './frame'
 
 /** The length of one view of a long picture. */
 const viewLength = ({ width, height }: PictureSize): number =>
@@ -32,11 +32,7 @@ export async function framesOfPicture(pixels: Buffer, raw: Raw): Promise<Buffer[
   const frames: Buffer[] = []
   for (const view of viewsOf(raw))
     frames.push(
-      await sharp(pixels, { raw })
-        .extract(view)
-        .resize(FRAME_SIDE, FRAME_SIDE, { fit: 'fill' })
-        .raw()
-        .toBuffer()
+      await sharp(pixels, { raw }).extract(view).resize(AS_FRAME).raw().toBuffer()
     )
   return frames
 }
