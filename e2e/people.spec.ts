@@ -1,3 +1,4 @@
+import { DAY } from '@moments/core'
 import { button, expect, hold, photo, signIn, test, text, toast } from './support'
 
 const ask = (from, to) => from.ok('POST /friend-requests', { userId: to.id })
@@ -20,7 +21,9 @@ test('search, ask, cancel, decline and remove', async ({
 }) => {
   const page = await open(a, '/friends')
   const search = page.getByLabel('Search by handle')
-  await search.fill('%')
+  await search.fill('s')
+  await expect(text(page, 'Keep typing')).toBeVisible()
+  await search.fill('%%')
   await expect(text(page, 'Nobody has that handle')).toBeVisible()
   await search.fill(' @Stra')
   await button(page, 'Add friend').click()
@@ -97,4 +100,24 @@ test("a tic on a stranger's moment offers to add them", async ({
   await button(page, 'Add friend').click()
   await expect(text(page, 'Request sent')).toBeVisible()
   expect((await a.ok('GET /me/waiting')).friendRequests).toBe(1)
+})
+
+test('a double tap brings a memory back with one request', async ({
+  world,
+  cast: { a },
+  open,
+}) => {
+  await a.publish(photo)
+  world.advance(3 * DAY)
+  const page = await open(a, '/memories')
+  const sent = []
+  page.on(
+    'request',
+    (request) => request.url().endsWith('/revivals') && sent.push(request)
+  )
+  await button(page, 'Bring back for a day').dblclick()
+  await button(page, 'Bring it back').dblclick()
+  await expect(button(page, 'Bring it back')).toHaveCount(0)
+  expect(sent).toHaveLength(1)
+  expect((await a.ok('GET /feed')).items).toMatchObject([{ status: 'live' }])
 })

@@ -24,6 +24,9 @@ async function deletedAccount() {
   await leaver.ok('PATCH /me', { handle: `${MARK}_second` })
   const post = () => leaver.publish(photo, { overlayText: `Text ${MARK}` })
   const [kept, withdrawn, removed] = [await post(), await post(), await post()]
+  await leaver.verdictOn(
+    await leaver.upload(photo, {}, { 'Idempotency-Key': `key-${MARK}` })
+  )
   await leaver.tic(await owner.publish(photo), 1)
   // A note that fills more than one page of the database.
   const note = `${'👨‍👩‍👧‍👦'.repeat(400)} ${MARK}`

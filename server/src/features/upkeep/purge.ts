@@ -3,9 +3,10 @@ import { removeAvatars } from '../../records/avatars'
 import { removeEveryBlock } from '../../records/blocks'
 import type { RecordsAndMedia } from '../../records/media-folders'
 import { eraseFromLog } from '../../records/moderation-log'
-import { deleteMoment } from '../../records/moments/write'
+import { deleteMoment, forgetIdempotencyKeys } from '../../records/moments/write'
 import { eraseFromReports, RETENTION_DAYS } from '../../records/reports'
 import { markScrubDue, scrubDatabase } from '../../records/scrub'
+import { forgetKeysOf } from '../../records/upload-keys'
 import { eraseAccount } from '../../records/users'
 
 const RETENTION_MS = RETENTION_DAYS * DAY
@@ -58,6 +59,8 @@ export async function purgeDeletedAccounts(
       removeEveryBlock(db, user)
       eraseFromReports(needs, user)
       eraseFromLog(db, user)
+      forgetKeysOf(db, user)
+      forgetIdempotencyKeys(needs, user)
       eraseAccount(db, user)
       markScrubDue(db)
     })
