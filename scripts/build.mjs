@@ -11,14 +11,12 @@ import {
 import { join } from 'node:path'
 import { brotliCompressSync, gzipSync } from 'node:zlib'
 import buildServer from './build-server.mjs'
-import { ROOT, run } from './programs.mjs'
+import buildWeb from './build-web.mjs'
+import { ROOT } from './programs.mjs'
 
 const WEB = join(ROOT, 'dist/web')
 const STAMP = join(ROOT, 'dist/web.stamp')
-const TREE_SHAKING = {
-  EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1',
-  EXPO_UNSTABLE_TREE_SHAKING: '1',
-}
+const FRESH = join(ROOT, 'dist/web.fresh')
 
 /** @param {string} folder @param {boolean} [recursive] @returns {string[]} */
 function filesIn(folder, recursive = true) {
@@ -31,9 +29,13 @@ function filesIn(folder, recursive = true) {
 /** @returns {string} */
 function webFingerprint() {
   const hash = createHash('sha256').update(readFileSync(join(ROOT, 'package-lock.json')))
-  const sources = ['core/src', 'mobile/src', 'mobile/assets', 'mobile/public'].flatMap(
-    (folder) => filesIn(folder)
-  )
+  const sources = [
+    'core/src',
+    'mobile/src',
+    'mobile/assets',
+    'mobile/public',
+    'scripts',
+  ].flatMap((folder) => filesIn(folder))
   for (const file of [...sources, ...filesIn('mobile', false)])
     hash.update(file).update(readFileSync(file))
   return hash.digest('hex')
@@ -43,11 +45,9 @@ await buildServer()
 
 const fingerprint = webFingerprint()
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
-  run(['npm', 'run', 'export', '--', '--platform', 'web'], {
-    cwd: join(ROOT, 'mobile'),
-    env: { ...process.env, ...TREE_SHAKING },
-  })
-  for (const file of filesIn('mobile/dist').filter((name) =>
+  rmSync(FRESH, { recursive: true, force: true })
+  await buildWeb(FRESH)
+  for (const file of filesIn('dist/web.fresh').filter((name) =>
     /\.(js|css|ttf)$/.test(name)
   )) {
     const bytes = readFileSync(file)
@@ -55,6 +55,6 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
     writeFileSync(`${file}.br`, brotliCompressSync(bytes))
   }
   rmSync(WEB, { recursive: true, force: true })
-  renameSync(join(ROOT, 'mobile/dist'), WEB)
+  renameSync(FRESH, WEB)
   writeFileSync(STAMP, fingerprint)
 }

@@ -4,6 +4,11 @@
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover">
     <meta name="description" content="Photos that live for a day, unless friends give them more time.">
+    <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)">
+    <meta name="theme-color" content="#000000" media="(prefers-color-scheme: dark)">
+    <link rel="manifest" href="/manifest.webmanifest">
+    <link rel="icon" href="/logo.svg">
+    <link rel="apple-touch-icon" href="/icon-192.png">
     <title>Moments</title>
     <style>
       html, body, #root { height: 100%; }

@@ -84,7 +84,7 @@ export async function passwordHolder(
 export async function verifyPassword(
   needs: CredentialNeeds,
   credential: { login: string; password: string },
-  source: SignInSource = {}
+  source: SignInSource
 ): Promise<number> {
   const user = await passwordHolder(needs, credential, source)
   if (user) return user

@@ -192,19 +192,6 @@ export function liftSuspension({ db, events }: Records, user: number): void {
   })
 }
 
-/** The tokens from before the suspension stay ended. */
-export function reinstateAccount(db: Db, id: string): boolean {
-  return db.transaction(() => {
-    const user = db.value<number>(
-      `UPDATE users SET suspended_at = NULL, suspension_reason = NULL
-       WHERE id = ? AND suspended_at IS NOT NULL RETURNING pk`,
-      id
-    )
-    if (user) forgetSessions(db, user)
-    return user !== undefined
-  })
-}
-
 /** The emptied row stays, so the time that the person gave stays too. */
 export function eraseAccount(db: Db, user: number): void {
   db.run(

@@ -6,6 +6,7 @@ import { forgetLink } from '@/lib/auth/pendingLink'
 import { openPage } from '@/lib/ui/openPage'
 import { showToast } from '@/lib/ui/toast'
 import { useAppSelector } from '@/state/store'
+import { NewRelease } from './NewRelease'
 
 /** The check on a new avatar ends after its form has closed. */
 function useAvatarVerdict(): void {
@@ -27,5 +28,10 @@ export function MemberShell(): ReactNode {
     forgetLink()
     return closeSheet
   }, [])
-  return <RouteStack />
+  return (
+    <>
+      <RouteStack />
+      <NewRelease />
+    </>
+  )
 }

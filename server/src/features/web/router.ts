@@ -36,7 +36,7 @@ export function webRouter(settings: Settings): Router {
       serveStatic,
     })
   // These have their content's hash in their names. The others must be asked for each time.
-  router.get(/^\/(_expo|assets)\//, files({ immutable: true, maxAge: '1y' }))
+  router.get(/^\/assets\//, files({ immutable: true, maxAge: '1y' }))
   router.get(/^\/[\w-]+\.\w+$/, files({ maxAge: '0' }))
   router.get(/^\/(?!_)[^.]*$/, (_req, res) => res.sendFile('index.html', { root }))
   return router.use(() => {
