@@ -27,7 +27,7 @@ const leaveOut = {
           : null
       )
     onLoad({ filter: /./, namespace: 'unused' }, () => ({
-      contents: 'module.exports = {}',
+      contents: 'module.exports = class LeftOut {}',
     }))
   },
 }

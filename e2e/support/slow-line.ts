@@ -12,7 +12,15 @@ export async function slowDown(page: Page): Promise<void> {
   })
 }
 
+/** The value of a page script, once it has one. `waitForFunction` would need the eval that the page forbids. */
+export function awaitValue<Value>(page: Page, script: string): Promise<Value> {
+  return page.evaluate(`new Promise(function look(resolve) {
+    const value = ${script}
+    value ? resolve(value) : setTimeout(look, 50, resolve)
+  })`)
+}
+
 /** Resolves once the service worker has stored the app and answers for this page. */
 export async function whenInstalled(page: Page): Promise<void> {
-  await page.waitForFunction('navigator.serviceWorker.controller?.state === "activated"')
+  await awaitValue(page, 'navigator.serviceWorker.controller?.state === "activated"')
 }

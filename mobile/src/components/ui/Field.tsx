@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode, Ref } from 'react'
 import { type Control, type FieldValues, type Path, useController } from 'react-hook-form'
 import { TextInput, type TextInputProps } from 'react-native'
-import { FONTS, usePalette } from '@/lib/ui/theme'
+import { FONTS, MAX_FONT_SCALE, usePalette } from '@/lib/ui/theme'
 import { Box } from './layout'
 import { ErrorText, Text } from './Text'
 
@@ -27,6 +27,7 @@ export function Field(props: Props): ReactNode {
         <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={palette.muted}
           style={{
             minHeight: 52,
