@@ -50,7 +50,10 @@ export default async function bundleWeb(outdir) {
       'process.env': '{}',
     },
     plugins: [split, ...plugins],
-    tsconfig: 'tsconfig.json',
+    // As under Babel, a class field that only declares a type does not reset its value.
+    tsconfigRaw: {
+      compilerOptions: { paths: { '@/*': ['./src/*'] }, useDefineForClassFields: false },
+    },
   })
   const [file, { imports }] = Object.entries(metafile.outputs).find(
     ([, { entryPoint }]) => entryPoint?.endsWith('expo-router/entry.js')
