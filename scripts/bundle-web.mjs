@@ -55,11 +55,13 @@ export default async function bundleWeb(outdir) {
       compilerOptions: { paths: { '@/*': ['./src/*'] }, useDefineForClassFields: false },
     },
   })
-  const [file, { imports }] = Object.entries(metafile.outputs).find(
-    ([, { entryPoint }]) => entryPoint?.endsWith('expo-router/entry.js')
-  )
-  const needed = imports.filter(({ kind }) => kind === 'import-statement')
-  return [file, ...needed.map(({ path }) => path)].map(
-    (path) => `/assets/${basename(path)}`
-  )
+  return Object.entries(metafile.outputs)
+    .filter(([, { entryPoint }]) => entryPoint?.endsWith('expo-router/entry.js'))
+    .flatMap(([file, { imports }]) => [
+      file,
+      ...imports
+        .filter(({ kind }) => kind === 'import-statement')
+        .map(({ path }) => path),
+    ])
+    .map((path) => `/assets/${basename(path)}`)
 }

@@ -1,6 +1,6 @@
 // What esbuild needs to know to bundle an Expo app, and to leave out what a browser never runs.
 import { readdirSync, readFileSync } from 'node:fs'
-import { extname, join } from 'node:path'
+import { join } from 'node:path'
 import { transformAsync } from '@babel/core'
 import { ROOT } from './programs.mjs'
 
@@ -57,7 +57,8 @@ const usedExports = {
   },
 }
 
-const SYNTAX = { ts: ['typescript'], tsx: ['typescript', 'jsx'] }
+/** @type {Record<'ts' | 'tsx' | 'jsx', ('typescript' | 'jsx')[]>} */
+const SYNTAX = { ts: ['typescript'], tsx: ['typescript', 'jsx'], jsx: ['jsx'] }
 
 /** Babel's worklets plugin tells Reanimated what each animated style depends on. @type {Plugin} */
 const worklets = {
@@ -68,16 +69,16 @@ const worklets = {
         return
       const source = readFileSync(path, 'utf8')
       if (!source.includes('react-native-reanimated')) return
-      const type = extname(path).slice(1)
-      const { code } = await transformAsync(source, {
+      const loader = path.endsWith('.ts') ? 'ts' : path.endsWith('.tsx') ? 'tsx' : 'jsx'
+      const result = await transformAsync(source, {
         filename: path,
         cwd: ROOT,
         configFile: false,
         envName: 'production',
-        parserOpts: { plugins: SYNTAX[type] ?? ['jsx'] },
+        parserOpts: { plugins: SYNTAX[loader] },
         plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
       })
-      return { contents: code, loader: type in SYNTAX ? type : 'jsx' }
+      return { contents: result?.code ?? undefined, loader }
     })
   },
 }

@@ -4,7 +4,7 @@ import { join } from 'node:path'
 import { ROOT } from './programs.mjs'
 
 const ROUTES = join(ROOT, 'mobile/src/app')
-const FIRST_ROUTES = /^\(visitor\)\/|_layout|^setup|^\+|^\(member\)\/m\//
+const FIRST_ROUTES = /^\.\/(\(visitor\)\/|\(member\)\/m\/|setup|\+)|_layout/
 
 /** Heavy components that the first routes import, but that giving a tic does not show. */
 const LATER_COMPONENTS = {
@@ -20,39 +20,35 @@ function moduleTable(paths) {
     export const modules = {${paths.map((path, index) => `${quote(path)}: module${index}`)}}`
 }
 
+/** @param {string} path @param {string[]} names @returns {string} */
+function standInModule(path, names) {
+  const lines = names.map(
+    (name) =>
+      `const the${name} = standIn(${quote(path)}, '${name}'); export { the${name} as ${name} }`
+  )
+  return [`import { standIn } from 'stand-ins'`, ...lines].join('\n')
+}
+
 /** @returns {Record<string, string>} The sources of the modules that join the two scripts. */
 function generatedModules() {
-  const routes = readdirSync(ROUTES, { recursive: true })
+  const routes = readdirSync(ROUTES, { recursive: true, encoding: 'utf8' })
     .filter((file) => file.endsWith('.tsx'))
+    .map((file) => `./${file}`)
     .sort()
-  const paths = (isFirst) =>
-    routes
-      .filter((file) => FIRST_ROUTES.test(file) === isFirst)
-      .map((file) => `./${file}`)
+  const first = routes.filter((path) => FIRST_ROUTES.test(path))
+  const later = routes.filter((path) => !first.includes(path))
   const components = Object.entries(LATER_COMPONENTS)
-  const standInFor = (path) => (name) =>
-    `const the${name} = standIn(${quote(path)}, '${name}'); export { the${name} as ${name} }`
   return {
     // What Metro's `require.context` gives expo-router.
     'expo-router/_ctx': `import { standIn } from 'stand-ins'
-      ${moduleTable(paths(true))}
-      for (const path of ${quote(paths(false))}) modules[path] = { default: standIn(path, 'default') }
-      export const ctx = Object.assign((path) => modules[path], { keys: () => Object.keys(modules).sort() })`,
+      ${moduleTable(first)}
+      for (const path of ${quote(later)}) modules[path] = { default: standIn(path, 'default') }
+      export const ctx = Object.assign((path) => modules[path], { keys: () => ${quote(routes)} })`,
     'stand-ins': `import { secondScript } from '@/components/shell/secondScript'
       export const standIn = secondScript(() => import('second-script'))`,
-    'second-script': `${moduleTable(paths(false))}
-      ${components
-        .map(
-          ([path, names], index) => `import * as library${index} from ${quote(path)}
-        modules[${quote(path)}] = {${names.map((name) => `${name}: library${index}.${name}`)}}`
-        )
-        .join('\n')}`,
+    'second-script': moduleTable([...later, ...Object.keys(LATER_COMPONENTS)]),
     ...Object.fromEntries(
-      components.map(([path, names]) => [
-        path,
-        `import { standIn } from 'stand-ins'
-        ${names.map(standInFor(path)).join('\n')}`,
-      ])
+      components.map(([path, names]) => [path, standInModule(path, names)])
     ),
   }
 }

@@ -1,5 +1,5 @@
 import type { User } from '@moments/core'
-import { upload } from '@/lib/posting/upload'
+import { uploadAvatar } from '@/lib/posting/upload'
 import { api, mutation, query, toQueryResult } from '@/state/base/api'
 
 export const accountApi = api.injectEndpoints({
@@ -17,7 +17,7 @@ export const accountApi = api.injectEndpoints({
     replaceInvite: mutation(build, 'POST /me/invite'),
     removeAvatar: mutation(build, 'DELETE /me/avatar'),
     uploadAvatar: build.mutation<User, string>({
-      queryFn: (uri) => toQueryResult(upload('PUT /me/avatar', uri)),
+      queryFn: (uri) => toQueryResult(uploadAvatar(uri)),
     }),
   }),
 })

@@ -11,7 +11,7 @@ import { clearToasts } from '@/lib/ui/toast'
 import { accountChanged, signedOut } from '@/state/account/slice'
 import { api } from '@/state/base/api'
 import type { Thunk } from '@/state/base/types'
-import { discardDraft } from '@/state/posting/publish'
+import { eraseDraft } from '@/state/posting/erase'
 
 /** Says nothing of who signed in here, and so outlasts a sign-out. */
 const DEVICE_KEY = 'deviceKey'
@@ -76,7 +76,7 @@ export function deleteAccount(): Thunk {
     )
     await Promise.all([
       dispatch(forgetSession()),
-      ...own.map((draft) => dispatch(discardDraft(draft))),
+      ...own.map((draft) => dispatch(eraseDraft(draft))),
     ])
   }
 }
