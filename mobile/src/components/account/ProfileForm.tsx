@@ -30,7 +30,11 @@ export function ProfileForm({ me, onSaved, children }: Props): ReactNode {
     if (edited.length > 0)
       await saveProfile({ body: Object.fromEntries(edited) }).unwrap()
     if (avatar === 'remove') await removeAvatar().unwrap()
-    else if (avatar !== 'keep') await uploadAvatar(avatar.uri).unwrap()
+    else if (avatar !== 'keep')
+      // The upload uses up the picked file, so after a failure it has to be picked again.
+      await uploadAvatar(avatar.uri)
+        .unwrap()
+        .finally(() => setAvatar('keep'))
     onSaved()
   })
 
