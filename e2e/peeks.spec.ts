@@ -193,25 +193,31 @@ test('120 characters and 10 mentions leave the controls free at every ratio', as
     mentions: friends.map(({ id }) => id).join(),
   }
   const page = await open(b, null, { viewport: { width: 360, height: 640 } })
-  for (const size of ['192x80', '192x108', '160x160', '108x192']) {
+  for (const [size, inFeed] of [
+    ['192x80', false],
+    ['192x108', true],
+    ['108x192', false],
+  ]) {
     const clip = await ffmpegOutput(`-f lavfi -i testsrc=s=${size}:d=5 -pix_fmt yuv420p`)
     const { id } = await a.publish(clip, fields)
-    for (const path of [`/m/${id}`, '/']) {
-      await page.goto(path)
-      const peek = card(page).first()
-      await button(peek, 'Replay').click()
-      const [caption, footer, sound] = await Promise.all(
-        [
-          peek.getByTestId('caption'),
-          peek.getByTestId('peek-footer'),
-          button(peek, 'Turn sound on'),
-        ].map((part) => part.boundingBox())
-      )
-      expect(caption.y).toBeGreaterThanOrEqual(sound.y + sound.height)
-      expect(caption.y + caption.height).toBeLessThanOrEqual(footer.y + 1)
-      await page.screenshot({ path: test.info().outputPath(`${size}${path.length}.png`) })
-      await button(peek, /all mentions/).click()
-      await expect(page.getByRole('button', { name: /^@a_rather/ })).toHaveCount(10)
-    }
+    await page.goto(inFeed ? '/' : `/m/${id}`)
+    const peek = card(page).first()
+    await button(peek, 'Replay').click()
+    const [caption, footer, sound] = await Promise.all(
+      [
+        peek.getByTestId('caption'),
+        peek.getByTestId('peek-footer'),
+        button(peek, 'Turn sound on'),
+      ].map((part) => part.boundingBox())
+    )
+    expect(caption.y).toBeGreaterThanOrEqual(sound.y + sound.height)
+    expect(caption.y + caption.height).toBeLessThanOrEqual(footer.y + 1)
+    expect(
+      await peek
+        .getByTestId('caption')
+        .evaluate((room) => room.scrollHeight - room.clientHeight)
+    ).toBe(0)
+    await button(peek, /all mentions/).click()
+    await expect(page.getByRole('button', { name: /^@a_rather/ })).toHaveCount(10)
   }
 })

@@ -59,6 +59,8 @@ export async function withBrowser({ driver, args, capabilities }, use) {
       HOME: home,
       MOZ_REMOTE_SETTINGS_DEVTOOLS: '1',
       NO_AT_BRIDGE: '1',
+      // WebKit plays sound in real time, to no speaker.
+      GST_PLUGIN_FEATURE_RANK: 'fakeaudiosink:MAX',
     },
   })
   try {

@@ -17,6 +17,7 @@ import {
   server,
   setAppState,
   setOnline,
+  wait,
 } from './support/app'
 import { holdFor } from './support/thumb'
 
@@ -67,10 +68,13 @@ test.each([
   ['losing the network', () => setOnline(false).then(() => setOnline(true))],
   [
     'the cell being reused for another moment',
-    () => {
+    async () => {
+      const [held] = server.replies['GET /feed']().items
       const items = [photoBy(friend, { expiresAt: iso(12 * HOUR) })]
       server.replies['GET /feed'] = () => ({ items, nextCursor: null })
-      return emit({ type: 'people.changed' })
+      await emit({ type: 'moment.gone', momentId: held.id })
+      await emit({ type: 'people.changed' })
+      await wait(5000)
     },
   ],
 ])('%s gives nothing', async (_name, interrupt) => {
@@ -116,7 +120,7 @@ test('an expiry mid-hold gives nothing', async () => {
   await launchWithPhoto(undefined, 3000)
   await (await holdFor(4000)).release()
   expect(sent('/tics')).toEqual([])
-  expect(screen.getByText(/No moments yet/)).toBeOnTheScreen()
+  expect(screen.getByText('Its time ran out')).toBeOnTheScreen()
 })
 
 test('a refused tic is taken back with a toast', async () => {

@@ -1,13 +1,20 @@
 import type { Person } from '@moments/core'
 import { type ReactNode, useState } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { Text as PlainText, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SheetRow } from '@/components/sheets/SheetRow'
 import { closeSheet, openSheet } from '@/components/sheets/sheet'
 import { Pill, Row } from '@/components/ui/layout'
 import { Tap, type TapProps } from '@/components/ui/Tap'
 import { Text } from '@/components/ui/Text'
 import { openPerson } from '@/lib/ui/navigation'
-import { FOOTER_HEIGHT, fitCaption, HEADER_HEIGHT, MENTION_GAP } from './fitCaption'
+import { FONTS, MAX_FONT_SCALE } from '@/lib/ui/theme'
+import {
+  FOOTER_HEIGHT,
+  fitCaption,
+  HEADER_HEIGHT,
+  lineHeightOf,
+  MENTION_GAP,
+} from './fitCaption'
 
 type Props = { overlayText: string | null; mentioned: Person[] }
 
@@ -43,7 +50,7 @@ function Chip({ words, ...tap }: TapProps & { words: string }): ReactNode {
 }
 
 function FittedCaption({ overlayText, mentioned }: Props): ReactNode {
-  const { fontScale } = useWindowDimensions()
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
   const [room, setRoom] = useState({ width: 358, height: 268 })
   const handles = mentioned.map(({ handle }) => handle)
   const fit = fitCaption(overlayText ?? '', handles, { ...room, fontScale })
@@ -61,17 +68,14 @@ function FittedCaption({ overlayText, mentioned }: Props): ReactNode {
   )
   const words = overlayText ? (
     <Pill shrink={1} minW={0} maxW="100%" px={12} pointerEvents="none">
-      <Text
-        bold
-        size={fit.size}
+      {/* Tamagui's text ignores a number of lines in a browser. */}
+      <PlainText
         numberOfLines={fit.lines}
-        tone="snow"
-        text="center"
-        shrink={1}
-        minW={0}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={[styles.words, { fontSize: fit.size, lineHeight: lineHeightOf(fit.size) }]}
       >
         {overlayText}
-      </Text>
+      </PlainText>
     </Pill>
   ) : null
 
@@ -130,5 +134,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
+  words: { flexShrink: 1, fontFamily: FONTS.bold, color: 'white', textAlign: 'center' },
   shrinks: { flexShrink: 1 },
 })

@@ -1,4 +1,10 @@
-import { FOOTER_HEIGHT, fitCaption, HEADER_HEIGHT, MENTION_ROW } from './fitCaption'
+import {
+  FOOTER_HEIGHT,
+  fitCaption,
+  HEADER_HEIGHT,
+  lineHeightOf,
+  MENTION_ROW,
+} from './fitCaption'
 
 const TEXTS = [
   '',
@@ -21,7 +27,7 @@ test.each([9 / 16, 3 / 4, 1, 16 / 9, 1.91])(
             height,
             fontScale: 1,
           })
-          const textHeight = text ? fit.lines * Math.round(fit.size * 1.35) + 10 : 0
+          const textHeight = text ? fit.lines * lineHeightOf(fit.size) + 10 : 0
           expect(textHeight + fit.rows.length * MENTION_ROW).toBeLessThanOrEqual(height)
           expect(fit.beside || fit.rows.length > 0).toBe(handles.length > 0)
         }

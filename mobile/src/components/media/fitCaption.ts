@@ -7,7 +7,12 @@ export const MENTION_GAP = 6
 /** The room kept for the button that lists the mentions which do not fit. */
 const MORE_WIDTH = 56
 const MOST_ROWS = 3
-const SIZES = [18, 16, 14]
+/** Long text is set smaller than its room allows, to leave the peek in sight. */
+const SIZES = [
+  { size: 18, mostLines: 2 },
+  { size: 16, mostLines: 3 },
+  { size: 14, mostLines: 6 },
+]
 const SMALLEST = 12
 const PADDING = { across: 24, down: 10 }
 /** Bold Inter's mean width, and that of emoji, East Asian letters, m and w, in ems. */
@@ -26,6 +31,8 @@ export type CaptionFit = {
   /** There is no height for a row, so that button stands beside the text. */
   beside: boolean
 }
+
+export const lineHeightOf = (size: number): number => Math.round(size * 1.3)
 
 const emsOf = (text: string): number =>
   [...text].reduce(
@@ -57,7 +64,7 @@ export function fitCaption(text: string, handles: string[], room: Room): Caption
   const width = room.width - PADDING.across - (beside ? MORE_WIDTH : 0)
   const height =
     room.height - PADDING.down - (handles.length && !beside ? MENTION_ROW : 0)
-  const lineHeight = (size: number): number => Math.round(size * 1.35) * room.fontScale
+  const lineHeight = (size: number): number => lineHeightOf(size) * room.fontScale
   const needed = (size: number): number =>
     text
       .split('\n')
@@ -69,7 +76,10 @@ export function fitCaption(text: string, handles: string[], room: Room): Caption
   const fitting = (size: number): number =>
     Math.max(1, Math.floor(height / lineHeight(size)))
 
-  const size = SIZES.find((each) => needed(each) <= fitting(each)) ?? SMALLEST
+  const size =
+    SIZES.find(
+      (each) => needed(each.size) <= Math.min(each.mostLines, fitting(each.size))
+    )?.size ?? SMALLEST
   // Words wrap unevenly, so the text is allowed a line more than its letters fill.
   const lines = Math.min(fitting(size), needed(size) + 1)
   const used = text ? lines * lineHeight(size) + PADDING.down : 0

@@ -2,33 +2,28 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { type ClipProps, REPORT_MS } from './clipProps'
 import { returnVideo, takeVideo } from './videoPool'
 
-/** One clip in a video element from the pool. It stays clear until it has the right frame. */
+/**
+ * One clip in a video element from the pool. It loads, then seeks, and only then shows and plays:
+ * WebKit never finishes a seek that is asked for before the first frame has loaded.
+ */
 export function Clip(props: ClipProps): ReactNode {
   const { source, seekTo, playing, muted, fit } = props
   const uri = typeof source === 'string' ? source : source?.uri
   const holder = useRef<HTMLDivElement>(null)
   const video = useRef<HTMLVideoElement>(null)
-  /** WebKit never finishes a seek that was asked for before the first frame had loaded. */
   const loaded = useRef(false)
-  const [hasFrame, setHasFrame] = useState(false)
+  const [inPlace, setInPlace] = useState(false)
 
   const onEnd = useEffectEvent(() => props.onEnd?.())
   const onError = useEffectEvent(() => props.onError?.())
-  const report = useEffectEvent((sec: number) => props.onTime?.(sec))
+  const onSoundRefused = useEffectEvent(() => props.onSoundRefused?.())
+  const report = useEffectEvent(() =>
+    props.onTime?.(inPlace && video.current ? video.current.currentTime : seekTo.sec)
+  )
   const seek = useEffectEvent(() => {
     if (!loaded.current || !video.current) return
-    if (video.current.currentTime === seekTo.sec) setHasFrame(true)
+    if (video.current.currentTime === seekTo.sec) setInPlace(true)
     else video.current.currentTime = seekTo.sec
-  })
-  const resume = useEffectEvent(() => {
-    const element = video.current
-    if (!playing || !element) return
-    element.play().catch(({ name }: Error) => {
-      // It was paused or removed while it loaded.
-      if (name === 'AbortError' || element !== video.current) return
-      if (name === 'NotAllowedError' && !element.muted) props.onSoundRefused?.()
-      else onError()
-    })
   })
 
   useEffect(() => {
@@ -41,10 +36,12 @@ export function Clip(props: ClipProps): ReactNode {
       loaded.current = true
       seek()
     })
-    on('seeked', () => setHasFrame(true))
+    on('seeked', () => setInPlace(true))
     on('ended', () => onEnd())
     on('error', () => onError())
     element.src = uri
+    // Safari on a phone ignores `preload`.
+    element.load()
     holder.current?.append(element)
     video.current = element
     return () => {
@@ -52,7 +49,7 @@ export function Clip(props: ClipProps): ReactNode {
       video.current = null
       returnVideo(element)
       loaded.current = false
-      setHasFrame(false)
+      setInPlace(false)
     }
   }, [uri])
 
@@ -64,18 +61,22 @@ export function Clip(props: ClipProps): ReactNode {
 
   useEffect(() => seek(), [seekTo])
 
-  // Safari on a phone may load nothing until it is told to play, so this does not wait for that.
   useEffect(() => {
-    if (!playing) return video.current?.pause()
-    resume()
-    const timer = setInterval(() => {
-      const element = video.current
-      report(
-        element && loaded.current && !element.seeking ? element.currentTime : seekTo.sec
-      )
-    }, REPORT_MS)
+    const element = video.current
+    if (!playing || !inPlace) return element?.pause()
+    element?.play().catch(({ name }: Error) => {
+      // It was paused or removed meanwhile.
+      if (name === 'AbortError' || element !== video.current) return
+      if (name === 'NotAllowedError' && !muted) onSoundRefused()
+      else onError()
+    })
+  }, [playing, inPlace, muted, seekTo])
+
+  useEffect(() => {
+    if (!playing) return
+    const timer = setInterval(report, REPORT_MS)
     return () => clearInterval(timer)
-  }, [uri, playing, muted, seekTo])
+  }, [playing])
 
   return (
     <div
@@ -84,7 +85,7 @@ export function Clip(props: ClipProps): ReactNode {
       style={{
         position: 'absolute',
         inset: 0,
-        opacity: hasFrame ? 1 : 0.01,
+        opacity: inPlace ? 1 : 0.01,
         pointerEvents: 'none',
       }}
     />

@@ -18,7 +18,7 @@ import { LevelChooser } from './LevelChooser'
 import { FULL_HOLD_MS, useHold } from './useHold'
 
 function lesson(tried: TicLevel | null): string {
-  if (!tried) return 'You get one tic for each moment. Hold this smiley to practise.'
+  if (!tried) return 'You get one tic for each moment, so hold to make it count.'
   if (tried === 1) return `A tap would give only ${giftOf(1)}. Keep holding for more.`
   return `That would give ${giftOf(tried)}. Now try it on a moment.`
 }
@@ -41,6 +41,9 @@ function PracticeCard({ onClose }: { onClose: () => void }): ReactNode {
     <Box role="group" aria-label="Practice" pl={16} pb={10} backgroundColor="surface">
       <Row minH={48} pr={8}>
         <Text flex={1} size={14} aria-live="polite">
+          <Text bold size={14} tone="gift">
+            Practice:{' '}
+          </Text>
           {lesson(tried)}
         </Text>
         <IconButton label="Close practice" icon="x" onPress={onClose} />
