@@ -145,9 +145,9 @@ test('a memory tells its life, with a lifeline and its rescues', async () => {
 test('a newcomer practises the hold, which gives nothing', async () => {
   await launch([photoBy(friend)])
   await (await holdFor(100, 'practice')).release()
-  shows(/A tap would give only \+30 min/)
+  shows(/a tap would give only \+30 min/)
   await (await holdFor(2400, 'practice')).release()
-  shows(/That would give \+2 h/)
+  shows(/that would give \+2 h/)
   expect(sent('/tics')).toEqual([])
   await press('Close practice')
   expect(screen.queryByLabelText('Practice')).toBeNull()

@@ -1,6 +1,5 @@
 import type { Moment, TicLevel } from '@moments/core'
 import { type ReactNode, useEffect } from 'react'
-import { FOOTER_HEIGHT } from '@/components/media/fitCaption'
 import { describeRescue, giftOf } from '@/components/smiley/describeTic'
 import { Smiley } from '@/components/smiley/Smiley'
 import { Text } from '@/components/ui/Text'
@@ -24,7 +23,7 @@ function selectHint(state: AppState): string {
 type Props = { moment: Moment; onPreview: (level: TicLevel | null) => void }
 
 export function GiveTime({ moment, onPreview }: Props): ReactNode {
-  const { id, kind, myTicLevel, totalTicMinutes } = moment
+  const { id, myTicLevel, totalTicMinutes } = moment
   const dispatch = useAppDispatch()
   const { level, rescuedAtMs } = useMyTic(moment)
   const hint = useAppSelector(selectHint)
@@ -50,12 +49,7 @@ export function GiveTime({ moment, onPreview }: Props): ReactNode {
       >
         {rescue || gave || hint}
       </Text>
-      <Smiley
-        momentId={id}
-        given={level}
-        clearance={kind === 'peek' ? FOOTER_HEIGHT - 16 : 0}
-        onPreview={onPreview}
-      />
+      <Smiley momentId={id} given={level} onPreview={onPreview} />
     </>
   )
 }

@@ -91,7 +91,7 @@ export function PeekFooter(props: Props): ReactNode {
           )}
           {status === 'loading' && <Spinner tone="snow" />}
           {status === 'failed' && <Offer label="Try again" onPress={props.onRetry} />}
-          {status === 'ended' && (
+          {status === 'ended' && !giftMinutes && (
             <IconButton
               overMedia
               label="Replay"

@@ -7,6 +7,9 @@ import { useAnimatedTarget } from '@/hooks/useAnimatedTarget'
 import { usePalette } from '@/lib/ui/theme'
 import { opensTo } from './describeLock'
 
+/** How far the line draws back from the right while the raised smiley is there. */
+const BUBBLE_ROOM = 132
+
 type SpanProps = { to: SharedValue<number>; of: number; color: string }
 
 function Span({ to, of, color }: SpanProps): ReactNode {
@@ -32,8 +35,10 @@ export function Timeline({ moment, giftMinutes, position }: Props): ReactNode {
   const { id, unlockedSec, fullyUnlocked } = moment
   const duration = moment.durationSec ?? 1
   const opening = useAnimatedTarget(opensTo(moment, giftMinutes), id)
+  const room = useAnimatedTarget(giftMinutes ? BUBBLE_ROOM : 0, id, { duration: 160 })
+  const yielding = useAnimatedStyle(() => ({ marginRight: room.get() }))
   return (
-    <Box testID="timeline" pointerEvents="none">
+    <Animated.View testID="timeline" style={[styles.line, yielding]}>
       <Box h={6} rounded={3} overflow="hidden" backgroundColor="rgba(255,255,255,0.25)">
         <Span to={opening} of={duration} color={glow} />
         <Span to={useAnimatedTarget(unlockedSec, id)} of={duration} color="#B4B4B4" />
@@ -50,6 +55,8 @@ export function Timeline({ moment, giftMinutes, position }: Props): ReactNode {
           style={{ left: `${(100 * unlockedSec) / duration}%` }}
         />
       )}
-    </Box>
+    </Animated.View>
   )
 }
+
+const styles = StyleSheet.create({ line: { pointerEvents: 'none' } })

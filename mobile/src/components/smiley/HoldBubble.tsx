@@ -16,14 +16,9 @@ import { FULL_HOLD_MS, type Hold, SMILEY_SIZE } from './useHold'
 
 const SPRING = { damping: 15, stiffness: 320, mass: 0.7 }
 
-type Props = Hold & {
-  /** How much higher it rises, to clear something at the foot of the media. */
-  clearance: number
-}
-
 /** The raised smiley, clear of the thumb that holds it. */
-export const HoldBubble = memo(function HoldBubble(props: Props): ReactNode {
-  const { phase, heldMs, drift, clearance } = props
+export const HoldBubble = memo(function HoldBubble(props: Hold): ReactNode {
+  const { phase, heldMs, drift } = props
   const palette = usePalette()
   const level = useDerivedValue(() => levelForHold(heldMs.get()))
   const face = useDerivedValue(() => {
@@ -54,7 +49,7 @@ export const HoldBubble = memo(function HoldBubble(props: Props): ReactNode {
         : Math.min(1, lift.get() * 2),
     transform: [
       { translateX: -36 * lift.get() },
-      { translateY: -(52 + clearance + 46 * growth.get()) * lift.get() },
+      { translateY: -(52 + 46 * growth.get()) * lift.get() },
       { scale: 0.7 + (growth.get() - 0.7) * lift.get() },
     ],
   }))

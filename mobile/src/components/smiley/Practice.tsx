@@ -18,9 +18,10 @@ import { LevelChooser } from './LevelChooser'
 import { FULL_HOLD_MS, useHold } from './useHold'
 
 function lesson(tried: TicLevel | null): string {
-  if (!tried) return 'You get one tic for each moment, so hold to make it count.'
-  if (tried === 1) return `A tap would give only ${giftOf(1)}. Keep holding for more.`
-  return `That would give ${giftOf(tried)}. Now try it on a moment.`
+  if (!tried)
+    return 'try holding this smiley. A real one works only once for each moment.'
+  if (tried === 1) return `a tap would give only ${giftOf(1)}. Keep holding for more.`
+  return `that would give ${giftOf(tried)}. Now try it on a moment.`
 }
 
 function PracticeCard({ onClose }: { onClose: () => void }): ReactNode {

@@ -15,14 +15,12 @@ import { useHold } from './useHold'
 type Props = {
   momentId: string
   given: TicLevel | null
-  /** The height of whatever the bubble must leave uncovered at the foot of the media. */
-  clearance: number
   /** Reports the level that releasing now would give. */
   onPreview: (level: TicLevel | null) => void
 }
 
 export const Smiley = memo(function Smiley(props: Props): ReactNode {
-  const { momentId, given, clearance, onPreview } = props
+  const { momentId, given, onPreview } = props
   const dispatch = useAppDispatch()
   const enabled = !useAppSelector(selectOutage) && !given
   const screenActive = useIsScreenActive()
@@ -55,7 +53,7 @@ export const Smiley = memo(function Smiley(props: Props): ReactNode {
       enabled={enabled}
       onActivate={chooseLevel}
     >
-      <HoldBubble phase={phase} heldMs={heldMs} drift={drift} clearance={clearance} />
+      <HoldBubble phase={phase} heldMs={heldMs} drift={drift} />
     </HoldButton>
   )
 })
