@@ -45,6 +45,7 @@ export function GiveTime({ moment, onPreview }: Props): ReactNode {
         size={13}
         bold={!!rescue}
         text="right"
+        numberOfLines={3}
         tone={level ? 'gift' : 'muted'}
       >
         {rescue || gave || hint}
