@@ -39,6 +39,8 @@ test('tics, endings, deletions, new posts and a reconnect leave the reader in pl
   cast: { a, b },
   open,
 }) => {
+  // The theme's toast would lie over the button.
+  await b.ok('PATCH /me/notifications', { theme: false })
   const posters = world.crowd(24)
   const moments = await postEach(posters)
   const page = await open(b)
