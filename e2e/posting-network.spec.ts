@@ -7,6 +7,7 @@ import {
   compose,
   expect,
   photo,
+  pickFile,
   post,
   signIn,
   text,
@@ -60,7 +61,7 @@ test('a 300 MB clip is published once through a capped proxy that cuts it five t
   network.cutAt = [25, 80, 135, 190, 245].map((megabytes) => megabytes * MB)
   const page = await open(a, null, { baseURL: network.url })
   const size = await publishRawClip(page, 73)
-  await expect(sending(page).getByRole('progressbar')).toBeVisible()
+  await expect(sending(page).getByRole('progressbar', { name: 'Sending' })).toBeVisible()
   await expect(card(page)).toContainText(LIVE, { timeout: 400_000 })
   expect(size).toBeGreaterThan(300 * MB)
   expect(network.cutAt).toEqual([])
@@ -140,7 +141,7 @@ test('with its reply lost, a post is found by asking, or is taken down before it
   await loseReplies(page)
   await post(page, photo)
   await expect(sending(page)).toContainText('It may be live already')
-  await page.unrouteAll()
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
   await page.reload()
   await expect(card(page)).toContainText(LIVE)
   await expect(sending(page)).toHaveCount(0)
@@ -151,7 +152,7 @@ test('with its reply lost, a post is found by asking, or is taken down before it
   await expect.poll(() => feedOf(a)).toMatchObject([{ status: 'live' }, { id: first.id }])
   await button(sending(page), 'Cancel').click()
   await expect(text(page, 'Taking your photo back…')).toBeVisible()
-  await page.unrouteAll()
+  await page.unrouteAll({ behavior: 'ignoreErrors' })
   await page.reload()
   await button(page, 'Open').click()
   expect(await feedOf(a)).toHaveLength(1)
@@ -160,4 +161,29 @@ test('with its reply lost, a post is found by asking, or is taken down before it
   await expect
     .poll(() => feedOf(a))
     .toMatchObject([{ status: 'live', audience: 'friends' }, { id: first.id }])
+})
+
+test('a clip is cut and sent though its libraries failed to load at first', async ({
+  cast: { a },
+  open,
+}) => {
+  const page = await open(a, '/camera')
+  await expect(button(page, 'Pick from library')).toBeVisible()
+  const failed = new Set()
+  await page.route(/\/assets\/(clips|resumable)-/, (route) => {
+    const url = route.request().url()
+    if (failed.has(url)) return route.continue()
+    failed.add(url)
+    return route.abort()
+  })
+  const clip = await ffmpegOutput(
+    '-f lavfi -i color=teal:s=64x64:r=5:d=4 -pix_fmt yuv420p'
+  )
+  await pickFile(page, 'Pick from library', clip, 'video/mp4')
+  await button(page, 'Trim').click()
+  await page.getByRole('slider', { name: 'End' }).press('ArrowLeft')
+  for (const step of ['Next', 'Publish']) await button(page, step).click()
+  await expect(card(page)).toContainText(LIVE)
+  expect(failed.size).toBe(2)
+  expect(await feedOf(a)).toMatchObject([{ durationSec: 3 }])
 })
