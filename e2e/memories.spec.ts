@@ -23,7 +23,7 @@ test('memories are kept by month, saved, and brought back after a question', asy
       momentId: reported.id,
       reason: 'spam',
     })
-  world.goTo('2027-04-05T12:00:00Z')
+  world.goTo('2027-04-05T08:00:00Z')
   const april = await a.publish(photo)
   world.advance(3 * DAY)
 
