@@ -123,6 +123,12 @@ test("the installed app opens offline on its feed, stores only its own files, an
     expect((await page.goto(path)).fromServiceWorker(), path).toBe(false)
   expect((await page.goto('/')).fromServiceWorker()).toBe(true)
   await expect(card(page, a)).toBeVisible()
+  await page.route('**/api/health', (route) =>
+    route.fulfill({ body: 'from the network' })
+  )
+  expect(await page.evaluate(async () => (await fetch('/api/health')).text())).toBe(
+    'from the network'
+  )
   const stored = await page.evaluate(async () => {
     const stores = await Promise.all(
       (await caches.keys()).map((name) => caches.open(name))

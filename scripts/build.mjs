@@ -11,7 +11,6 @@ import {
 import { join } from 'node:path'
 import { brotliCompressSync, gzipSync } from 'node:zlib'
 import buildServer from './build-server.mjs'
-import buildWeb from './build-web.mjs'
 import { ROOT } from './programs.mjs'
 
 const WEB = join(ROOT, 'dist/web')
@@ -46,6 +45,7 @@ await buildServer()
 const fingerprint = webFingerprint()
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
   rmSync(FRESH, { recursive: true, force: true })
+  const { default: buildWeb } = await import('./build-web.mjs')
   await buildWeb(FRESH)
   for (const file of filesIn('dist/web.fresh').filter((name) =>
     /\.(js|css|ttf)$/.test(name)

@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { handle, newPassword, passwordCredential } from '@moments/core'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
-import { Button } from '@/components/ui/Button'
-import { FormField, NO_AUTOCORRECT } from '@/components/ui/Field'
-import { ErrorText } from '@/components/ui/Text'
 import type { Newcomer } from '@/lib/auth/oidc'
 import { signIn } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
+import { FormEnd } from './FormEnd'
+import { LoginField } from './LoginField'
 import { PasswordField } from './PasswordField'
 import { useSubmit } from './useSubmit'
 
@@ -26,19 +25,15 @@ export function CredentialForm({ newcomer }: { newcomer?: Newcomer }): ReactNode
   )
   return (
     <>
-      <FormField
+      <LoginField
         control={form.control}
         name="login"
-        label="Handle"
         hint={
           create
             ? 'Friends find you by it, and you sign in with it. 3 to 20 letters, digits or _.'
             : 'An older sign-in name works too.'
         }
-        autoComplete="username"
-        returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
-        {...NO_AUTOCORRECT}
       />
       <PasswordField
         control={form.control}
@@ -47,8 +42,11 @@ export function CredentialForm({ newcomer }: { newcomer?: Newcomer }): ReactNode
         isNew={create}
         onSubmitEditing={submit}
       />
-      <ErrorText>{form.formState.errors.root?.message}</ErrorText>
-      <Button label={create ? 'Create account' : 'Sign in'} onPress={submit} />
+      <FormEnd
+        errors={form.formState.errors}
+        label={create ? 'Create account' : 'Sign in'}
+        onSubmit={submit}
+      />
     </>
   )
 }

@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { passwordChange } from '@moments/core'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
-import { Button } from '@/components/ui/Button'
-import { ErrorText } from '@/components/ui/Text'
 import { useMe } from '@/hooks/useAccount'
 import { goBack } from '@/lib/ui/navigation'
 import { showToast } from '@/lib/ui/toast'
 import { accountApi } from '@/state/account/api'
+import { FormEnd } from './FormEnd'
 import { PasswordField } from './PasswordField'
 import { useSubmit } from './useSubmit'
 
@@ -51,8 +50,7 @@ export function PasswordChangeForm({
         isNew
         onSubmitEditing={submit}
       />
-      <ErrorText>{form.formState.errors.root?.message}</ErrorText>
-      <Button label="Save password" onPress={submit} />
+      <FormEnd errors={form.formState.errors} label="Save password" onSubmit={submit} />
     </>
   )
 }

@@ -2,12 +2,11 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { profileFields, type User } from '@moments/core'
 import { type ReactNode, useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { Button } from '@/components/ui/Button'
 import { FormField, NO_AUTOCORRECT } from '@/components/ui/Field'
 import { ScrollBody } from '@/components/ui/Screen'
-import { ErrorText } from '@/components/ui/Text'
 import { accountApi } from '@/state/account/api'
 import { type AvatarChoice, AvatarPicker } from './AvatarPicker'
+import { FormEnd } from './FormEnd'
 import { useSubmit } from './useSubmit'
 
 type Props = { me: User; onSaved: () => void; children?: ReactNode }
@@ -67,8 +66,7 @@ export function ProfileForm({ me, onSaved, children }: Props): ReactNode {
         autoComplete="name"
         onSubmitEditing={save}
       />
-      <ErrorText>{errors.root?.message}</ErrorText>
-      <Button label="Save profile" onPress={save} />
+      <FormEnd errors={errors} label="Save profile" onSubmit={save} />
       {children}
     </ScrollBody>
   )

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { passwordChange } from '@moments/core'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
-import { Button } from '@/components/ui/Button'
-import { ErrorText, Text } from '@/components/ui/Text'
+import { Text } from '@/components/ui/Text'
 import { useMe } from '@/hooks/useAccount'
 import { accountApi } from '@/state/account/api'
+import { FormEnd } from './FormEnd'
 import { PasswordField } from './PasswordField'
 import { useSubmit } from './useSubmit'
 
@@ -38,8 +38,7 @@ export function RecoveryCodeForm({
         label="Password"
         onSubmitEditing={submit}
       />
-      <ErrorText>{form.formState.errors.root?.message}</ErrorText>
-      <Button label="Make a code" onPress={submit} />
+      <FormEnd errors={form.formState.errors} label="Make a code" onSubmit={submit} />
     </>
   )
 }

@@ -2,13 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { recoveryBody } from '@moments/core'
 import type { ReactNode } from 'react'
 import { useForm } from 'react-hook-form'
-import { Button } from '@/components/ui/Button'
 import { FormField, NO_AUTOCORRECT } from '@/components/ui/Field'
-import { ErrorText, Text } from '@/components/ui/Text'
+import { Text } from '@/components/ui/Text'
 import { showToast } from '@/lib/ui/toast'
 import { accountApi } from '@/state/account/api'
 import { recoverAccount } from '@/state/session/session'
 import { useAppDispatch } from '@/state/store'
+import { FormEnd } from './FormEnd'
+import { LoginField } from './LoginField'
 import { PasswordField } from './PasswordField'
 import { useSubmit } from './useSubmit'
 
@@ -25,14 +26,10 @@ export function RecoveryForm(): ReactNode {
   })
   return (
     <>
-      <FormField
+      <LoginField
         control={form.control}
         name="login"
-        label="Handle"
-        autoComplete="username"
-        returnKeyType="next"
         onSubmitEditing={() => form.setFocus('code')}
-        {...NO_AUTOCORRECT}
       />
       <FormField
         control={form.control}
@@ -51,8 +48,11 @@ export function RecoveryForm(): ReactNode {
         isNew
         onSubmitEditing={submit}
       />
-      <ErrorText>{form.formState.errors.root?.message}</ErrorText>
-      <Button label="Set password and sign in" onPress={submit} />
+      <FormEnd
+        errors={form.formState.errors}
+        label="Set password and sign in"
+        onSubmit={submit}
+      />
       <Text size={14} tone="muted">
         No code? Whoever runs this server can reset your password
         {contact ? `: ${contact}` : '.'}
