@@ -5,6 +5,8 @@ import { withMemory, withMemoryForLong } from './budget'
 import { FrameChooser } from './check/frame-chooser'
 import { Judgement } from './check/judgement'
 import type { Verdict } from './check/verdict'
+import { FileFault } from './faults'
+import { VideoToolDown } from './ffmpeg'
 import { OPENING, SOURCE, WHOLE } from './keys'
 import { describePicture, type PictureInfo } from './photo'
 import { decodePhoto, readPhotoHeader } from './pixels'
@@ -24,6 +26,11 @@ import { makeOnce, together, type Work } from './work'
 export type PeekInfo = PictureInfo & { durationSec: number }
 /** `whole` says that nothing is left to encode. */
 export type PeekOpening = { info: PeekInfo; verdict: Verdict; whole: boolean }
+
+/** For a fault in what ffmpeg wrote, which says nothing about the upload. */
+function blameTool(error: unknown): never {
+  throw error instanceof FileFault ? new VideoToolDown(error) : error
+}
 
 type InTurn = <Result>(
   pixels: number,
@@ -56,7 +63,12 @@ function withClip<Result>(
       store.inWorkspace(async (folder) => {
         const plan = { startSec, seconds }
         const video = await animationAsVideo(file, animation, plan, folder, signal)
-        return use({ ...(await probeVideo(video)), file: video, startSec: 0, seconds })
+        return use({
+          ...(await probeVideo(video).catch(blameTool)),
+          file: video,
+          startSec: 0,
+          seconds,
+        })
       })
     )
   })
@@ -78,8 +90,10 @@ function describePeek(work: Work, name: string): Promise<PictureInfo> {
   return store.inWorkspace(async (folder) => {
     const png = join(folder, 'first.png')
     await store.withFile(id, name, (peek) => firstFrame(peek, png, signal))
-    const frame = await readPhotoHeader(png)
-    return describePicture(work, await decodePhoto(frame, frame.autoOrient, signal))
+    const pixels = await readPhotoHeader(png)
+      .then((frame) => decodePhoto(frame, frame.autoOrient, signal))
+      .catch(blameTool)
+    return describePicture(work, pixels)
   })
 }
 

@@ -36,6 +36,16 @@ const opening = { type: 'peekOpening', plan: { startSec: 0, seconds: 4 } }
 test.each([
   ['ffmpeg', 'exits 1 with an unfamiliar message', 'echo "Gremlin 7" >&2; exit 1'],
   ['ffmpeg', 'exits 0 having done nothing', 'exit 0'],
+  [
+    'ffmpeg',
+    'writes a broken first frame',
+    'for last; do :; done; case $last in *.png) echo x > $last; exit;; esac',
+  ],
+  [
+    'ffmpeg',
+    'ends an encode early',
+    'case "$*" in *libx264*) exec ffmpeg $(echo "$*" | sed "s/-r 30/-frames:v 9/");; esac',
+  ],
   ['ffmpeg', 'is killed', 'kill -9 $$'],
   ['ffprobe', 'exits 1 with an unfamiliar message', 'echo "Gremlin 7" >&2; exit 1'],
 ])(

@@ -86,7 +86,20 @@ export async function encodePeek(
   const { input, picture, sound } = reading(clip)
   const output = `-vf ${picture},${fitTo720p(clip.colour)} -r ${FPS} -threads ${THREADS}
     ${clip.sound === null ? '' : `-map 0:${clip.sound} -af ${sound}`}`
-  await runTool('ffmpeg', [...input, ...splitArgs(output), ...PEEK_ARGS, target], options)
+  let written = 0
+  const complaints = await runTool(
+    'ffmpeg',
+    [...input, ...splitArgs(output), ...PEEK_ARGS, target],
+    {
+      ...options,
+      onFrames: (count) => {
+        written = count
+        options.onFrames?.(count)
+      },
+    }
+  )
+  // The source goes once this is stored, so an exit of 0 is not proof enough.
+  if (written < frameCount(clip)) throw new VideoToolRefused(complaints)
 }
 
 const FRAME_BYTES = FRAME_SIDE * FRAME_SIDE * 3
