@@ -80,7 +80,9 @@ test('4, 5, 6. a 2.5 s hold gives two hours, once, and the owner is told who gav
 
   await button(owner, 'See tics').click()
   await expect(owner.getByRole('link', { name: 'user_b' })).toBeVisible()
-  await expect(owner.getByRole('img', { name: /\+2 h/ })).toBeVisible()
+  await expect(
+    owner.getByRole('img', { name: 'Heart-eyes, +2 h', exact: true })
+  ).toBeVisible()
   await expect(text(owner, '120 min in total')).toBeVisible()
 })
 

@@ -60,7 +60,7 @@ test('a password is changed, and recovered with a code, which signs out other de
   const page = await open(a, '/settings')
   await press(page, 'Sign out other devices', 'Sign them out')
   await expect.poll(async () => (await a.fetch('GET /me')).status).toBe(401)
-  await press(page, 'Recovery code')
+  await press(page, /^Recovery code/)
   await field(page, 'Password').fill('not my password')
   await press(page, 'Make a code')
   await expect(page.getByRole('alert')).toContainText('not your password')

@@ -146,6 +146,9 @@ for (const { colorScheme, ...viewport } of LOOKS) {
       ['friends', 'Requests for you'],
       ['blocked', 'Unblock'],
       ['edit-profile', 'Display name'],
+      ['reports', 'Your reports'],
+      ['password', 'New password'],
+      ['recovery-code', 'Make a code'],
       ['settings', 'A tic on your moment'],
     ]) {
       await page.goto(`/${name}`)

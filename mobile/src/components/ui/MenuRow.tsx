@@ -22,8 +22,7 @@ export function MenuRow(props: MenuRowProps): ReactNode {
   const tone = danger ? 'danger' : 'color'
   return (
     <Tap
-      label={label}
-      accessibilityHint={status}
+      label={status ? `${label} ${status}` : label}
       onPress={run}
       style={{ minHeight: height, paddingHorizontal: 16, gap: 14 }}
     >
