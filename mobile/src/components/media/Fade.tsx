@@ -32,11 +32,13 @@ export function Fade({ moment, giftMinutes, children }: Props): ReactNode {
   const gain = useGain(moment)
   const isMine = useIsMe(moment.ownerId)
   const warmth = gain && (gain.byMe || isMine) ? 1 : warmthOf(giftMinutes)
-  const rest = useAnimatedTarget(
-    moment.status === 'live' ? saturationFor(remaining) : 1,
-    moment.id
-  )
+  const atRest = moment.status === 'live' ? saturationFor(remaining) : 1
+  const rest = useAnimatedTarget(atRest, moment.id)
   const flood = useAnimatedTarget(warmth, moment.id, warmth ? FLOODING : SETTLING)
   const saturation = useDerivedValue(() => rest.get() + (1 - rest.get()) * flood.get())
-  return <Desaturate saturation={saturation}>{children}</Desaturate>
+  return (
+    <Desaturate saturation={saturation} changing={warmth > 0 && atRest < 1}>
+      {children}
+    </Desaturate>
+  )
 }
