@@ -16,7 +16,7 @@ export const LIMITS = {
     what: 'new accounts from this network',
   },
   uploads: { points: 120, duration: 3600, what: 'uploads' },
-  saves: { points: 30, duration: 3600, what: 'saved peeks' },
+  saves: { points: 30, duration: 3600, what: 'copies to save or share' },
   exports: { points: 6, duration: 3600, what: 'downloads of your data' },
   tics: { points: 300, duration: 60, what: 'tics' },
   friendRequests: { points: 300, duration: 3600, what: 'friend requests' },
