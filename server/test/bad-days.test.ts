@@ -127,6 +127,8 @@ test('a backup copies the rest, lists the files that are missing, and fails', as
   const server = await startProcess()
   const [poster] = server.people
   const [whole, half, none] = await Promise.all(range(3).map(() => poster.publish(photo)))
+  // Their lighter pictures are made just after they go live.
+  for (const { cardKey } of [whole, half, none]) await poster.download(cardKey)
   rmSync(join(mediaFolder(server.DATA_DIR, half.id), 'photo.jpg'))
   rmSync(mediaFolder(server.DATA_DIR, none.id), { recursive: true })
   const DATA_DIR = tempFolder()

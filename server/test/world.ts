@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
-import { join, relative } from 'node:path'
+import { join } from 'node:path'
 import { pino } from 'pino'
 import { Client } from '../dev/client'
 import { readSettings } from '../src/base/settings'
@@ -14,11 +14,18 @@ export const MONDAY = Date.parse('2027-03-01T08:00:00Z')
 
 export const scratchFolder = () => mkdtempSync(join(tmpdir(), 'moments-test-'))
 
-/** Every file in a data folder but the database's own. */
-export function mediaFiles(folder) {
-  return readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile() && entry.parentPath !== folder)
-    .map((entry) => relative(folder, join(entry.parentPath, entry.name)))
+/** Every file in a data folder but the database's own. A workspace may go while it is listed. */
+export function mediaFiles(folder, below = '') {
+  try {
+    return readdirSync(join(folder, below), { withFileTypes: true }).flatMap((entry) => {
+      const path = join(below, entry.name)
+      if (entry.isDirectory()) return mediaFiles(folder, path)
+      return below ? [path] : []
+    })
+  } catch (error) {
+    if (below && error.code === 'ENOENT') return []
+    throw error
+  }
 }
 
 /** A signed-in person, without the cost of a password hash. */

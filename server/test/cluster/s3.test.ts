@@ -32,6 +32,7 @@ test("a running server's media moves to the bucket, across an interruption, and 
       )
     )
   const onDisk = () => server.files().filter((file) => file.startsWith('media/'))
+  for (const { cardKey } of moments.slice(1)) await poster.download(cardKey)
   const before = await everyFile()
 
   const env = { ...process.env, ...garage.env, DATA_DIR: server.DATA_DIR }

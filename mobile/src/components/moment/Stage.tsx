@@ -30,8 +30,9 @@ export function Stage({ room, ...preview }: GiftPreview & { room: Size }): React
   )
   return (
     <Centre testID="stage" h={room.height} overflow="hidden" backgroundColor="raised">
+      {/* It keeps still during a hold: filtering it anew each frame drops frames. */}
       <Layer opacity={0.55}>
-        <Fade {...preview}>
+        <Fade moment={moment} giftMinutes={0}>
           <Picture mediaKey={null} blurhash={moment.placeholder} />
         </Fade>
       </Layer>

@@ -151,7 +151,9 @@ test('a deleted account vanishes at once and is purged in a week; its given time
 
   world.advance(7 * DAY)
   await world.minuteJob()
-  expect(world.files().filter((file) => !file.includes(kept.id))).toEqual([])
+  await eventually(() =>
+    expect(world.files().filter((file) => !file.includes(kept.id))).toEqual([])
+  )
   expect(world.ctx.db.get('SELECT * FROM users WHERE pk = ?', friend.pk)).toMatchObject({
     auth_subject: null,
     handle: null,

@@ -23,7 +23,7 @@ import { recordsOf } from '../../records/events'
 import { createMoment } from '../../records/moments/write'
 import { addJob, endTurn, nextJob, removeJob } from '../../records/upload-jobs'
 import { slotsFor } from '../../records/upload-lanes'
-import { closeAccount, createAccount, reinstateAccount } from '../../records/users'
+import { closeAccount, createAccount, liftSuspension } from '../../records/users'
 import { MAX_FAILURES } from './process'
 import { retryUploads } from './upkeep'
 
@@ -245,7 +245,7 @@ test('nothing of a closed account is published, unless it is reinstated', async 
   const statusOf = ({ id }) => db().value('SELECT status FROM moments WHERE id = ?', id)
   expect([statusOf(deleted), statusOf(suspended)]).toEqual(['pending', 'pending'])
 
-  reinstateAccount(db(), friend.id)
+  liftSuspension(world.ctx, friend.pk)
   await eventually(() => expect(statusOf(suspended)).toBe('live'))
   expect([statusOf(deleted), db().values('SELECT status FROM avatars')]).toEqual([
     'pending',
