@@ -102,6 +102,12 @@ test('scrolling through 50 peeks plays one at a time, with at most 3 players', a
   )
   for (const upload of uploads) await a.verdictOn(upload)
   const page = await open(b)
+  await button(page, 'Close practice').click()
+  await expect(card(page).nth(1)).toBeAttached()
+  const [first, second] = await card(page).evaluateAll((cards) =>
+    cards.map((each) => each.getBoundingClientRect().top).sort((a, b) => a - b)
+  )
+  const pitch = second - first
   const played = new Set()
   for (let step = 0; step < 50; step++) {
     await expect(async () => {
@@ -114,7 +120,7 @@ test('scrolling through 50 peeks plays one at a time, with at most 3 players', a
       .evaluateAll((videos) => videos.map((video) => video.paused))
     expect(paused.length).toBeLessThanOrEqual(3)
     expect(paused.filter((still) => !still).length).toBeLessThanOrEqual(1)
-    await scrollFeed(page, (await card(page).first().boundingBox()).height)
+    await scrollFeed(page, pitch)
   }
 })
 

@@ -2,6 +2,9 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { type ClipProps, REPORT_MS } from './clipProps'
 import { returnVideo, takeVideo } from './videoPool'
 
+/** A clip that neither moves nor downloads for this long is loaded again, at its place. */
+const STUCK_MS = 4000
+
 /**
  * One clip in a video element from the pool. It loads, then seeks, and only then shows and plays:
  * WebKit never finishes a seek that is asked for before the first frame has loaded.
@@ -12,6 +15,8 @@ export function Clip(props: ClipProps): ReactNode {
   const holder = useRef<HTMLDivElement>(null)
   const video = useRef<HTMLVideoElement>(null)
   const loaded = useRef(false)
+  const target = useRef(seekTo.sec)
+  const still = useRef({ sec: 0, ms: 0 })
   const [inPlace, setInPlace] = useState(false)
 
   const onEnd = useEffectEvent(() => props.onEnd?.())
@@ -22,8 +27,21 @@ export function Clip(props: ClipProps): ReactNode {
   )
   const seek = useEffectEvent(() => {
     if (!loaded.current || !video.current) return
-    if (video.current.currentTime === seekTo.sec) setInPlace(true)
-    else video.current.currentTime = seekTo.sec
+    if (video.current.currentTime === target.current) setInPlace(true)
+    else video.current.currentTime = target.current
+  })
+  // Even so, WebKit now and then drops a seek or a start, with no event to say so.
+  const unstick = useEffectEvent(() => {
+    const element = video.current
+    if (!element || !loaded.current) return
+    const sec = element.currentTime
+    const ms = sec === still.current.sec ? still.current.ms + REPORT_MS : 0
+    still.current = { sec, ms: ms % STUCK_MS }
+    if (ms < STUCK_MS) return
+    if (inPlace) target.current = sec
+    loaded.current = false
+    setInPlace(false)
+    element.load()
   })
 
   useEffect(() => {
@@ -35,6 +53,9 @@ export function Clip(props: ClipProps): ReactNode {
     on('loadeddata', () => {
       loaded.current = true
       seek()
+    })
+    on('progress', () => {
+      still.current.ms = 0
     })
     on('seeked', () => setInPlace(true))
     on('ended', () => onEnd())
@@ -59,7 +80,10 @@ export function Clip(props: ClipProps): ReactNode {
     video.current.style.objectFit = fit
   }, [uri, muted, fit])
 
-  useEffect(() => seek(), [seekTo])
+  useEffect(() => {
+    target.current = seekTo.sec
+    seek()
+  }, [seekTo])
 
   useEffect(() => {
     const element = video.current
@@ -74,7 +98,10 @@ export function Clip(props: ClipProps): ReactNode {
 
   useEffect(() => {
     if (!playing) return
-    const timer = setInterval(report, REPORT_MS)
+    const timer = setInterval(() => {
+      report()
+      unstick()
+    }, REPORT_MS)
     return () => clearInterval(timer)
   }, [playing])
 
