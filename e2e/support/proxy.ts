@@ -7,6 +7,7 @@ import {
   type ServerResponse,
 } from 'node:http'
 import { type AddressInfo, connect, type Socket } from 'node:net'
+import { pipeline } from 'node:stream/promises'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 const BODY_CAP = 100_000_000
@@ -33,10 +34,12 @@ export async function startProxy(
   async function forward(req: IncomingMessage, res: ServerResponse): Promise<void> {
     const { method, url: path, headers } = req
     if (Number(headers['content-length']) > BODY_CAP) return void res.writeHead(413).end()
-    const onward = request({ host, port, method, path, headers, agent: false }, (reply) =>
-      reply.pipe(res.writeHead(reply.statusCode ?? 502, reply.headers))
+    const onward = request({ host, port, method, path, headers, agent: false })
+    const replied = once(onward, 'response').then(
+      ([reply]) => reply as IncomingMessage,
+      () => null
     )
-    onward.on('error', () => (res.headersSent ? res.destroy() : res.writeHead(502).end()))
+    onward.on('error', () => {})
     res.on('close', () => onward.destroy())
     const isUpload = /^\/api\/(uploads|moments$)/.test(path ?? '')
     let owedMs = 0
@@ -47,11 +50,18 @@ export async function startProxy(
         proxy.cutAt.shift()
         return void req.socket.resetAndDestroy()
       }
-      await new Promise((resolve) => onward.write(piece, resolve))
+      // After an early answer it reads the rest of the body all the same, as nginx does.
+      await Promise.race([
+        replied,
+        new Promise((resolve) => onward.write(piece, resolve)),
+      ])
       owedMs += (1000 * piece.length) / bytesPerSec
       if (owedMs >= 10) owedMs = await sleep(owedMs, 0)
     }
     onward.end()
+    const reply = await replied
+    if (!reply) return void res.writeHead(502).end()
+    await pipeline(reply, res.writeHead(reply.statusCode ?? 502, reply.headers))
   }
 
   const server = createServer((req, res) => forward(req, res).catch(() => res.destroy()))
