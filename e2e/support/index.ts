@@ -1,6 +1,8 @@
 import { test as base, expect } from '@playwright/test'
 import { Client } from '../../server/dev/client'
 import { scenePhoto } from '../../server/dev/scenes'
+import { localNow } from '../../server/src/base/clock'
+import { themeOn } from '../../server/src/records/themes'
 import { createWorld } from '../../server/test/world'
 import { button, signIn, touch } from './phone'
 
@@ -16,6 +18,10 @@ export const test = base.extend({
 
   async world({ ticking }, use) {
     const world = await createWorld({ ticking })
+    // A reveal at a random hour would put its banner and toast into some runs and not others.
+    for (let days = 0; days < 14; days++)
+      themeOn(world.ctx.db, localNow(world.ctx).plus({ days }))
+    world.ctx.db.run("UPDATE themes SET reveal_at = unixepoch(date, '+20 hours') * 1000")
     await use(
       Object.assign(world, { member: (handle) => Client.signUp(world.url, handle) })
     )

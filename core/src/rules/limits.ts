@@ -5,8 +5,6 @@ export const MAX_FILE = {
 } as const
 /** What one account may send in any 24 hours. */
 export const DAILY_UPLOAD_BYTES = 2 * 1024 * 1024 * 1024
-/** One request of a resumable upload: it passes a proxy that caps bodies at 100 MB. */
-export const UPLOAD_CHUNK_BYTES = 16 * 1024 * 1024
 export const MAX_PHOTO_PIXELS = 210_000_000
 export const MAX_OVERLAY_LENGTH = 120
 export const MAX_MENTIONS = 10
