@@ -22,7 +22,7 @@ async function runChecks(engine, browser, world) {
       console.log(`✓ ${engine}: ${name}`)
     } catch (error) {
       console.log(`✗ ${engine}: ${name}\n`, error)
-      await browser.actions().clear()
+      await page.release()
     }
   }
 }

@@ -9,7 +9,7 @@ const STEPS = 5
 const LOOK = `
   const videos = [...document.querySelectorAll('video')]
   const top = videos.at(-1)
-  const fade = document.querySelector('[data-testid=fade]')
+  const fade = document.querySelector('[data-testid=media] [data-testid=fade]')
   return {
     text: document.body.innerText.replace(/\\s+/g, " "),
     frost: document.querySelector('[data-testid=frost]') !== null,
