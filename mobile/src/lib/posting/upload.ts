@@ -49,9 +49,6 @@ export function claimUpload(
 }
 
 /** Sends a picked photo as the avatar, and leaves no copy of it on the device. */
-export const upload = (_: 'PUT /me/avatar', uri: string): Promise<User> =>
-  uploadAvatar(uri)
-
 export async function uploadAvatar(picked: string): Promise<User> {
   const token = readToken()
   const { uri } = await lightenPhoto(picked)

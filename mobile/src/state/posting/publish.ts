@@ -17,8 +17,6 @@ import {
 } from './slice'
 import { UNSENT } from './storage'
 
-export { eraseDraft as discardDraft } from './erase'
-
 export function startDraft(
   captured: Captured,
   themeId: string | null
