@@ -3,8 +3,14 @@ import { type Bytes, refuseMissingFile, type WriteAt } from './captured'
 
 const drafts = createStore('moments', 'drafts')
 const uris = new Map<string, string>()
+/** Fetching a blob's address copies it, which for a long clip can take most of a minute. */
+const blobs = new Map<string, Blob>()
 
-export const blobAt = async (uri: string): Promise<Blob> => (await fetch(uri)).blob()
+export async function blobAt(uri: string): Promise<Blob> {
+  const blob = blobs.get(uri) ?? (await (await fetch(uri)).blob())
+  blobs.set(uri, blob)
+  return blob
+}
 
 export async function keepDraftFile(id: string, uri: string): Promise<string> {
   await set(id, await blobAt(uri), drafts)
@@ -14,12 +20,14 @@ export async function keepDraftFile(id: string, uri: string): Promise<string> {
 
 export function dropCapture(uri: string): void {
   URL.revokeObjectURL(uri)
+  blobs.delete(uri)
 }
 
 export async function draftFileUri(name: string): Promise<string> {
   const blob = (await get<Blob>(name, drafts)) ?? refuseMissingFile()
   const uri = uris.get(name) ?? URL.createObjectURL(blob)
   uris.set(name, uri)
+  blobs.set(uri, blob)
   return uri
 }
 
