@@ -100,6 +100,9 @@ test('a block between strangers reaches their open screens, and ends on the feed
   await expect(blocker).toHaveURL('/')
   await expect(button(blocker, 'Camera')).toBeVisible()
   await expect(link(blocked, 'user_a')).toHaveCount(0)
+  await expect(text(blocker, 'Blocked @stranger'), 'a toast goes by itself').toHaveCount(
+    0
+  )
 
   await blocked.goto(`/u/${a.id}`)
   for (const step of ['Profile', 'Blocked users', 'Unblock'])

@@ -1,6 +1,6 @@
 import { isWeb } from '@tamagui/core'
-import { Toast, type ToastItemRenderProps } from '@tamagui/toast'
-import type { ReactNode } from 'react'
+import { Toast, type ToastItemRenderProps, toast as toasts } from '@tamagui/toast'
+import { type ReactNode, useEffect } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Box, Row } from '@/components/ui/layout'
@@ -9,8 +9,13 @@ import { Text } from '@/components/ui/Text'
 
 const MARGIN = 16
 
-function renderToast({ toast, index, handleClose }: ToastItemRenderProps): ReactNode {
-  const { action, title, description } = toast
+function ToastRow({ toast, index, handleClose }: ToastItemRenderProps): ReactNode {
+  const { id, action, title, description, duration } = toast
+  // Tamagui stops its own timers while toasts are fanned out, which these always are.
+  useEffect(() => {
+    const timer = setTimeout(() => toasts.dismiss(id), duration)
+    return () => clearTimeout(timer)
+  }, [id, duration])
   return (
     <Toast.Item toast={toast} index={index}>
       <Row minH={52} px={16} gap={12} rounded={14} backgroundColor="color">
@@ -53,7 +58,7 @@ export function Toasts(): ReactNode {
         offset={{ top: 60, left: MARGIN, right: MARGIN }}
         maxW={useWindowDimensions().width - 2 * MARGIN}
       >
-        <Toast.List renderItem={renderToast} />
+        <Toast.List renderItem={(item) => <ToastRow {...item} />} />
       </Toast.Viewport>
     </Toast>
   )
