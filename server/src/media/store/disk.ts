@@ -41,11 +41,15 @@ export class DiskStorage implements MediaStorage {
 
   async put(id: string, files: string[]): Promise<void> {
     const folder = this.path(id)
-    await Promise.all([mkdir(folder, { recursive: true }), ...files.map(flush)])
+    const [isNew] = await Promise.all([
+      mkdir(folder, { recursive: true }),
+      ...files.map(flush),
+    ])
     await Promise.all(files.map((file) => rename(file, join(folder, basename(file)))))
-    // A name lasts only once its parent is flushed. Every parent is, since another upload may
-    // have made one a moment ago and not flushed it yet.
-    await Promise.all([folder, dirname(folder), this.root, this.dataDir].map(flush))
+    // A name lasts only once its parent is flushed. A new folder's all are, since another
+    // upload may have made one a moment ago and not flushed it yet.
+    const parents = isNew ? [dirname(folder), this.root, this.dataDir] : []
+    await Promise.all([folder, ...parents].map(flush))
   }
 
   async read(id: string, name: string): Promise<Readable> {
