@@ -74,9 +74,9 @@ export async function startServer(
     uploads: new UploadQueue({ ...stored, settings, log, hub, media }, work.slots),
     hub,
     health: new Health(settings, {
-      video_unavailable: findVideoToolFault,
-      workers_down: async () => work.problem(),
-      store_down: async () => void (await store.s3?.list('health')),
+      video_unavailable: { ask: findVideoToolFault, trustMs: 5 * MINUTE },
+      workers_down: { ask: async () => work.problem() },
+      store_down: { ask: async () => void (await store.s3?.list('health')) },
     }),
     limits: new Limits(),
     sendFile: fileSender(settings),

@@ -5,8 +5,12 @@ import type { Handlers } from '../../base/router'
 import type { Settings } from '../../base/settings'
 
 type Problem = ReplyOf<'GET /health'>['problems'][number]
-/** Gives what is wrong, in words for the operator, or nothing. */
-export type Probe = () => Promise<string | null | undefined>
+export type Probe = {
+  /** Gives what is wrong, in words for the operator, or nothing. */
+  ask: () => Promise<string | null | undefined>
+  /** How long a good answer holds, for a probe that costs more than most. */
+  trustMs?: number
+}
 
 /** The route is public, so a probe that costs something is not run for every request. */
 const KEEP_ANSWER_MS = 10 * SECOND
@@ -22,9 +26,12 @@ export class Health {
       max: 20,
       ttl: KEEP_ANSWER_MS,
       allowStale: true,
-      fetchMethod: async (code) => ({
-        message: await probes[code]?.().catch((error: Error) => error.message),
-      }),
+      async fetchMethod(code, _stale, { options }) {
+        const { ask, trustMs = KEEP_ANSWER_MS } = probes[code] as Probe
+        const message = await ask().catch((error: Error) => error.message)
+        if (!message) options.ttl = trustMs
+        return { message }
+      },
     })
   }
 
