@@ -46,6 +46,11 @@ test('without ffmpeg a peek gets a clear error, and photos work', async () => {
     env: { PATH: tempFolder() },
     command: [process.execPath, packagePath('dist/server/src/cli.js')],
   })
+  expect(await server.people[0].ok('GET /health')).toMatchObject({
+    status: 'degraded',
+    problems: [{ code: 'video_unavailable', message: expect.stringContaining('ffmpeg') }],
+  })
+  await eventually(() => expect(server.output()).toContain('"code":"video_unavailable"'))
   const form = uploadForm(await clockClip(1), PEEK)
   expect(await outcome(server.people[0], 'POST /moments', form)).toMatchObject({
     status: 503,
