@@ -41,6 +41,8 @@ function reviewAudience(needs: LiveNeeds, record: MomentRecord): Map<Connection,
 }
 
 function announceTime(needs: LiveNeeds, record: MomentRecord, wasLocked: boolean): void {
+  const audience = reviewAudience(needs, record)
+  if (audience.size === 0) return
   const { id: momentId, totalTicMinutes } = record
   const expiresAt = iso(record.expiresAt as number)
   const extended = encode({
@@ -57,7 +59,7 @@ function announceTime(needs: LiveNeeds, record: MomentRecord, wasLocked: boolean
       ...keysFor(record, access),
     })
   const unlocks = wasLocked && { all: unlocked('all'), start: unlocked('start') }
-  for (const [connection, access] of reviewAudience(needs, record)) {
+  for (const [connection, access] of audience) {
     connection.send(extended)
     if (unlocks) connection.send(access === 'all' ? unlocks.all : unlocks.start)
   }
