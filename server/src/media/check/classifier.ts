@@ -1,20 +1,27 @@
-import * as tf from '@tensorflow/tfjs'
-import '@tensorflow/tfjs-backend-wasm'
-import { load } from 'nsfwjs'
-import { workerData } from 'piscina'
+import { div, type Tensor4D, tensor4d, tidy } from '@tensorflow/tfjs-core'
+import { loadCarefulModel } from './careful-model'
+import { startEngine } from './engine'
 import { FRAME_SIDE } from './frame'
+import { loadQuickModel } from './quick-model'
 
-// nsfwjs announces each model on the console, which would break the log's JSON lines.
-console.info = (): void => {}
-tf.enableProdMode()
-await tf.setBackend('wasm')
+await startEngine()
+const MODELS = { quick: loadQuickModel(), careful: loadCarefulModel() }
 
-const model = await load(workerData)
+export type Question = { model: keyof typeof MODELS; frame: Uint8Array }
+type Chances = [
+  drawing: number,
+  hentai: number,
+  neutral: number,
+  porn: number,
+  sexy: number,
+]
 
 /** "Sexy" is left out: it fires on sportswear. */
-export async function score(frame: Uint8Array): Promise<number> {
-  const image = tf.tensor3d(new Float32Array(frame), [FRAME_SIDE, FRAME_SIDE, 3])
-  return (await model.classify(image).finally(() => image.dispose()))
-    .filter(({ className }) => className === 'Porn' || className === 'Hentai')
-    .reduce((sum, { probability }) => sum + probability, 0)
+export function score({ model, frame }: Question): number {
+  return tidy(() => {
+    const pixels = tensor4d(new Float32Array(frame), [1, FRAME_SIDE, FRAME_SIDE, 3])
+    const answer = MODELS[model](div<Tensor4D>(pixels, 255))
+    const [[, hentai, , porn]] = answer.arraySync() as [Chances]
+    return hentai + porn
+  })
 }
