@@ -1,5 +1,5 @@
 /** What all decoding and encoding of one process may hold at once, ffmpeg included. */
-const BUDGET_MB = 800
+const BUDGET_MB = 840
 /** Work this small, such as an ordinary photo, does not wait behind heavy work. */
 const LIGHT_MB = 64
 const LIGHT_BUDGET_MB = 160

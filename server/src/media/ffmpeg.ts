@@ -26,12 +26,12 @@ export class VideoToolRefused extends VideoToolDown {
 }
 
 /** More threads gain little, and each holds frames of its own. */
-export const THREADS = '4'
+export const THREADS = 4
 export const STALL_MS = 45 * SECOND
 
 /** Without these two lists, a playlist renamed .mp4 makes ffmpeg read other local files. */
-export function inputArgs(file: string): string[] {
-  const options = `-threads ${THREADS} -protocol_whitelist file -format_whitelist mov,matroska`
+export function inputArgs(file: string, threads = THREADS): string[] {
+  const options = `-threads ${threads} -protocol_whitelist file -format_whitelist mov,matroska`
   return [...splitArgs(options), '-i', file]
 }
 

@@ -75,7 +75,7 @@ function withClip<Result>(
 }
 
 async function checkClip(work: Work, clip: Clip, judgement: Judgement): Promise<void> {
-  const chooser = new FrameChooser(FPS, (frame) => judgement.add(frame))
+  const chooser = new FrameChooser(FPS, (frame) => judgement.add(Buffer.from(frame)))
   let seen = 0
   await readFrames(clip, work.signal, (frame) => {
     chooser.see(frame)

@@ -45,8 +45,13 @@ export function fitTo720p(colour: VideoColour): string {
   return `${scaleToBt709(size, colour)},setsar=1,format=yuv420p`
 }
 
+/** With no encoder beside it, a decoder needs more threads to fill the cores. Each holds frames. */
+const readingThreads = (pixels: number): number =>
+  (pixels <= 1920 * 1080 ? 2 : 1) * THREADS
+
 /** What ffmpeg holds while it reads, or encodes, frames of this many pixels. */
-export const readingMegabytes = (pixels: number): number => 70 + (pixels * 20) / 1e6
+export const readingMegabytes = (pixels: number): number =>
+  70 + (pixels * 4 * (readingThreads(pixels) + 1)) / 1e6
 export const encodingMegabytes = (pixels: number): number => 180 + (pixels * 22) / 1e6
 
 export const frameCount = ({ seconds }: { seconds: number }): number =>
@@ -57,7 +62,10 @@ export const frameCount = ({ seconds }: { seconds: number }): number =>
  * A screen recording has no frames while nothing moves, so reading starts at the frame that is
  * on screen when the part begins, and the last frame stays to the end.
  */
-function reading(clip: Clip): { input: string[]; picture: string; sound: string } {
+function reading(
+  clip: Clip,
+  threads?: number
+): { input: string[]; picture: string; sound: string } {
   const { file, startSec, seconds, frameTimes } = clip
   const onScreenSince = frameTimes.reduce(
     (latest, time) => (time <= startSec ? Math.max(latest, time) : latest),
@@ -70,7 +78,7 @@ function reading(clip: Clip): { input: string[]; picture: string; sound: string 
   return {
     input: [
       ...splitArgs(`-filter_threads ${THREADS} -ss ${seekSec.toFixed(3)}`),
-      ...inputArgs(file),
+      ...inputArgs(file, threads),
       ...splitArgs('-map 0:V:0'),
     ],
     picture: `fps=${FPS}:start_time=0:eof_action=pass,tpad=stop_mode=clone:stop=${end},trim=start_frame=${first}:end_frame=${end},setpts=N/${FPS}/TB`,
@@ -105,24 +113,34 @@ export async function encodePeek(
 const FRAME_BYTES = FRAME_SIDE * FRAME_SIDE * 3
 const UNDECODABLE = /Invalid data found|Decode error rate|decoding for stream \d+ failed/i
 
-/** Hands over every frame that the peek will have, as the check sees it. */
+/** ffmpeg is three times as quick if it shrinks first, to an even size, and converts colour after. */
+function fitToFrame(colour: VideoColour): string {
+  const shrink = `scale=${FRAME_SIDE + 1}:${FRAME_SIDE + 1}:flags=area`
+  return `${shrink},${scaleToBt709('iw:ih', colour)},format=rgb24,crop=${FRAME_SIDE}:${FRAME_SIDE}`
+}
+
+/**
+ * Lends every frame that the peek will have, as the check sees it. Each buffer is written again
+ * `FPS` frames later: half a gigabyte of garbage a clip would keep the collector busy.
+ */
 export async function readFrames(
   clip: Clip,
   signal: AbortSignal,
   onFrame: (frame: Buffer) => void
 ): Promise<void> {
-  const { input, picture } = reading(clip)
-  const scale = scaleToBt709(`${FRAME_SIDE}:${FRAME_SIDE}:flags=area`, clip.colour)
-  const output = `-vf ${picture},${scale} -r ${FPS} -pix_fmt rgb24 -threads 1 -f rawvideo pipe:1`
-  let [frame, filled, count] = [Buffer.allocUnsafe(FRAME_BYTES), 0, 0]
+  const { input, picture } = reading(clip, readingThreads(clip.pixels))
+  const output = `-vf ${picture},${fitToFrame(clip.colour)} -r ${FPS} -threads 1 -f rawvideo pipe:1`
+  const second = Buffer.allocUnsafe(FPS * FRAME_BYTES)
+  let [filled, count] = [0, 0]
   const onOutput = (chunk: Buffer): void => {
     for (let read = 0; read < chunk.length; ) {
+      const frame = second.subarray((count % FPS) * FRAME_BYTES).subarray(0, FRAME_BYTES)
       const copied = chunk.copy(frame, filled, read)
       read += copied
       filled += copied
       if (filled < FRAME_BYTES) return
       onFrame(frame)
-      ;[frame, filled, count] = [Buffer.allocUnsafe(FRAME_BYTES), 0, count + 1]
+      ;[filled, count] = [0, count + 1]
     }
   }
   const failure = await runTool('ffmpeg', [...input, ...splitArgs(output)], {
