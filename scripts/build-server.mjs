@@ -21,7 +21,11 @@ export default async function buildServer() {
   await Promise.all([
     build({
       ...forNode,
-      entryPoints: ['server/src/cli.ts', 'server/src/media/heic-worker.ts'],
+      entryPoints: [
+        'server/src/cli.ts',
+        'server/src/base/wal-worker.ts',
+        'server/src/media/heic-worker.ts',
+      ],
       outdir: 'dist/server/src',
       external: Object.keys(dependencies),
     }),

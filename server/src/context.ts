@@ -8,6 +8,7 @@ import type { UploadQueue } from './features/uploads/queue'
 import type { MediaRunner } from './media/tasks'
 import type { RecordsAndMedia } from './records/media-folders'
 import type { MomentCache } from './records/moments/cache'
+import type { SessionCache } from './records/sessions'
 
 /** Every part of a running server. Only the top knows it: a module below names what it needs. */
 export type Context = RecordsAndMedia & {
@@ -17,6 +18,7 @@ export type Context = RecordsAndMedia & {
   publicUrl: string
   log: Logger
   momentCache: MomentCache
+  sessionCache: SessionCache
   hub: Hub
   health: Health
   limits: Limits

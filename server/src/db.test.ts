@@ -1,8 +1,16 @@
 import { rmSync, writeFileSync } from 'node:fs'
 import Sqlite from 'better-sqlite3'
 import { expect, onTestFinished, test } from 'vitest'
-import { scratchFolder, startWorld } from '../test'
-import { Db } from './base/db'
+import {
+  eventually,
+  photo,
+  scratchFolder,
+  startCast,
+  startWorld,
+  statusOf,
+} from '../test'
+import { tempFolder } from '../test/real-process'
+import { Db, databaseFile } from './base/db'
 import { migrate } from './base/migrate'
 import { startServer } from './server'
 
@@ -38,11 +46,60 @@ test('a write that fails in a group undoes only itself', async () => {
   expect(db.values('SELECT * FROM loose_media')).toEqual(['a', 'c'])
 })
 
-test('commits are fully synced, and a second server cannot share the folder', async () => {
+test('a second server cannot share the folder', async () => {
   const { ctx } = await startWorld()
-  const level = () => ctx.db.sqlite.pragma('synchronous', { simple: true })
-  const mayBeLost = () => ctx.db.grouped(level, { durable: false })
-  expect(await Promise.all([mayBeLost(), ctx.db.grouped(level)])).toEqual([2, 2])
-  expect([await mayBeLost(), level()]).toEqual([1, 2])
   await expect(startServer(ctx.settings)).rejects.toThrow(/Another server/)
+})
+
+test('a commit is fully synced, unless all of its group may be lost', async () => {
+  const db = new Db(databaseFile(tempFolder()))
+  const level = () => db.sqlite.pragma('synchronous', { simple: true })
+  const mayBeLost = () => db.grouped(level, { durable: false })
+  expect(await Promise.all([mayBeLost(), db.grouped(level)])).toEqual([2, 2])
+  expect([await mayBeLost(), level()]).toEqual([1, 2])
+  db.close()
+})
+
+test('a tic is answered only after its flush, and the server goes on meanwhile', async () => {
+  const { world, owner, friend, stranger } = await startCast()
+  const moment = await owner.publish(photo)
+  const { db } = world.ctx
+  const flushes = []
+  const { flushLog } = db
+  db.flushLog = () =>
+    new Promise((resolve, reject) =>
+      flushes.push({ end: () => resolve(flushLog()), reject })
+    )
+  const answers = []
+  const tic = (giver) =>
+    statusOf(giver, `POST /moments/${moment.id}/tics`, { level: 1 }).then((status) =>
+      answers.push(status)
+    )
+
+  const first = tic(friend)
+  await eventually(() => expect(flushes).toHaveLength(1))
+  const second = tic(stranger)
+  expect((await owner.download(moment.mediaKey)).length).toBeGreaterThan(0)
+  expect(answers).toEqual([])
+
+  flushes[0].end()
+  await first
+  // The first flush began before the second tic was written, so it cannot vouch for it.
+  await eventually(() => expect(flushes).toHaveLength(2))
+  expect(answers).toEqual([200])
+  flushes[1].reject(new Error('The disk failed.'))
+  await second
+  expect(answers).toEqual([200, 500])
+})
+
+test('a long log is copied into the database behind the writer, and starts again', async () => {
+  const { db } = (await startWorld()).ctx
+  const pages = () => db.get('PRAGMA wal_checkpoint(NOOP)')
+  db.sqlite.exec('CREATE TABLE filler AS SELECT zeroblob(8e6) AS bytes')
+  const { log, checkpointed } = pages()
+  expect(log - checkpointed).toBeGreaterThan(1900)
+  await eventually(() => {
+    db.run('INSERT INTO filler VALUES (1)')
+    expect(pages().log).toBeLessThan(100)
+  })
 })

@@ -5,6 +5,7 @@ import { expect, test } from 'vitest'
 import { Client, idsIn, SAMPLE_PASSWORD, startWorld, statusOf } from '../test'
 import { tempFolder } from '../test/real-process'
 import { packagePath } from './base/paths'
+import { insertTic } from './records/moments/tics'
 import { restoreMoment } from './records/moments/write'
 
 // A data folder as commit 6f83ddc wrote it, and what that server answered when it was stopped.
@@ -22,9 +23,15 @@ async function openFormat1() {
   return { world, ...Object.fromEntries(signedIn) }
 }
 
-test('a released migration is never edited: a change goes in a new file', () => {
-  const text = readFileSync(packagePath('server/migrations/001_initial.sql'), 'utf8')
-  expect(hash('sha1', text)).toBe('bf8c72c9ff0ded0229ab3b2de9b7ac5a0e62ae16')
+test.each([
+  ['001_initial.sql', 'bf8c72c9ff0ded0229ab3b2de9b7ac5a0e62ae16'],
+  ['002_audience_and_rescues.sql', '12156f28242c630827a7b2c3c854452f9d86a0db'],
+  ['003_accounts.sql', '4b4465c4051e2ef60f5f25111ff39eb8f79b4423'],
+  ['004_safety.sql', '6fbf4b708ade84f7df0197aaf420d6c07ad8e8e5'],
+  ['005_uploads.sql', '2c793628c947519046797496da3391638f85f3fa'],
+  ['006_notices.sql', '411a4ea52ac2f58b9576c4e7f2257f576aaa2255'],
+])('%s is released, so a change to it goes in a new file', (name, sum) => {
+  expect(hash('sha1', readFileSync(packagePath(`server/migrations/${name}`)))).toBe(sum)
 })
 
 test('format 1 opens whole: sessions, moments in every state, tics and files', async () => {
@@ -69,6 +76,9 @@ test('format 1 opens whole: sessions, moments in every state, tics and files', a
     status: 'live',
     durationSec: 6,
   })
+  const given = world.ctx.db.get('SELECT * FROM tics')
+  const again = { giver: given.giver, level: 1, total: 9999, leftSec: 1, at: world.now() }
+  expect(() => insertTic(world.ctx.db, given.moment, again)).toThrow(/already gave/)
   expect(world.ctx.db.all('PRAGMA foreign_key_check')).toEqual([])
 })
 

@@ -13,6 +13,7 @@ import { closeListener, createListener } from './base/listener'
 import { createLog } from './base/log'
 import { fileSender } from './base/send-file'
 import type { Settings } from './base/settings'
+import { startWalThreads } from './base/wal'
 import type { Context } from './context'
 import { prepareCards } from './features/files/cards'
 import { prepareCuts } from './features/files/cuts'
@@ -31,6 +32,7 @@ import { findVideoToolFault } from './media/tool-check'
 import { runMinuteJob } from './minute-job'
 import { Events } from './records/events'
 import { MomentCache } from './records/moments/cache'
+import { createSessionCache } from './records/sessions'
 import { startMediaWork } from './worker-choice'
 
 export type ServerParts = { clock?: Clock; checker?: Checker; db?: Db; log?: Logger }
@@ -70,6 +72,7 @@ export async function startServer(
     ...stored,
     log,
     momentCache: new MomentCache(db),
+    sessionCache: createSessionCache(db),
     media,
     uploads: new UploadQueue({ ...stored, settings, log, hub, media }, work.slots),
     hub,
@@ -91,6 +94,7 @@ export async function startServer(
     listen(ctx)
   mountApp(app, ctx)
   const closeSockets = serveSockets(ctx, http)
+  const stopWalThreads = startWalThreads(db, log)
   ctx.uploads.start()
   const metricsServer = metrics && (await serveMetrics(metrics, ctx))
   void ctx.health.problems().then((problems) => {
@@ -112,6 +116,7 @@ export async function startServer(
       metricsServer && closeListener(metricsServer, 0),
       ctx.uploads.stop(),
       work.close(),
+      stopWalThreads(),
       upkeep,
     ])
     await store.close()

@@ -12,8 +12,8 @@ import { uploadApi } from './uploads'
 /** Every route under /api: the server mounts it, the app calls it, OpenAPI describes it. */
 export const routes = {
   // Routes are matched in order, so the busiest come first.
-  ...momentApi,
   ...fileApi,
+  ...momentApi,
   ...memoryApi,
   ...uploadApi,
   ...noticeApi,

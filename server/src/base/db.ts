@@ -1,4 +1,5 @@
 import { join } from 'node:path'
+import { setImmediate as nextTurn } from 'node:timers/promises'
 import Sqlite from 'better-sqlite3'
 import { migrate } from './migrate'
 
@@ -18,11 +19,15 @@ export class Db {
   readonly sqlite: Sqlite.Database
   /** Several reads under one lock. */
   readonly snapshot: <Result>(work: () => Result) => Result
+  /** Makes every commit so far durable, on another thread. Without it, a group's commit does that. */
+  flushLog: (() => Promise<void>) | undefined
   readonly #statements = new Map<string, Sqlite.Statement>()
   readonly #write: <Result>(work: () => Result) => Result
   readonly #afterCommit: (() => void)[] = []
   #depth = 0
   #group: GroupedWrite[] = []
+  #isCommitting = false
+  #outsideVersion: number | undefined
 
   constructor(file: string) {
     this.sqlite = new Sqlite(file)
@@ -32,7 +37,8 @@ export class Db {
       PRAGMA foreign_keys = ON;
       PRAGMA secure_delete = ON;
       PRAGMA temp_store = MEMORY;
-      PRAGMA cache_size = -131072;
+      -- A larger cache is slower: most commits scan all of it, and the system caches the file too.
+      PRAGMA cache_size = -8192;
     `)
     migrate(this.sqlite)
     const { immediate, deferred } = this.sqlite.transaction((work) => work())
@@ -54,9 +60,24 @@ export class Db {
     }
   }
 
+  get isWriting(): boolean {
+    return this.#depth > 0
+  }
+
+  /** A number that moves when another process writes. SQLite is asked once in a turn of the event loop. */
+  outsideVersion(): number {
+    if (this.#outsideVersion === undefined) {
+      this.#outsideVersion = this.value('PRAGMA data_version') as number
+      setImmediate(() => {
+        this.#outsideVersion = undefined
+      })
+    }
+    return this.#outsideVersion
+  }
+
   /** Outside a transaction, that is now. */
   afterCommit(task: () => void): void {
-    if (this.#depth > 0) this.#afterCommit.push(task)
+    if (this.isWriting) this.#afterCommit.push(task)
     else task()
   }
 
@@ -102,45 +123,64 @@ export class Db {
   }
 
   /**
-   * A transaction that shares its disk flush with the others of this event-loop turn.
-   * It succeeds or fails by itself, and resolves only once it is durable. A write that may be
-   * lost in a power cut can say so, and then causes no flush.
+   * A transaction that shares its disk flush with the others that are waiting. It succeeds or
+   * fails by itself, and resolves only once it is durable; readers may see it just before. A write
+   * that may be lost in a power cut can say so, and then causes no flush.
    */
   grouped<Result>(work: () => Result, { durable = true } = {}): Promise<Result> {
     return new Promise((resolve, reject) => {
-      if (this.#group.push({ work, durable, resolve, reject }) === 1)
-        setImmediate(() => this.#commitGroup())
+      this.#group.push({ work, durable, resolve, reject })
+      if (!this.#isCommitting) void this.#commitGroups()
     })
   }
 
-  #commitGroup(): void {
+  async #commitGroups(): Promise<void> {
+    this.#isCommitting = true
+    while (this.#group.length > 0) {
+      await nextTurn()
+      await this.#commitGroup()
+    }
+    this.#isCommitting = false
+  }
+
+  async #commitGroup(): Promise<void> {
     const group = this.#group.splice(0)
     if (group.length === 0) return
     const flushes = group.some(({ durable }) => durable)
+    const commit = (): (() => void)[] =>
+      this.transaction(() => group.map((write) => this.#attempt(write)))
     try {
-      if (!flushes) this.sqlite.exec('PRAGMA synchronous = NORMAL')
-      const outcomes = this.transaction(() =>
-        group.map(({ work, resolve, reject }) => {
-          try {
-            const result = this.transaction(work)
-            return () => resolve(result as never)
-          } catch (error) {
-            // A disk fault makes SQLite roll back the whole group.
-            if (!this.sqlite.inTransaction) throw error
-            return () => reject(error)
-          }
-        })
-      )
-      for (const answer of outcomes) answer()
+      const answers = flushes && !this.flushLog ? commit() : this.#unflushed(commit)
+      if (flushes) await this.flushLog?.()
+      for (const answer of answers) answer()
     } catch (error) {
       for (const { reject } of group) reject(error)
+    }
+  }
+
+  /** Gives the function that tells the writer how it went. */
+  #attempt({ work, resolve, reject }: GroupedWrite): () => void {
+    try {
+      const result = this.transaction(work)
+      return () => resolve(result as never)
+    } catch (error) {
+      // A disk fault makes SQLite roll back the whole group.
+      if (!this.sqlite.inTransaction) throw error
+      return () => reject(error)
+    }
+  }
+
+  #unflushed<Result>(commit: () => Result): Result {
+    this.sqlite.exec('PRAGMA synchronous = NORMAL')
+    try {
+      return commit()
     } finally {
-      if (!flushes) this.sqlite.exec('PRAGMA synchronous = FULL')
+      this.sqlite.exec('PRAGMA synchronous = FULL')
     }
   }
 
   close(): void {
-    this.#commitGroup()
+    void this.#commitGroup()
     this.sqlite.close()
   }
 }

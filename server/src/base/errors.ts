@@ -67,6 +67,10 @@ export function jsonErrors(log: Logger): ErrorRequestHandler {
     if (extra.retryAfterSec) res.set('Retry-After', String(extra.retryAfterSec))
     const { field, userId } = extra
     const reply: ErrorReply = { error: { code, message, field, userId } }
-    res.status(status).set('Cache-Control', 'no-store').type('json').json(reply)
+    res
+      .status(status)
+      .set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' })
+      .type('json')
+      .json(reply)
   }
 }

@@ -57,9 +57,11 @@ export function mountApi<Needs>(
       `/api${path}`,
       spec.body ? [readJson] : [],
       async (req: Request, res: Response) => {
-        res
-          .setHeader('Cache-Control', 'no-store')
-          .setHeader('X-Content-Type-Options', 'nosniff')
+        // A file's route writes its own, all at once, which is quicker.
+        if (spec.raw !== 'file')
+          res
+            .setHeader('Cache-Control', 'no-store')
+            .setHeader('X-Content-Type-Options', 'nosniff')
         const reply = await handle(needs, {
           viewer: spec.public ? undefined : viewerOf(req, spec.raw === 'file'),
           params: req.params,

@@ -19,6 +19,8 @@ export function mediaKey(id: string, name: string): string {
 }
 
 export function splitKey(key: string): { id: string; name: string } {
-  const [id = '', ...name] = key.split('_')
-  return { id, name: name.join('_') }
+  const at = key.indexOf('_')
+  return at < 0
+    ? { id: key, name: '' }
+    : { id: key.slice(0, at), name: key.slice(at + 1) }
 }

@@ -29,6 +29,9 @@ export type PictureInfo = PictureSize & { placeholder: string }
 export const toJpeg = (image: Sharp): Promise<Buffer> =>
   image.jpeg({ quality: 82 }).toBuffer()
 
+/** Two colours across and three down. Each more costs every card of every page two bytes. */
+export const PLACEHOLDER_DETAIL = [2, 3] as const
+
 async function placeholderOf(pixels: Pixels): Promise<string> {
   const side = 16
   const tiny = await imageOf(pixels)
@@ -36,7 +39,7 @@ async function placeholderOf(pixels: Pixels): Promise<string> {
     .ensureAlpha()
     .raw()
     .toBuffer()
-  return blurhash(new Uint8ClampedArray(tiny), side, side, 4, 3)
+  return blurhash(new Uint8ClampedArray(tiny), side, side, ...PLACEHOLDER_DETAIL)
 }
 
 /** Stores the thumbnail of a picture, and describes it. */

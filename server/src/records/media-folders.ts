@@ -1,6 +1,5 @@
 // Keeps media folders and their rows in step. A folder is listed in `loose_media` for as long
 // as no row owns it, so that it still goes after a crash, or an outage of the store.
-import { basename } from 'node:path'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { SECOND } from '@moments/core'
 import type { Db } from '../base/db'
@@ -44,22 +43,22 @@ export async function removeUnownedMedia(
 }
 
 /**
- * Makes a workspace the durable media of a new row, which `claim` inserts under the id it
- * is given. If `claim` declines, fails or is never reached, the files go.
+ * Makes a workspace the durable media of a new row, which `claim` inserts under this id.
+ * If `claim` declines, fails or is never reached, the files go.
  */
 export async function adoptMedia(
   needs: RecordsAndMedia,
   workspace: string,
-  claim: (id: string) => boolean
+  id: string,
+  claim: () => boolean
 ): Promise<void> {
   const { db, store } = needs
-  const id = basename(workspace)
   let claimed = false
   arriving.add(id)
   try {
     await db.grouped(() => markUnowned(db, id))
     await store.moveIn(workspace, id)
-    claimed = db.transaction(() => claim(id) && clearMark(db, id) > 0)
+    claimed = db.transaction(() => claim() && clearMark(db, id) > 0)
   } finally {
     arriving.delete(id)
     if (!claimed) await tryRemoving(needs, [id])

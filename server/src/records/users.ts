@@ -119,6 +119,14 @@ export function refreshAvatarKey(db: Db, user: number): void {
   )
 }
 
+/** The owner's id, ending in a count instead. Beside that id in a reply, it compresses to a few bytes. */
+export const AVATAR_ID = "substr(id, 1, 30) || printf('%06x', avatars_sent)"
+
+export function nextAvatarId(db: Db, user: number): string {
+  const sql = `UPDATE users SET avatars_sent = avatars_sent + 1 WHERE pk = ? RETURNING ${AVATAR_ID}`
+  return db.transaction(() => db.value(sql, user) as string)
+}
+
 /** Ends every session but the one that asked, and the recovery code, which an intruder may have made. */
 export function replacePassword(
   records: Records,

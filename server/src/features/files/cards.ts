@@ -8,8 +8,8 @@ import { CARD } from '../../media/keys'
 import { findMoment, NO_VIEWER } from '../../records/moments/read'
 import { ensureStored, type MakerNeeds, makeStored } from './on-demand'
 
-/** Some 250 cards. Feeds show the newest moments, so most requests are for a few. */
-const CARD_CACHE_BYTES = 32 * 1024 * 1024
+/** Some 700 cards. Feeds show the newest moments, so most requests are for a few. */
+const CARD_CACHE_BYTES = 64 * 1024 * 1024
 
 export const ensureCard = (needs: MakerNeeds, id: string): Promise<void> =>
   ensureStored(needs, CARD, { type: 'card', id })
@@ -45,15 +45,15 @@ export async function sendCard(
   const card = recentCards.get(id) ?? (await loadCard(needs, id))
   const ETag = `"${id}"`
   if (req.headers['if-none-match'] === ETag)
-    res.writeHead(304, { ...headers, ETag }).end()
+    res.writeHead(304, { ETag, ...headers }).end()
   else
     res
       .writeHead(200, {
-        ...headers,
         ETag,
         'Accept-Ranges': 'bytes',
         'Content-Type': 'image/avif',
         'Content-Length': card.length,
+        ...headers,
       })
       .end(card)
 }

@@ -9,9 +9,11 @@ import type { Settings } from '../../base/settings'
 import { AVATAR, CARD, cutName, mediaKey, splitKey, THUMB, WHOLE } from '../../media/keys'
 import {
   accessTo,
+  requireAccess,
   requireOwnMoment,
   requireVisibleMoment,
 } from '../../records/moments/access'
+import type { MomentCache } from '../../records/moments/cache'
 import type { MomentRecord } from '../../records/moments/read'
 import { PERSON_VISIBLE } from '../../records/people'
 import { ensureCard, sendCard } from './cards'
@@ -21,6 +23,7 @@ import { ensureStored, type MakerNeeds, untilEncoded } from './on-demand'
 
 type Needs = MakerNeeds & {
   limits: Limits
+  momentCache: MomentCache
   sendFile: SendFile
   settings: Settings
   log: Logger
@@ -28,9 +31,10 @@ type Needs = MakerNeeds & {
 
 const MAX_CACHE_MS = HOUR
 
-const cacheHeaders = (ms: number): Record<string, string> => ({
+const fileHeaders = (ms: number): Record<string, string> => ({
   'Cache-Control': `private, max-age=${Math.floor(Math.min(MAX_CACHE_MS, Math.max(0, ms)) / SECOND)}`,
   Vary: 'Authorization, Cookie',
+  'X-Content-Type-Options': 'nosniff',
 })
 
 /** A file of this moment, if this viewer may have it. Names are matched, never joined. */
@@ -77,16 +81,18 @@ export const mediaRoutes = {
     const { id, name } = splitKey(params.key)
     if (name === AVATAR) {
       const file = await avatarFile(needs, viewer.pk, id)
-      return needs.sendFile(req, res, file, cacheHeaders(MAX_CACHE_MS))
+      return needs.sendFile(req, res, file, fileHeaders(MAX_CACHE_MS))
     }
-    const record = requireVisibleMoment(needs, viewer.pk, id)
+    const visible = (): MomentRecord =>
+      requireAccess(viewer.pk, needs.momentCache.find(viewer.pk, id), needs.clock())
+    const record = visible()
     const headersFor = ({ expiresAt }: MomentRecord): Record<string, string> =>
-      cacheHeaders((expiresAt ?? 0) - needs.clock())
+      fileHeaders((expiresAt ?? 0) - needs.clock())
 
     if (name !== CARD || record.kind !== 'photo' || record.width === null) {
       const file = await momentFile(needs, viewer.pk, record, name)
       // The file may have taken a while to make, and a block or the end may have come since.
-      const headers = headersFor(requireVisibleMoment(needs, viewer.pk, id))
+      const headers = headersFor(visible())
       return needs.sendFile(req, res, file, headers)
     }
     try {
@@ -96,7 +102,7 @@ export const mediaRoutes = {
     } catch (err) {
       // With a full disk or no worker a card cannot be made, but its photo can still be read.
       needs.log.warn({ err }, 'could not make a card')
-      return res.redirect(307, mediaKey(id, WHOLE.photo))
+      return res.set(fileHeaders(0)).redirect(307, mediaKey(id, WHOLE.photo))
     }
     await needs.sendFile(req, res, await needs.store.locate(id, CARD), headersFor(record))
   },

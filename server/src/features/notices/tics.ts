@@ -22,8 +22,9 @@ const OWN = "m.owner = :viewer AND m.status IN ('live', 'expired') AND m.expires
 
 /** Each moment offers only its next page's worth, so a page costs the same however many follow. */
 export const NEXT_TICS = `
-  SELECT ${RECEIVED} FROM moments m CROSS JOIN tics t ON t.moment = m.pk AND t.giver IN (
-    SELECT giver FROM tics INDEXED BY tics_in_order
+  SELECT ${RECEIVED} FROM moments m CROSS JOIN tics t INDEXED BY tics_by_giver
+  ON t.moment = m.pk AND t.giver IN (
+    SELECT giver FROM tics
     WHERE moment = m.pk AND (created_at, running_total)
       > (:at, CASE WHEN m.pk < :pk THEN ${TOP} WHEN m.pk = :pk THEN :total ELSE 0 END)
     ORDER BY created_at, running_total LIMIT ${PAGE_LIMIT})
@@ -33,7 +34,7 @@ export const NEXT_TICS = `
 const SUMMED = `
   SELECT ${RECEIVED}, min(ifnull(t.left_sec, ${TOP})),
     count(*) AS count, count(DISTINCT t.giver) AS givers, sum(t.minutes) AS minutes
-  FROM moments m CROSS JOIN tics t INDEXED BY tics_in_order ON t.moment = m.pk
+  FROM moments m CROSS JOIN tics t ON t.moment = m.pk
   WHERE ${OWN} AND t.created_at >= :at AND t.created_at < :until`
 
 export function noticedTic(

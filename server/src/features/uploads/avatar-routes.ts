@@ -5,7 +5,7 @@ import { inspectPhoto } from '../../media/inspect'
 import { SOURCE } from '../../media/keys'
 import { addAvatar, removeAvatars } from '../../records/avatars'
 import { adoptMedia, type RecordsAndMedia } from '../../records/media-folders'
-import { ownAccount } from '../../records/users'
+import { nextAvatarId, ownAccount } from '../../records/users'
 import { type Intake, inIncomingFolder } from './incoming'
 import { requireOpenAccount } from './post-moment'
 import { malformed, receiveForm, refuseSize } from './receive'
@@ -23,7 +23,10 @@ export const avatarRoutes = {
       if (fileBytes === undefined) throw malformed()
       refuseSize(fileBytes, 'photo')
       await inspectPhoto(join(folder, SOURCE), 'avatar')
-      await adoptMedia(needs, folder, (id) => {
+      const id = nextAvatarId(needs.db, owner)
+      // A database restored from a backup counts again, over files that it does not know of.
+      await needs.store.remove(id)
+      await adoptMedia(needs, folder, id, () => {
         requireOpenAccount(needs.db, owner)
         addAvatar(needs, id, owner)
         return true

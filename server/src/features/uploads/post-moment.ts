@@ -1,4 +1,5 @@
 // From bytes that have arrived, by either way, to a pending moment and its job.
+import { randomUUID } from 'node:crypto'
 import { link } from 'node:fs/promises'
 import { join } from 'node:path'
 import { defaultAudience, type UploadFields } from '@moments/core'
@@ -73,7 +74,8 @@ export async function postSource(
   const work = await inspect(join(folder, SOURCE), fields)
 
   let moment: MomentRecord | undefined
-  await adoptMedia(needs, folder, (id) => {
+  const id = randomUUID()
+  await adoptMedia(needs, folder, id, () => {
     requireOpenAccount(db, owner)
     moment = earlierMoment(db, owner, key, fields)
     if (moment) return false

@@ -38,14 +38,21 @@ export function accessTo(viewer: number, record: MomentRecord, now: number): Acc
   return unlockOf(record).fullyUnlocked ? 'all' : 'start'
 }
 
+export function requireAccess(
+  viewer: number,
+  record: MomentRecord | undefined,
+  now: number
+): MomentRecord {
+  if (!record || accessTo(viewer, record, now) === 'none') throw notFound()
+  return record
+}
+
 export function requireVisibleMoment(
   { db, clock }: Records,
   viewer: number,
   id: string
 ): MomentRecord {
-  const record = findMoment(db, viewer, id)
-  if (!record || accessTo(viewer, record, clock()) === 'none') throw notFound()
-  return record
+  return requireAccess(viewer, findMoment(db, viewer, id), clock())
 }
 
 export function requireOwnMoment(

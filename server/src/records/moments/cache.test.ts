@@ -1,11 +1,11 @@
 import { HOUR } from '@moments/core'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
-import { clockClip, everyItem, PEEK, photo, startCast } from '../../../test'
+import { clockClip, everyItem, PEEK, photo, startCast, statusOf } from '../../../test'
 import { Db, databaseFile } from '../../base/db'
 import { MAX_CACHED } from './cache'
 
-test('whatever happens, each listed moment is what its own route gives that viewer', async () => {
+test("whatever happens, lists and pictures agree with what a moment's own route gives that viewer", async () => {
   const { world, owner, friend, stranger } = await startCast()
   const people = [owner, friend, stranger, ...world.crowd(2)]
   const moments = [
@@ -24,6 +24,7 @@ test('whatever happens, each listed moment is what its own route gives that view
   }
   const step = fc.constantFrom('post', 'tic', 'tic', 'unblock', ...Object.keys(steps))
   let compared = 0
+  const statuses = new Set()
   for (const [name, who, other, which] of fc.sample(
     fc.noBias(fc.tuple(step, fc.nat(4), fc.nat(4), fc.nat())),
     90
@@ -37,9 +38,15 @@ test('whatever happens, each listed moment is what its own route gives that view
         expect(listed, name).toEqual(await viewer.moment(listed))
         compared++
       }
+      for (const { id, thumbKey } of moments.slice(-4)) {
+        const status = await statusOf(viewer, `GET /moments/${id}`)
+        expect(await statusOf(viewer, `GET /media/${thumbKey}`), name).toBe(status)
+        statuses.add(status)
+      }
     }
   }
   expect(compared).toBeGreaterThan(500)
+  expect(statuses).toEqual(new Set([200, 404]))
 })
 
 test('two moments that are far apart in the table are both listed', async () => {

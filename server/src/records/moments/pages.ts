@@ -2,7 +2,6 @@ import type { MomentPage, Page, TicLevel } from '@moments/core'
 import { iso } from '../../base/clock'
 import type { Json } from '../../base/router'
 import type { Records } from '../events'
-import { blockedWith } from '../relations'
 import { accessTo } from './access'
 import type { MomentCache } from './cache'
 import { presentMoment } from './present'
@@ -12,7 +11,7 @@ export type PageNeeds = Records & { momentCache: MomentCache }
 
 const OWN_TICS = `
   SELECT t.moment, t.level FROM json_each(:pks) listed
-  CROSS JOIN tics t INDEXED BY tics_by_giver ON t.moment = listed.value AND t.giver = :viewer`
+  CROSS JOIN tics t ON t.moment = listed.value AND t.giver = :viewer`
 
 /** Fills in a page of moment pks. Whatever SQL chose them, the access rule has the last word. */
 export function presentPage<Listing extends Page<number>>(
@@ -21,14 +20,14 @@ export function presentPage<Listing extends Page<number>>(
   { items: pks, ...rest }: Listing,
   now: number
 ): Json<MomentPage & Omit<Listing, 'items'>> {
-  const { db } = needs
-  const blockedUsers = blockedWith(db, viewer)
+  const { db, momentCache } = needs
+  const blockedUsers = momentCache.blockedWith(viewer)
   const tics = db.all<{ moment: number; level: TicLevel }>(OWN_TICS, {
     viewer,
     pks: JSON.stringify(pks),
   })
   const items: string[] = []
-  for (const cached of needs.momentCache.get(pks)) {
+  for (const cached of momentCache.list(pks)) {
     const { pk, owner, mentions } = cached.record
     const myTicLevel = tics.find(({ moment }) => moment === pk)?.level ?? null
     const blocked = blockedUsers.includes(owner) ? 1 : 0

@@ -79,9 +79,9 @@ export function presentMoment(
     ownerId,
     owner: {
       id: ownerId,
+      avatarKey: record.avatarKey,
       handle: record.handle,
       displayName: record.displayName,
-      avatarKey: record.avatarKey,
     },
     placeholder: record.placeholder,
     ...(record.owner === viewer && {

@@ -49,7 +49,7 @@ export function insertTic(db: Db, moment: number, tic: StoredTic): void {
   const added = db.run(
     `INSERT INTO tics (moment, giver, level, minutes, running_total, created_at, left_sec)
      VALUES (:moment, :giver, :level, :minutes, :total, :at, :leftSec) ON CONFLICT DO NOTHING`,
-    { ...tic, moment, minutes: TICS[tic.level].minutes }
+    { moment, minutes: TICS[tic.level].minutes, ...tic }
   )
   if (!added)
     throw new ApiError(409, 'already_given', 'You already gave this moment a tic.')
