@@ -49,23 +49,23 @@ const handlers: AllHandlers<Context> = {
   ...noticeRoutes,
 }
 
+/** The cause is for the log. */
+const unavailable = (code: string, message: string, cause: Error): ApiError =>
+  Object.assign(new ApiError(503, code, message), { cause })
+
 /** `media` knows no HTTP, so its errors get their statuses here. */
 const mediaErrors: ErrorRequestHandler = (error, _req, _res, next) => {
   if (error instanceof FileFault) {
     const status = /too_(large|many)/.test(error.code) ? 413 : 422
     next(new ApiError(status, error.code, error.message, { field: 'media' }))
   } else if (error instanceof VideoToolDown)
-    next(
-      Object.assign(new ApiError(503, 'video_unavailable', error.message), {
-        cause: error.cause,
-      })
-    )
+    next(unavailable('video_unavailable', error.message, error))
   else if (error instanceof Outage)
     next(
-      new ApiError(
-        503,
+      unavailable(
         'media_unavailable',
-        'That cannot be made right now. Try again later.'
+        'That cannot be made right now. Try again later.',
+        error
       )
     )
   else next(error instanceof MediaGone ? notFound() : error)

@@ -1,9 +1,11 @@
 import { hash } from 'node:crypto'
 import { cpSync, readFileSync } from 'node:fs'
 import { DAY, HOUR, MINUTE } from '@moments/core'
+import Sqlite from 'better-sqlite3'
 import { expect, test } from 'vitest'
 import { Client, idsIn, SAMPLE_PASSWORD, startWorld, statusOf } from '../test'
 import { tempFolder } from '../test/real-process'
+import { migrate } from './base/migrate'
 import { packagePath } from './base/paths'
 import { insertTic } from './records/moments/tics'
 import { restoreMoment } from './records/moments/write'
@@ -113,4 +115,25 @@ test('format 1: every sign-in name opens the account that it always did', async 
     })
     expect(user.id, name).toBe(old.people[name])
   }
+})
+
+test('a database from 0.2.0 keeps every tic, with the time that was left', () => {
+  const [folder, released] = [tempFolder(), tempFolder()]
+  cpSync(`${FORMAT_1}/folder`, folder, { recursive: true })
+  cpSync(packagePath('server/migrations'), released, {
+    recursive: true,
+    filter: (path) => !path.endsWith('.sql') || /00[1-6]_\w+\.sql$/.test(path),
+  })
+  const sqlite = new Sqlite(`${folder}/moments.sqlite`)
+  migrate(sqlite, released)
+  sqlite.exec('UPDATE tics SET left_sec = running_total + giver')
+  const tics = () => sqlite.prepare('SELECT * FROM tics ORDER BY moment, giver').all()
+  const before = tics()
+  expect(before.length).toBeGreaterThan(2)
+  expect(sqlite.pragma('user_version', { simple: true })).toBe(6)
+
+  migrate(sqlite)
+  expect(tics()).toEqual(before)
+  expect(sqlite.pragma('integrity_check', { simple: true })).toBe('ok')
+  sqlite.close()
 })

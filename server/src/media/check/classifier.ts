@@ -25,3 +25,6 @@ export function score({ model, frame }: Question): number {
     return hentai + porn
   })
 }
+
+// The first run lays out the weights and takes several times as long. No upload need wait for it.
+score({ model: 'quick', frame: new Uint8Array(FRAME_SIDE * FRAME_SIDE * 3) })
