@@ -1,6 +1,6 @@
 import { DAY, HOUR, SECOND } from '@moments/core'
 import { button, card, expect, photo, test, text, ticsOn, toast, touch } from './support'
-import { colourShare, swipeFrom } from './support/rescue'
+import { colourShare, jerkFrom, swipeFrom } from './support/rescue'
 
 const scrolled = (page) => page.getByTestId('feed').evaluate((feed) => feed.scrollTop)
 const face = (page, name) => page.getByTestId(`face-${name}`).first()
@@ -103,6 +103,30 @@ test('sliding off, scrolling and leaving the page each give nothing, but a thumb
   await drifting.lift()
   await expect.poll(() => sent).toEqual(['{"level":4}'])
 })
+
+for (const [name, dx, dy, holdsFirst] of [
+  ['a short flick', 0, -45, false],
+  ['a jerk off the smiley', -120, 0, true],
+])
+  test(`${name} gives nothing, even when it is reported as one move`, async ({
+    cast: { a, b },
+    open,
+  }) => {
+    const moment = await a.publish(photo)
+    const page = await open(b)
+    const smiley = button(page, 'Give time')
+    await expect(smiley).toBeEnabled()
+    await jerkFrom(
+      smiley,
+      dx,
+      dy,
+      () => holdsFirst && expect(face(page, 4)).toHaveCSS('opacity', '1')
+    )
+    // The one tic is still there to give, at a level that neither gesture reached.
+    await smiley.press('Enter')
+    await button(page, /^Laughing/).press('Enter')
+    await expect.poll(() => ticsOn(a, moment)).toMatchObject([{ level: 2 }])
+  })
 
 test('a moment that ends mid-hold leaves by itself, and its neighbour gets no tic', async ({
   world,

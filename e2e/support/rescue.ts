@@ -39,3 +39,23 @@ export async function swipeFrom(target, dy) {
   // It rests before it lifts, so the list does not coast.
   await send('touchEnd', 400, 1)
 }
+
+/** A touch whose one move and release arrive together, as a busy phone delivers them. */
+export async function jerkFrom(target, dx, dy, whileHeld = async () => {}) {
+  const input = await target.page().context().newCDPSession(target.page())
+  const box = await target.boundingBox()
+  const [x, y] = [box.x + box.width / 2, box.y + box.height / 2]
+  const send = (type, ...touchPoints) =>
+    input.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: Date.now() / 1000,
+    })
+  const landing = send('touchStart', { x, y })
+  await whileHeld()
+  await Promise.all([
+    landing,
+    send('touchMove', { x: x + dx, y: y + dy }),
+    send('touchEnd'),
+  ])
+}
