@@ -215,6 +215,31 @@ test('a file that is no photo is refused with its cause', async ({
   await expect(text(page, KEPT)).toHaveCount(0)
 })
 
+test('two tabs keep their own drafts, and neither brings back what the other discarded', async ({
+  cast: { a },
+  open,
+}) => {
+  const first = await open(a)
+  const newTab = async () => {
+    const tab = await first.context().newPage()
+    await tab.goto('/')
+    await expect(button(tab, 'Camera')).toBeVisible()
+    return tab
+  }
+  const draftIn = async (tab) => {
+    await compose(tab, photo)
+    await expect(button(tab, 'Publish')).toBeVisible()
+  }
+  const second = await newTab()
+  for (const tab of [first, second]) await draftIn(tab)
+  const third = await newTab()
+  await expect(text(third, KEPT)).toHaveCount(2)
+
+  for (const step of ['Back', 'Discard']) await button(first, step).click()
+  await draftIn(third)
+  await expect(text(await newTab(), KEPT)).toHaveCount(2)
+})
+
 test('a clip that the browser cannot play says so, and is refused with its cause', async ({
   cast: { a },
   open,

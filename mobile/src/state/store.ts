@@ -8,7 +8,7 @@ import {
 } from 'redux-persist'
 import { tokenRefused } from '@/lib/server/http'
 import { keepPictures } from '@/lib/server/keepPictures'
-import { storage } from '@/lib/storage/storage'
+import { disk } from '@/lib/storage/disk'
 import { readToken } from '@/lib/storage/token'
 import { account, signedOut } from './account/slice'
 import { api } from './base/api'
@@ -24,12 +24,6 @@ import { forgetSession } from './session/session'
 import { isKeptOffline } from './sync/dropUnusedMoments'
 import { selectFeedPictures } from './sync/feedPictures'
 import { tics } from './tics/slice'
-
-const disk = {
-  getItem: async (key: string): Promise<string | undefined> => storage.getString(key),
-  setItem: async (key: string, value: string): Promise<void> => storage.set(key, value),
-  removeItem: async (key: string): Promise<boolean> => storage.remove(key),
-}
 
 function persisted<State>(
   key: string,

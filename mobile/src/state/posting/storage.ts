@@ -1,4 +1,6 @@
 import { createMigrate, type PersistedState } from 'redux-persist'
+import { disk } from '@/lib/storage/disk'
+import { storage } from '@/lib/storage/storage'
 import type { Draft, DraftsState } from './slice'
 
 /** What a draft holds before anything has been asked of it. */
@@ -22,7 +24,35 @@ function fromFormat1(stored: PersistedState): PersistedState {
   return Object.assign({}, stored, { byId: Object.fromEntries(drafts) })
 }
 
+const draftsIn = (stored = '{}'): DraftsState['byId'] =>
+  JSON.parse(JSON.parse(stored).byId ?? '{}')
+
+/** The drafts as this tab last read or wrote them. */
+let known: DraftsState['byId'] = {}
+
+/** A browser's tabs share one record, so each writes into it only the drafts that it has changed. */
+const sharedDisk: typeof disk = {
+  ...disk,
+  async getItem(key) {
+    const stored = storage.getString(key)
+    known = draftsIn(stored)
+    return stored
+  },
+  async setItem(key, value) {
+    const [own, merged] = [draftsIn(value), draftsIn(storage.getString(key))]
+    for (const id of Object.keys({ ...known, ...own }))
+      if (JSON.stringify(own[id]) !== JSON.stringify(known[id]))
+        Object.assign(merged, { [id]: own[id] })
+    storage.set(
+      key,
+      JSON.stringify({ ...JSON.parse(value), byId: JSON.stringify(merged) })
+    )
+    known = own
+  },
+}
+
 export const DRAFT_STORAGE = {
+  storage: sharedDisk,
   whitelist: ['byId'],
   version: 2,
   migrate: createMigrate({ 2: fromFormat1 }),
