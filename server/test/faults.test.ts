@@ -41,6 +41,20 @@ test('while the check worker keeps crashing nothing is approved, tics go on, and
   expect(await poster.verdictOn(waiting)).toMatchObject({ status: 'live' })
 })
 
+test.each([1, 64])('the check runs on a machine with %i cores', async (cores) => {
+  const pretender = `${tempFolder()}/cores.cjs`
+  writeFileSync(
+    pretender,
+    `const os = require('node:os')
+     const [cpu] = os.cpus()
+     Object.assign(os, { cpus: () => Array(${cores}).fill(cpu), availableParallelism: () => ${cores} })
+     require('node:module').syncBuiltinESMExports()`
+  )
+  await expectWorking(
+    await startProcess({ env: { NODE_OPTIONS: `--require "${pretender}"` } })
+  )
+})
+
 test('without ffmpeg a peek gets a clear error, and photos work', async () => {
   const server = await startProcess({
     env: { PATH: tempFolder() },

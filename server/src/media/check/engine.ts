@@ -10,6 +10,9 @@ import {
 } from '@tensorflow/tfjs-core'
 import { checkFile } from './files'
 
+/** The engine has eight threads ready, and would wait for ever on a ninth. */
+const MAX_THREADS = 4
+
 /**
  * Runs TensorFlow.js on half of the machine's cores. Its threaded WebAssembly works in Node, but
  * its own loader hands the threads their script as a browser would, and so this takes its place.
@@ -25,12 +28,11 @@ export async function startEngine(): Promise<void> {
     registerTensor: wasm._register_tensor,
     disposeData: wasm._dispose_data,
   }
-  setThreadsCount(Math.ceil(availableParallelism() / 2))
+  setThreadsCount(Math.min(MAX_THREADS, Math.ceil(availableParallelism() / 2)))
   enableProdMode()
   removeBackend('wasm')
   registerBackend('wasm', () => new BackendWasm(wasm))
   await setBackend('wasm')
-  // It starts eight threads, however few it then uses.
   const spare: Worker[] = wasm.PThread.unusedWorkers.splice(0)
   await Promise.all(spare.map((thread) => thread.terminate()))
 }
