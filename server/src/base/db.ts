@@ -38,7 +38,7 @@ export class Db {
       PRAGMA secure_delete = ON;
       PRAGMA temp_store = MEMORY;
       -- A larger cache is slower: most commits scan all of it, and the system caches the file too.
-      PRAGMA cache_size = -8192;
+      PRAGMA cache_size = -16384;
     `)
     migrate(this.sqlite)
     const { immediate, deferred } = this.sqlite.transaction((work) => work())

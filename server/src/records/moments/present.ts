@@ -51,9 +51,9 @@ export function presentMoment(
   // Fields that repeat an id stand together, as do those that rarely differ: it compresses better.
   return {
     id,
-    mediaKey: keys?.mediaKey ?? null,
-    thumbKey: keys && mediaKey(id, THUMB),
     cardKey: keys && record.kind === 'photo' ? mediaKey(id, CARD) : undefined,
+    thumbKey: keys && mediaKey(id, THUMB),
+    mediaKey: keys?.mediaKey ?? null,
     cutKey: keys?.cutKey ?? null,
     kind: record.kind,
     durationSec: record.durationSec,
@@ -73,9 +73,6 @@ export function presentMoment(
     width: record.width,
     height: record.height,
     totalTicMinutes: record.totalTicMinutes,
-    createdAt: iso(record.createdAt),
-    publishedAt: isoOrNull(record.publishedAt),
-    expiresAt: isoOrNull(record.expiresAt),
     ownerId,
     owner: {
       id: ownerId,
@@ -83,6 +80,9 @@ export function presentMoment(
       handle: record.handle,
       displayName: record.displayName,
     },
+    publishedAt: isoOrNull(record.publishedAt),
+    createdAt: iso(record.createdAt),
+    expiresAt: isoOrNull(record.expiresAt),
     placeholder: record.placeholder,
     ...(record.owner === viewer && {
       giverCount: record.giverCount,
