@@ -21,7 +21,7 @@ const CHORES = {
   removeUnownedMedia,
 }
 
-/** Each chore does all that is due, so one run catches up after any downtime. */
+/** One run catches up after any downtime. Only expired sessions go a slice at a time. */
 export async function runMinuteJob(ctx: Context, stopping?: AbortSignal): Promise<void> {
   for (const [name, chore] of Object.entries(CHORES)) {
     try {

@@ -113,7 +113,7 @@ export async function encodePeek(
 const FRAME_BYTES = FRAME_SIDE * FRAME_SIDE * 3
 const UNDECODABLE = /Invalid data found|Decode error rate|decoding for stream \d+ failed/i
 
-/** ffmpeg is three times as quick if it shrinks first, to an even size, and converts colour after. */
+/** Scaling is three times as quick if it shrinks first, to an even size, and converts colour after. */
 function fitToFrame(colour: VideoColour): string {
   const shrink = `scale=${FRAME_SIDE + 1}:${FRAME_SIDE + 1}:flags=area`
   return `${shrink},${scaleToBt709('iw:ih', colour)},format=rgb24,crop=${FRAME_SIDE}:${FRAME_SIDE}`

@@ -40,6 +40,7 @@ const sharedDisk: typeof disk = {
   },
   async setItem(key, value) {
     const [own, merged] = [draftsIn(value), draftsIn(storage.getString(key))]
+    // A draft that this tab removed becomes undefined, which JSON leaves out.
     for (const id of Object.keys({ ...known, ...own }))
       if (JSON.stringify(own[id]) !== JSON.stringify(known[id]))
         Object.assign(merged, { [id]: own[id] })

@@ -23,6 +23,10 @@ async function watching(proof) {
       headers,
     })
     await reply.arrayBuffer()
+    expect(reply.headers.get('x-content-type-options')).toBe('nosniff')
+    expect(reply.headers.get('cache-control')).toMatch(
+      reply.ok ? /^private,/ : /^no-store$/
+    )
     return reply.status
   }
   expect(await status()).toBe(200)
